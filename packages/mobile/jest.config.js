@@ -1,0 +1,15 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    './jest.setup.js',
+  ],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 30_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|lucide-react-native))',
+  ],
+};

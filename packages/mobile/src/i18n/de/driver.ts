@@ -1,0 +1,3 @@
+export const driver = {};
+
+export const driverErrors = {};

@@ -1,0 +1,54 @@
+import { announcements } from './announcements';
+import { auth, authErrors } from './auth';
+import { chat, chatErrors } from './chat';
+import { common } from './common';
+import { dispatch, dispatchErrors } from './dispatch';
+import { driver, driverErrors } from './driver';
+import { imports, importsErrors } from './imports';
+import { location } from './location';
+import { map } from './map';
+import { notifications } from './notifications';
+import { offline } from './offline';
+import { organizer, organizerErrors } from './organizer';
+import { participants, participantsErrors } from './participants';
+import { report } from './report';
+import { ride, rideErrors } from './ride';
+import { rider } from './rider';
+import { settings, settingsErrors } from './settings';
+import { time } from './time';
+import { requestErrors, validation } from './requests';
+
+export const de = {
+  announcements,
+  auth,
+  chat,
+  common,
+  dispatch,
+  driver,
+  imports,
+  location,
+  map,
+  notifications,
+  offline,
+  organizer,
+  participants,
+  report,
+  ride,
+  rider,
+  settings,
+  time,
+  validation,
+  // Keyed by the API's error codes.
+  errors: {
+    ...authErrors,
+    ...chatErrors,
+    ...dispatchErrors,
+    ...driverErrors,
+    ...importsErrors,
+    ...organizerErrors,
+    ...participantsErrors,
+    ...rideErrors,
+    ...settingsErrors,
+    ...requestErrors,
+  },
+};

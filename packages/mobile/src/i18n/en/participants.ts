@@ -1,0 +1,3 @@
+export const participants = {};
+
+export const participantsErrors = {};

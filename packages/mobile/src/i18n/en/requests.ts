@@ -1,0 +1,3 @@
+export const validation = {};
+
+export const requestErrors = {};

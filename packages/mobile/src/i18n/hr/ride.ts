@@ -1,0 +1,3 @@
+export const ride = {};
+
+export const rideErrors = {};
