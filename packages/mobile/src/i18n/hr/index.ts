@@ -2,6 +2,7 @@ import { announcements } from './announcements';
 import { auth, authErrors } from './auth';
 import { chat, chatErrors } from './chat';
 import { common } from './common';
+import { device } from './device';
 import { dispatch, dispatchErrors } from './dispatch';
 import { driver, driverErrors } from './driver';
 import { imports, importsErrors } from './imports';
@@ -23,6 +24,7 @@ export const hr = {
   auth,
   chat,
   common,
+  device,
   dispatch,
   driver,
   imports,

@@ -1,0 +1,4 @@
+export const device = {
+  channels: { rides: 'Fahrten und Nachrichten', location: 'Standortfreigabe' },
+  picker: { confirm: 'Fertig', cancel: 'Abbrechen' },
+};

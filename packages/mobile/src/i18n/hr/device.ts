@@ -1,0 +1,4 @@
+export const device = {
+  channels: { rides: 'Vožnje i poruke', location: 'Dijeljenje lokacije' },
+  picker: { confirm: 'Gotovo', cancel: 'Odustani' },
+};
