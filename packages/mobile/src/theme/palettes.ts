@@ -1,6 +1,27 @@
 // Colour tokens of the light and dark appearance.
 
+// The mark, markers, licence plates and controls on the inverse card look the same in both.
+const fixedColors = {
+  brand: '#0761E0',
+  onBrand: '#FFFFFF',
+  badge: '#D92D20',
+  primaryOnInverse: '#5AA2FF',
+  successOnInverse: '#4CD477',
+  warningOnInverse: '#FFC24B',
+  dangerOnInverse: '#FF7A70',
+  trackOnInverse: '#43464E',
+  switchOn: '#22A34F',
+  switchThumb: '#FFFFFF',
+  plate: '#FFFFFF',
+  onPlate: '#14161A',
+  markerIdle: '#137A3A',
+  markerStale: '#6E747F',
+  markerCluster: '#14161A',
+  markerRider: '#B45309',
+};
+
 export const lightPalette = {
+  ...fixedColors,
   background: '#F5F6F9',
   card: '#FFFFFF',
   fill: '#EDEFF4',
@@ -19,12 +40,21 @@ export const lightPalette = {
   warningTint: '#FFF1D6',
   danger: '#C4261D',
   dangerTint: '#FDE9E7',
+  primaryMuted: '#A6C6F4',
+  switchOff: '#C9CDD6',
+  scrim: '#00000066',
+  floatingBorder: '#FFFFFF',
+  mapLand: '#EDF0EA',
+  mapStreet: '#FFFFFF',
+  mapPark: '#D5E9CF',
+  mapWater: '#BEDCF5',
 };
 
 export type Palette = typeof lightPalette;
 export type ColorName = keyof Palette;
 
 export const darkPalette: Palette = {
+  ...fixedColors,
   background: '#0F1012',
   card: '#1C1D21',
   fill: '#2A2C31',
@@ -43,4 +73,12 @@ export const darkPalette: Palette = {
   warningTint: '#382A0C',
   danger: '#FF7A70',
   dangerTint: '#3D1714',
+  primaryMuted: '#34588A',
+  switchOff: '#4A4D56',
+  scrim: '#00000099',
+  floatingBorder: '#3A3D45',
+  mapLand: '#1B1F26',
+  mapStreet: '#2D323B',
+  mapPark: '#18291E',
+  mapWater: '#12304A',
 };

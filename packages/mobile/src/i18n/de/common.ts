@@ -1,1 +1,21 @@
-export const common = {};
+export const common = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  choose: 'Auswählen',
+  clearSearch: 'Suche löschen',
+  close: 'Schließen',
+  decrease: 'Verringern: {{label}}',
+  dismiss: 'Dialog schließen',
+  dismissNotification: 'Mitteilung schließen',
+  done: 'Fertig',
+  increase: 'Erhöhen: {{label}}',
+  labelWithUnread: '{{label}}, {{unreadCount}} ungelesen',
+  loadFailed: 'Laden fehlgeschlagen',
+  loading: 'Wird geladen',
+  noResults: 'Keine Treffer',
+  noResultsHint:
+    'Prüfen Sie die Schreibweise oder versuchen Sie einen anderen Begriff.',
+  retry: 'Erneut versuchen',
+  search: 'Suchen',
+  switchEvent: 'Veranstaltung wechseln: {{eventName}}',
+};

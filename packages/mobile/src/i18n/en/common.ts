@@ -1,1 +1,20 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  choose: 'Choose',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  decrease: 'Decrease: {{label}}',
+  dismiss: 'Dismiss',
+  dismissNotification: 'Dismiss notification',
+  done: 'Done',
+  increase: 'Increase: {{label}}',
+  labelWithUnread: '{{label}}, {{unreadCount}} unread',
+  loadFailed: 'This didn’t load',
+  loading: 'Loading',
+  noResults: 'Nothing found',
+  noResultsHint: 'Check the spelling or try another word.',
+  retry: 'Retry',
+  search: 'Search',
+  switchEvent: 'Switch event: {{eventName}}',
+};

@@ -1,1 +1,20 @@
-export const common = {};
+export const common = {
+  back: 'Natrag',
+  cancel: 'Odustani',
+  choose: 'Odaberite',
+  clearSearch: 'Očisti pretragu',
+  close: 'Zatvori',
+  decrease: 'Smanji: {{label}}',
+  dismiss: 'Zatvori prozor',
+  dismissNotification: 'Zatvori obavijest',
+  done: 'Gotovo',
+  increase: 'Povećaj: {{label}}',
+  labelWithUnread: '{{label}}, nepročitano: {{unreadCount}}',
+  loadFailed: 'Učitavanje nije uspjelo',
+  loading: 'Učitavanje',
+  noResults: 'Nema rezultata',
+  noResultsHint: 'Provjerite unos ili pokušajte s drugom riječi.',
+  retry: 'Pokušaj ponovno',
+  search: 'Pretraži',
+  switchEvent: 'Promijeni događaj: {{eventName}}',
+};

@@ -1,0 +1,79 @@
+// Says why there is nothing to show, and offers the action that changes it.
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import type { Tone } from '../../theme/tones';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  body?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+  /** A smaller form for sheets and sections. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  body,
+  tone = 'primary',
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, !isCompact && styles.fullSize]}>
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isCompact ? 'medium' : 'large'}
+        isRound
+      />
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'button' : 'title'}
+          style={styles.centered}
+        >
+          {title}
+        </AppText>
+        {!!body && (
+          <AppText
+            variant={isCompact ? 'secondary' : 'body'}
+            color="textSecondary"
+            style={styles.centered}
+          >
+            {body}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Button
+          size={isCompact ? 'small' : 'regular'}
+          style={styles.action}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  fullSize: { flexGrow: 1, gap: 20 },
+  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  centered: { textAlign: 'center' },
+  action: { minWidth: 196, maxWidth: '100%' },
+}));
