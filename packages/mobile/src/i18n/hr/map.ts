@@ -1,1 +1,5 @@
-export const map = {};
+export const map = {
+  offline: 'Karta možda nije ažurna',
+  unavailable: 'Karta nije dostupna',
+  unavailableHint: 'Sve ostalo radi kao i obično.',
+};
