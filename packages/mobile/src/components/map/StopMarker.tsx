@@ -39,7 +39,6 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
   label: {
     flexDirection: 'row',
