@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="api-url" content="%API_URL%" />
+    <title>Vozi</title>
     <link rel="icon" href="data:," />
     <style>
       @font-face {
@@ -32,10 +34,49 @@
       #root {
         display: flex;
       }
+      /* A phone draws neither focus rings on inputs nor permanent scrollbars. */
+      input,
+      textarea,
+      [tabindex='-1'] {
+        outline: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      body.framed {
+        display: grid;
+        place-items: center;
+        background: #dde1e8;
+      }
+      iframe {
+        width: 390px;
+        height: min(844px, 100vh - 32px);
+        border: 6px solid #14161a;
+        border-radius: 28px;
+        box-shadow: 0 12px 40px #00000033;
+      }
+      @media (prefers-color-scheme: dark) {
+        body.framed {
+          background: #303238;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/browserEntry.bundle?platform=web&dev=true"></script>
+    <script>
+      // A wide window loads this page again in a phone-sized iframe, which contains the modals.
+      if (window.innerWidth > 500 && window === window.top) {
+        const frame = document.createElement('iframe');
+        frame.title = 'Vozi';
+        frame.src = `/frame${location.search}`;
+        document.body.className = 'framed';
+        document.body.replaceChildren(frame);
+      } else {
+        const script = document.createElement('script');
+        script.src = '/dev/browserEntry.bundle?platform=web&dev=true';
+        document.body.append(script);
+      }
+    </script>
   </body>
 </html>

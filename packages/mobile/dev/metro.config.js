@@ -5,6 +5,13 @@ const { mergeConfig } = require('@react-native/metro-config');
 const baseConfig = require('../metro.config');
 
 const fontDirectory = path.join(__dirname, '../src/assets/fonts');
+const apiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+
+function renderPage() {
+  return fs
+    .readFileSync(path.join(__dirname, 'index.html'), 'utf8')
+    .replace('%API_URL%', apiUrl);
+}
 
 function resolveRequest(context, moduleName, platform) {
   return context.resolveRequest(
@@ -26,7 +33,7 @@ function enhanceMiddleware(metroMiddleware) {
       request.headers.accept?.includes('text/html')
     ) {
       response.setHeader('Content-Type', 'text/html; charset=utf-8');
-      response.end(fs.readFileSync(path.join(__dirname, 'index.html')));
+      response.end(renderPage());
     } else {
       metroMiddleware(request, response, next);
     }
