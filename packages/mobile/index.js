@@ -1,9 +1,6 @@
-/**
- * @format
- */
+// Production entry. Hermes has no crypto.getRandomValues, so the polyfill loads first.
+import 'react-native-get-random-values';
+import { App } from './App';
+import { registerApp } from './src/adapters/native/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(App);

@@ -1,4 +1,3 @@
 export const device = {
   channels: { rides: 'Fahrten und Nachrichten', location: 'Standortfreigabe' },
-  picker: { confirm: 'Fertig', cancel: 'Abbrechen' },
 };

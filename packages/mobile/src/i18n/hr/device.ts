@@ -1,4 +1,3 @@
 export const device = {
   channels: { rides: 'Vožnje i poruke', location: 'Dijeljenje lokacije' },
-  picker: { confirm: 'Gotovo', cancel: 'Odustani' },
 };
