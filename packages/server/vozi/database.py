@@ -1,0 +1,51 @@
+"""The database session, and work that must wait for its commit."""
+
+import logging
+from collections.abc import Callable
+from inspect import iscoroutinefunction
+
+from flask import Flask
+from flask_sqlalchemy_lite import SQLAlchemy
+from sqlalchemy import URL, make_url
+
+logger = logging.getLogger(__name__)
+
+db = SQLAlchemy(
+    engine_options={
+        "pool_size": 10,
+        "max_overflow": 0,
+        # Parameters hold codes, coordinates and message text, which logs must not contain.
+        "hide_parameters": True,
+        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+    },
+    session_options={"expire_on_commit": False},
+)
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def register_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_ENGINES"] = {"default": build_engine_url(database_url)}
+    db.init_app(app)
+    # The extension's teardown of async sessions would start an event loop in every request.
+    app.teardown_appcontext_funcs = [
+        function for function in app.teardown_appcontext_funcs if not iscoroutinefunction(function)
+    ]
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` until `commit_transaction`; a failed request never runs it."""
+    db.session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit_transaction() -> None:
+    """Commit, then run the deferred callbacks. Their failure does not fail the request."""
+    callbacks = db.session.info.pop("after_commit", [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            logger.exception("An after-commit callback failed.")

@@ -1,0 +1,24 @@
+"""Configuration, read from environment variables of the same names in upper case."""
+
+from typing import Literal, cast
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    oidc_issuers: list[str] = Field(min_length=1)
+    oidc_audiences: list[str] = Field(min_length=1)
+    # Without Redis, one process holds all sockets and rate limits, and runs tasks itself.
+    redis_url: str | None = None
+    socket_async_mode: Literal["gevent", "threading"] = "gevent"
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])
