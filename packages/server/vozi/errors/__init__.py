@@ -1,0 +1,1 @@
+"""Refusals that the API reports as {code, message, details}."""

@@ -1,0 +1,17 @@
+"""Connections to external systems. An entry point passes them to `create_app`."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from vozi.gateways.identity import IdentityGateway
+
+
+@dataclass(frozen=True)
+class Gateways:
+    identity: IdentityGateway
+
+
+def get_gateways() -> Gateways:
+    return cast(Gateways, current_app.extensions["gateways"])

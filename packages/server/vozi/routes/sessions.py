@@ -1,0 +1,42 @@
+"""Sign-in and sign-out."""
+
+from http import HTTPStatus
+
+from flask import Blueprint
+
+from vozi.routes.api import define_operation
+from vozi.routes.authorization import allow_anonymous, get_principal
+from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
+from vozi.services import sessions
+
+blueprint = Blueprint("sessions", __name__)
+
+
+@blueprint.post("/auth/nonce")
+@define_operation(HTTPStatus.CREATED)
+@allow_anonymous
+def create_nonce() -> NonceOutput:
+    """Create the single-use nonce that the ID token must contain."""
+    return NonceOutput(nonce=sessions.create_nonce())
+
+
+@blueprint.post("/auth/session")
+@define_operation(HTTPStatus.CREATED)
+@allow_anonymous
+def create_session(json: SignInInput) -> SessionOutput:
+    """Exchange an ID token for a session token."""
+    return sessions.sign_in(json)
+
+
+@blueprint.delete("/auth/session")
+@define_operation()
+def delete_session() -> None:
+    """Revoke the session and disconnect its socket."""
+    sessions.sign_out(get_principal())
+
+
+@blueprint.post("/auth/socket-token")
+@define_operation(HTTPStatus.CREATED)
+def create_socket_token() -> SocketTokenOutput:
+    """Create a 60-second token for the handshake at /ws."""
+    return SocketTokenOutput(token=sessions.create_socket_token(get_principal()))

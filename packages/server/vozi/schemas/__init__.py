@@ -1,0 +1,1 @@
+"""Request, response and socket payload schemas; the source of openapi.json."""

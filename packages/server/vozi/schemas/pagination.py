@@ -1,0 +1,26 @@
+"""Keyset pagination for lists that are ordered by a time and an id."""
+
+from datetime import UTC, datetime, timedelta
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from vozi.schemas.base import InputSchema
+
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MICROSECOND = timedelta(microseconds=1)
+
+
+class PageQuery(InputSchema):
+    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,16}-[0-9a-f]{32}$")] | None = None
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+def encode_cursor(time: datetime, record_id: UUID) -> str:
+    return f"{(time - EPOCH) // MICROSECOND}-{record_id.hex}"
+
+
+def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    microseconds, record_id = cursor.split("-")
+    return EPOCH + int(microseconds) * MICROSECOND, UUID(record_id)

@@ -1,0 +1,28 @@
+"""Sign-in and tokens."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from vozi.models.users import Locale
+from vozi.schemas.base import InputSchema, Schema, Text
+
+
+class NonceOutput(Schema):
+    nonce: str
+
+
+class SignInInput(InputSchema):
+    id_token: Annotated[Text, Field(min_length=1, max_length=16_384)]
+    nonce: Annotated[Text, Field(min_length=1, max_length=128)]
+    locale: Locale = Locale.EN
+
+
+class SessionOutput(Schema):
+    token: str
+    user_id: UUID
+
+
+class SocketTokenOutput(Schema):
+    token: str

@@ -1,0 +1,1 @@
+"""Business rules. A service takes the acting membership and never reads the request."""

@@ -1,0 +1,36 @@
+"""The signed-in user's account."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import contains_eager
+
+from vozi.database import db
+from vozi.models.events import Event
+from vozi.models.memberships import Membership
+from vozi.models.users import Locale, User
+from vozi.schemas.accounts import AccountOutput, AccountUpdated
+from vozi.services.publishing.emitter import publish_event
+from vozi.services.publishing.rooms import get_user_room
+
+
+def read_account(user_id: UUID) -> AccountOutput:
+    memberships = db.session.scalars(
+        select(Membership)
+        .join(Membership.event)
+        .options(contains_eager(Membership.event))
+        .where(Membership.user_id == user_id)
+        .order_by(Event.start_date, Event.name)
+    )
+    return AccountOutput(user=db.session.get_one(User, user_id), memberships=memberships.all())
+
+
+def publish_account(user_id: UUID | None) -> None:
+    """Send the account to the user's devices. A pending membership's `user_id` is None."""
+    if user_id is not None:
+        publish_event(AccountUpdated(account=read_account(user_id)), [get_user_room(user_id)])
+
+
+def set_locale(user_id: UUID, locale: Locale) -> AccountOutput:
+    db.session.get_one(User, user_id).locale = locale
+    return read_account(user_id)

@@ -1,0 +1,113 @@
+"""The current state of vehicles: load, capacity and who is on duty."""
+
+from collections.abc import Iterator
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
+
+from vozi.database import db
+from vozi.errors.rides import CapacityExceededError
+from vozi.models.rides import ACTIVE_STATUSES, Ride, has_status
+from vozi.models.vehicles import DutySession, Vehicle
+from vozi.schemas.people import PersonOutput
+from vozi.schemas.vehicles import VehicleOutput, VehiclesUpdated
+from vozi.services.columns import PersonColumns, join_people, select_object
+from vozi.services.publishing.batches import Batch, Delivery
+from vozi.services.publishing.rooms import get_membership_room, list_dispatcher_rooms
+
+DEFAULT_DRIVER = PersonColumns(Vehicle.driver_membership_id)
+DUTY_DRIVER = PersonColumns(DutySession.membership_id)
+
+LOAD = select(func.coalesce(func.sum(Ride.passengers), 0)).where(has_status(*ACTIVE_STATUSES))
+LOAD_BY_VEHICLE = LOAD.where(Ride.vehicle_id == bindparam("vehicle_id"))
+
+OPEN_DUTY_SESSIONS = select(DutySession).where(DutySession.ended_at.is_(None))
+DUTY_SESSION_BY_DRIVER = OPEN_DUTY_SESSIONS.where(DutySession.membership_id == bindparam("id"))
+DUTY_SESSION_BY_VEHICLE = OPEN_DUTY_SESSIONS.where(DutySession.vehicle_id == bindparam("id"))
+
+VEHICLE_OUTPUTS = join_people(
+    select(
+        Vehicle.id,
+        Vehicle.plate,
+        Vehicle.label,
+        Vehicle.seats,
+        Vehicle.capacity_override,
+        Vehicle.capacity,
+        LOAD.where(Ride.vehicle_id == Vehicle.id).scalar_subquery().label("load"),
+        select_object("default_driver", DEFAULT_DRIVER, PersonOutput),
+        select_object("duty_driver", DUTY_DRIVER, PersonOutput),
+    )
+    .select_from(Vehicle)
+    .outerjoin(
+        DutySession, and_(DutySession.vehicle_id == Vehicle.id, DutySession.ended_at.is_(None))
+    )
+    .where(~Vehicle.archived)
+    .order_by(Vehicle.label, Vehicle.plate),
+    DEFAULT_DRIVER,
+    DUTY_DRIVER,
+)
+
+
+def read_vehicles(condition: ColumnElement[bool]) -> list[VehicleOutput]:
+    rows = db.session.execute(VEHICLE_OUTPUTS.where(condition))
+    return [VehicleOutput.model_validate(row._asdict()) for row in rows]
+
+
+def list_vehicles(event_id: UUID) -> list[VehicleOutput]:
+    return read_vehicles(Vehicle.event_id == event_id)
+
+
+def find_driver_duty_session(membership_id: UUID) -> DutySession | None:
+    return db.session.scalar(DUTY_SESSION_BY_DRIVER, {"id": membership_id})
+
+
+def find_vehicle_duty_session(vehicle_id: UUID) -> DutySession | None:
+    return db.session.scalar(DUTY_SESSION_BY_VEHICLE, {"id": vehicle_id})
+
+
+def find_driver_vehicle_id(membership_id: UUID) -> UUID | None:
+    """Return the vehicle of the driver's open duty session, else their default vehicle."""
+    if duty_session := find_driver_duty_session(membership_id):
+        return duty_session.vehicle_id
+    return db.session.scalar(
+        select(Vehicle.id)
+        .where(Vehicle.driver_membership_id == membership_id, ~Vehicle.archived)
+        .order_by(Vehicle.label)
+    )
+
+
+def find_vehicle_driver_id(vehicle: Vehicle) -> UUID | None:
+    """Return the driver of the vehicle's open duty session, else its default driver."""
+    duty_session = find_vehicle_duty_session(vehicle.id)
+    return duty_session.membership_id if duty_session else vehicle.driver_membership_id
+
+
+def count_free_seats(vehicle: Vehicle) -> int:
+    load = db.session.scalars(LOAD_BY_VEHICLE, {"vehicle_id": vehicle.id}).one()
+    return max(vehicle.capacity - load, 0)
+
+
+def check_capacity(vehicle: Vehicle, added_passenger_count: int) -> None:
+    """Refuse added load that does not fit. A change that adds none always passes."""
+    free_seat_count = count_free_seats(vehicle)
+    if added_passenger_count > free_seat_count:
+        raise CapacityExceededError(
+            vehicle_id=vehicle.id,
+            free_seat_count=free_seat_count,
+            passenger_count=added_passenger_count,
+        )
+
+
+def build_vehicle_deliveries(event_id: UUID, vehicle_ids: list[UUID]) -> Iterator[Delivery]:
+    """Send the changed vehicles to dispatchers, and each one to the driver on duty in it."""
+    vehicles = read_vehicles(Vehicle.id.in_(set(vehicle_ids)))
+    removed_ids = set(vehicle_ids) - {vehicle.id for vehicle in vehicles}
+    update = VehiclesUpdated(event_id=event_id, vehicles=vehicles, removed_ids=removed_ids)
+    yield update, list_dispatcher_rooms(event_id)
+    for vehicle in vehicles:
+        if vehicle.duty_driver is not None:
+            update = VehiclesUpdated(event_id=event_id, vehicles=[vehicle], removed_ids=[])
+            yield update, [get_membership_room(vehicle.duty_driver.membership_id)]
+
+
+vehicle_changes = Batch(build_vehicle_deliveries, interval_seconds=0.5)

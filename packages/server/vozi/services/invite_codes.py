@@ -1,0 +1,38 @@
+"""Creation and normalization of event codes and personal codes."""
+
+import re
+import secrets
+from uuid import UUID
+
+from sqlalchemy import select, union_all
+
+from vozi.database import db
+from vozi.models.events import Event
+from vozi.models.memberships import Invitation, Membership
+
+# Excludes the look-alikes 0, O, 1, I and L.
+CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+CODE_LENGTH = 8
+
+
+def generate_code() -> str:
+    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+
+
+def normalize_code(text: str) -> str:
+    """Ignore letter case, spaces and every kind of hyphen."""
+    return re.sub(r"\W", "", text).upper()
+
+
+def find_code_event_id(code: str) -> UUID | None:
+    statement = union_all(
+        select(Event.id).where(Event.invite_code == code),
+        select(Membership.event_id).join(Invitation).where(Invitation.code == code),
+    )
+    return db.session.scalar(statement)
+
+
+def create_invitation(membership: Membership) -> Invitation:
+    invitation = Invitation(code=generate_code(), membership=membership)
+    db.session.add(invitation)
+    return invitation

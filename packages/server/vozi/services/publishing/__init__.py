@@ -1,0 +1,1 @@
+"""Delivery of socket events: recipients, the emit queue and batches."""

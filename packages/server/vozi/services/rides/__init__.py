@@ -1,0 +1,1 @@
+"""Rules for requesting, assigning, driving and reading rides."""

@@ -1,0 +1,89 @@
+"""Evaluation of service hours. Comparisons use the event's wall-clock time."""
+
+from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import bindparam, select
+
+from vozi.clock import get_now
+from vozi.database import db
+from vozi.errors.rides import OutsideServiceHoursError
+from vozi.models.events import Event, ServiceHours
+from vozi.schemas.service_hours import ServiceScheduleOutput, ServiceWindowOutput
+
+EVENT_SERVICE_HOURS = (
+    select(ServiceHours.date, ServiceHours.start, ServiceHours.end)
+    .where(ServiceHours.event_id == bindparam("event_id"))
+    .order_by(ServiceHours.date, ServiceHours.start)
+)
+
+
+class Window(NamedTuple):
+    """Both ends are inclusive. Python compares datetimes of one timezone by their wall clock."""
+
+    start: datetime
+    end: datetime
+
+
+def check_service_hours(event: Event, requested_for: datetime) -> None:
+    """Refuse a time outside every window. An event without windows is unrestricted."""
+    windows = list_windows(event)
+    local_time = convert_to_local_minute(event, requested_for)
+    if not windows or any(window.start <= local_time <= window.end for window in windows):
+        return
+    remaining = drop_ended_windows(event, windows)
+    later = [window for window in remaining if window.start > local_time]
+    candidates = later or remaining
+    raise OutsideServiceHoursError(
+        requested_for=requested_for,
+        next_window=build_window_output(candidates[0]) if candidates else None,
+    )
+
+
+def read_service_schedule(event: Event) -> ServiceScheduleOutput:
+    windows = list_windows(event)
+    remaining = drop_ended_windows(event, merge_windows(windows))
+    return ServiceScheduleOutput(
+        is_restricted=bool(windows), windows=[build_window_output(window) for window in remaining]
+    )
+
+
+def list_windows(event: Event) -> list[Window]:
+    timezone = ZoneInfo(event.timezone)
+    windows = []
+    for date, start, end in db.session.execute(EVENT_SERVICE_HOURS, {"event_id": event.id}):
+        end_date = date + timedelta(days=1) if end <= start else date
+        windows.append(
+            Window(
+                datetime.combine(date, start, timezone), datetime.combine(end_date, end, timezone)
+            )
+        )
+    return windows
+
+
+def merge_windows(windows: list[Window]) -> list[Window]:
+    """Join overlapping and adjoining windows; `windows` is ordered by start."""
+    merged: list[Window] = []
+    for window in windows:
+        if merged and window.start <= merged[-1].end + timedelta(minutes=1):
+            merged[-1] = Window(merged[-1].start, max(merged[-1].end, window.end))
+        else:
+            merged.append(window)
+    return merged
+
+
+def drop_ended_windows(event: Event, windows: list[Window]) -> list[Window]:
+    now = convert_to_local_minute(event, get_now())
+    return [window for window in windows if window.end >= now]
+
+
+def convert_to_local_minute(event: Event, time: datetime) -> datetime:
+    """Drop the seconds, so that 20:00:30 is inside a window that ends at 20:00."""
+    return time.astimezone(ZoneInfo(event.timezone)).replace(second=0, microsecond=0)
+
+
+def build_window_output(window: Window) -> ServiceWindowOutput:
+    return ServiceWindowOutput(
+        starts_at=window.start.astimezone(UTC), ends_at=window.end.astimezone(UTC)
+    )
