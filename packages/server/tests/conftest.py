@@ -1,0 +1,103 @@
+"""Fixtures: one application on a migrated database, emptied before each test."""
+
+from threading import Thread
+
+import pytest
+from flask import Flask
+from sqlalchemy import text
+from werkzeug.serving import make_server
+
+from dev.app import build_dev_gateways, build_dev_settings
+from dev.databases import create_database, drop_database, get_database_url
+from dev.factories import create_event, create_member, create_on_duty_driver
+from dev.identity_provider import DevIdentityProvider, create_identity_blueprint
+from tests.support.clients import IsolatedClient
+from tests.support.times import NOW
+from vozi.app import create_app
+from vozi.database import db
+from vozi.extensions import limiter
+from vozi.models.base import Base
+from vozi.models.memberships import Role
+from vozi.services.publishing.batches import flush_socket_events
+
+
+@pytest.fixture(scope="session")
+def identity_provider():
+    """The development provider, served over HTTP so that keys are really fetched."""
+    provider_app = Flask("identity")
+    server = make_server("127.0.0.1", 0, provider_app)
+    provider = DevIdentityProvider(f"http://127.0.0.1:{server.port}")
+    provider_app.register_blueprint(create_identity_blueprint(provider))
+    Thread(target=server.serve_forever, daemon=True).start()
+    yield provider
+    server.shutdown()
+
+
+@pytest.fixture(scope="session")
+def settings(identity_provider):
+    return build_dev_settings(
+        get_database_url("_test"), "https://vozi.example.com", identity_provider.issuer
+    )
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    drop_database(settings.database_url)
+    create_database(settings.database_url)
+    app = create_app(settings, build_dev_gateways(settings))
+    app.test_client_class = IsolatedClient
+    return app
+
+
+@pytest.fixture(autouse=True)
+def gateways(app, settings):
+    app.extensions["gateways"] = build_dev_gateways(settings)
+    return app.extensions["gateways"]
+
+
+@pytest.fixture(autouse=True)
+def app_context(app, time_machine):
+    """Give the test empty tables, its own database session, and a clock stopped at NOW."""
+    time_machine.move_to(NOW, tick=False)
+    with app.app_context():
+        statements = [
+            f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)
+        ]
+        db.session.execute(text(";".join(statements)))
+        db.session.commit()
+        limiter.reset()
+        yield
+        db.session.rollback()
+        flush_socket_events()
+
+
+@pytest.fixture
+def client(app):
+    """A client without a session; `sign_in` gives one with a session."""
+    return app.test_client()
+
+
+@pytest.fixture
+def event():
+    return create_event()
+
+
+@pytest.fixture
+def rider(event):
+    return create_member(event, Role.RIDER, "Ana Kovač", phone="+385 91 555 0101")
+
+
+@pytest.fixture
+def driver(event):
+    """A driver on duty in a vehicle with 8 seats."""
+    return create_on_duty_driver(event, name="Marko Babić", phone="+385 91 555 0102")
+
+
+@pytest.fixture
+def coordinator(event):
+    return create_member(event, Role.COORDINATOR, "Ivana Horvat")
+
+
+@pytest.fixture
+def organizer(event):
+    return create_member(event, Role.ORGANIZER, "Tomislav Marić")
