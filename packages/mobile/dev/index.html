@@ -34,14 +34,18 @@
       #root {
         display: flex;
       }
-      /* A phone draws neither focus rings on inputs nor permanent scrollbars. */
+      /* A phone has no focus ring on inputs and scrims, no scrollbar and no shrinking icon. */
       input,
       textarea,
-      [tabindex='-1'] {
+      [tabindex='-1'],
+      [role='dialog'] button:empty {
         outline: none;
       }
       * {
         scrollbar-width: none;
+      }
+      svg {
+        flex-shrink: 0;
       }
       body.framed {
         display: grid;

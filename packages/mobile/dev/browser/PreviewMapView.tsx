@@ -28,6 +28,8 @@ import { MapGestureArea } from './MapGestureArea';
 import { PreviewMarker } from './PreviewMarker';
 
 const CAMERA_IDLE_DELAY_MS = 150;
+// Brings the pattern's parks and river into the area above the sheet.
+const PATTERN_ORIGIN = { x: 0, y: -70 };
 
 export function PreviewMapView({
   ref,
@@ -95,7 +97,10 @@ export function PreviewMapView({
           )
         }
       >
-        <Streets camera={camera} anchor={startRegion} />
+        <Streets
+          camera={camera}
+          anchor={getCoordinates(fittedCamera, PATTERN_ORIGIN)}
+        />
         <DottedPath camera={camera} path={path} />
         {markers.map(marker => (
           <PreviewMarker

@@ -27,7 +27,7 @@ export interface Camera {
 const MIN_WORLD_SIZE = 256 * 2 ** 2;
 const MAX_FIT_WORLD_SIZE = 256 * 2 ** 17;
 const MAX_WORLD_SIZE = 256 * 2 ** 20;
-const FIT_MARGIN = { x: 80, y: 32 };
+const FIT_MARGIN = { x: 80, y: 44 };
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the position in a world of size 1. */

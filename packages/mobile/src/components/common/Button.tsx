@@ -3,12 +3,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
-  Pressable,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { createStyles } from '../../theme/createStyles';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 const VARIANT_COLORS = {
@@ -48,17 +48,15 @@ export function Button({
   const { background, foreground } = VARIANT_COLORS[variant];
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
         styles[size],
         { backgroundColor: colors[background] },
-        pressed && styles.pressed,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -73,7 +71,7 @@ export function Button({
         {label}
       </AppText>
       {TrailingIcon && <TrailingIcon size={20} color={colors[foreground]} />}
-    </Pressable>
+    </AppPressable>
   );
 }
 
@@ -91,6 +89,5 @@ const useStyles = createStyles(({ opacities, radii, sizes, spacing }) => ({
   regular: { minHeight: sizes.button },
   large: { minHeight: sizes.driverAction },
   label: { flexShrink: 1, textAlign: 'center' },
-  pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 }));

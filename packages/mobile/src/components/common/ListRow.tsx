@@ -12,6 +12,7 @@ import { IconTile } from './IconTile';
 
 const TEXT_COLORS = {
   regular: { title: 'text', detail: 'textSecondary' },
+  disabled: { title: 'textSecondary', detail: 'textSecondary' },
   inverse: { title: 'onInverse', detail: 'onInverseSecondary' },
 } as const;
 
@@ -53,37 +54,42 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useDesignTokens();
-  const textColors = TEXT_COLORS[isOnInverse ? 'inverse' : 'regular'];
+  const state = isDisabled ? 'disabled' : 'regular';
+  const textColors = TEXT_COLORS[isOnInverse ? 'inverse' : state];
+  // A value that does not fit beside a lone title moves beneath it.
+  const canValueWrap = !!value && !subtitle && !children;
 
   const content = (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
+    <View style={styles.row}>
       {icon && <IconTile icon={icon} tone={iconTone} />}
       {leading}
-      <View style={styles.texts}>
-        <AppText
-          variant="bodyStrong"
-          color={isDanger ? 'danger' : textColors.title}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="secondary" color={textColors.detail}>
-            {subtitle}
+      <View style={[styles.body, canValueWrap && styles.wrappingBody]}>
+        <View style={canValueWrap ? styles.loneTitle : styles.texts}>
+          <AppText
+            variant="bodyStrong"
+            color={isDanger && !isDisabled ? 'danger' : textColors.title}
+          >
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="secondary" color={textColors.detail}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {!!value && (
+          <AppText
+            variant="secondary"
+            color={textColors.detail}
+            style={!canValueWrap && styles.value}
+          >
+            {value}
           </AppText>
         )}
-        {children}
       </View>
-      {!!value && (
-        <AppText
-          variant="secondary"
-          color={textColors.detail}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
       {trailing}
-      {hasChevron && (
+      {hasChevron && !isDisabled && (
         <ChevronRight size={18} color={colors[textColors.detail]} />
       )}
     </View>
@@ -103,14 +109,22 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ opacities, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 62,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
-  value: { maxWidth: '35%', textAlign: 'right' },
-  disabled: { opacity: opacities.disabled },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  wrappingBody: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  texts: { flex: 1 },
+  loneTitle: { maxWidth: '100%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 }));

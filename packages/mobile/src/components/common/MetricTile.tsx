@@ -1,9 +1,12 @@
 // A figure above its label. Tiles share the width of a MetricRow.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
 import { AppText } from './AppText';
+
+const MIN_TILE_WIDTH = 84;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface MetricTileProps {
   value: string;
@@ -20,16 +23,23 @@ export function MetricTile({
   tone = 'neutral',
 }: MetricTileProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   return (
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, styles[variant]]}
+      style={[
+        styles.tile,
+        styles[variant],
+        isNarrow && styles.narrowTile,
+        { flexBasis: MIN_TILE_WIDTH * fontScale },
+      ]}
     >
       <AppText
         variant="title"
         color={TONE_COLORS[tone].foreground}
-        style={styles.value}
+        style={isNarrow ? styles.narrowValue : styles.value}
       >
         {value}
       </AppText>
@@ -41,13 +51,12 @@ export function MetricTile({
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  // Three tiles are equally wide until one needs more room for its text.
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
+  narrowTile: { paddingLeft: spacing.sm },
   filled: {
     paddingVertical: 9,
     borderRadius: radii.button,
@@ -61,4 +70,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.card,
   },
   value: { fontSize: 20 },
+  narrowValue: { fontSize: 17 },
 }));

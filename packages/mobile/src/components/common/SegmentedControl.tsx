@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.half]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -55,7 +55,14 @@ const useStyles = createStyles(
       borderRadius: radii.field,
       backgroundColor: colors.fill,
     },
-    target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+    // With more than two segments, a long label takes width from the short ones.
+    target: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: sizes.touchTarget,
+      padding: 3,
+    },
+    half: { width: '50%' },
     segment: {
       flexGrow: 1,
       justifyContent: 'center',

@@ -19,11 +19,15 @@ export function SwitchRow({
   return (
     <Toggle
       label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       value={value}
       onChange={onChange}
       isDisabled={isDisabled}
     >
-      <ListRow {...rowProps} trailing={<ToggleTrack isOn={value} />} />
+      <ListRow
+        {...rowProps}
+        trailing={<ToggleTrack isOn={value} isDisabled={isDisabled} />}
+      />
     </Toggle>
   );
 }

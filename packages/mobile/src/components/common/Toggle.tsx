@@ -7,6 +7,7 @@ import { ToggleTrack } from './ToggleTrack';
 export interface ToggleProps {
   /** Read by screen readers. */
   label: string;
+  accessibilityHint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -16,6 +17,7 @@ export interface ToggleProps {
 
 export function Toggle({
   label,
+  accessibilityHint,
   value,
   onChange,
   isDisabled = false,
@@ -26,17 +28,17 @@ export function Toggle({
     <AppPressable
       role="switch"
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[styles.toggle, isDisabled && styles.disabled]}
+      style={styles.toggle}
     >
-      {children ?? <ToggleTrack isOn={value} />}
+      {children ?? <ToggleTrack isOn={value} isDisabled={isDisabled} />}
     </AppPressable>
   );
 }
 
-const useStyles = createStyles(({ opacities, sizes }) => ({
+const useStyles = createStyles(({ sizes }) => ({
   toggle: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  disabled: { opacity: opacities.disabled },
 }));

@@ -11,7 +11,12 @@ const THUMB_SIZE = 27;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 
-export function ToggleTrack({ isOn }: { isOn: boolean }): ReactNode {
+interface ToggleTrackProps {
+  isOn: boolean;
+  isDisabled?: boolean;
+}
+
+export function ToggleTrack({ isOn, isDisabled }: ToggleTrackProps): ReactNode {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
@@ -19,13 +24,19 @@ export function ToggleTrack({ isOn }: { isOn: boolean }): ReactNode {
     ],
   }));
   return (
-    <View style={[styles.track, isOn && styles.trackOn]}>
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        isDisabled && styles.disabled,
+      ]}
+    >
       <Animated.View style={[styles.thumb, thumbPosition]} />
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows }) => ({
+const useStyles = createStyles(({ colors, opacities, radii, shadows }) => ({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
@@ -33,6 +44,7 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     backgroundColor: colors.switchOff,
   },
   trackOn: { backgroundColor: colors.switchOn },
+  disabled: { opacity: opacities.disabled },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -129,7 +129,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     left: 0,
     right: 0,
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'none',
   },
   centered: { justifyContent: 'center' },

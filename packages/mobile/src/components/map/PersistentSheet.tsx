@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -11,7 +12,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { SheetHandle } from '../common/SheetHandle';
+import { SheetResizeHandle } from './SheetResizeHandle';
 
 const RECOVERY_DELAY_MS = 1000;
 
@@ -56,6 +57,11 @@ export function PersistentSheet({
     return () => clearTimeout(timer);
   }, []);
 
+  const renderHandle = useCallback(
+    () => <SheetResizeHandle restingIndex={initialSnapIndex} />,
+    [initialSnapIndex],
+  );
+
   const handleAnimate = (_fromIndex: number, toIndex: number) => {
     targetIndexRef.current = Math.max(toIndex, 0);
   };
@@ -72,7 +78,7 @@ export function PersistentSheet({
       accessibilityLabel={null}
       accessibilityRole={null}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={renderHandle}
       onAnimate={handleAnimate}
     >
       {children}

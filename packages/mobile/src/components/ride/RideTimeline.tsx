@@ -18,7 +18,9 @@ export function RideTimeline({ steps }: { steps: TimelineStep[] }): ReactNode {
 
   const getLineStyle = (targetState: TimelineStepState | undefined) =>
     targetState &&
-    (targetState === 'upcoming' ? styles.upcomingLine : styles.reachedLine);
+    (targetState === 'done' || targetState === 'current'
+      ? styles.reachedLine
+      : styles.mutedLine);
 
   return (
     <View role="list">
@@ -64,6 +66,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   line: { flex: 1, width: 2 },
   reachedLine: { backgroundColor: colors.primary },
-  upcomingLine: { backgroundColor: colors.border },
+  mutedLine: { backgroundColor: colors.border },
   label: { flex: 1, paddingVertical: 6, fontSize: 15 },
 }));

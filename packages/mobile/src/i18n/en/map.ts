@@ -1,5 +1,6 @@
 export const map = {
   offline: 'Map may be out of date',
+  resizeSheet: 'Expand or collapse the panel',
   unavailable: 'Map unavailable',
   unavailableHint: 'Everything else works as usual.',
 };
