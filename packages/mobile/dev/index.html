@@ -47,6 +47,11 @@
       svg {
         flex-shrink: 0;
       }
+      /* A phone keeps a covered screen laid out. At size 0, sheets collapse and lists mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       body.framed {
         display: grid;
         place-items: center;

@@ -79,12 +79,7 @@ export function PreviewMapView({
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden screen reports a size of 0.
-        if (layout.height > 0) {
-          setSize(layout);
-        }
-      }}
+      onLayout={event => setSize(event.nativeEvent.layout)}
     >
       <MapGestureArea
         onTap={point => onPress?.(getCoordinates(camera, point))}
