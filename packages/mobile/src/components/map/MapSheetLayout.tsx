@@ -50,7 +50,7 @@ export function MapSheetLayout({
   );
 
   const handleMapHeightChange = (height: number) => {
-    // A screen that another one covers can report a height of 0.
+    // The sheet throws on a snap point that is not positive.
     if (height > controlsHeight) {
       setMapHeight(height);
     }
