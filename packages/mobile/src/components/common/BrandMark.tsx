@@ -9,14 +9,14 @@ export function BrandMark({ size = 48 }: { size?: number }): ReactNode {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
       <Rect width={48} height={48} rx={12} fill={colors.brand} />
       <Path
-        d="M14.5 16.5 23.5 34 29 23.5"
+        d="M15 17 24 33 29.2 23.6"
         fill="none"
         stroke={colors.onBrand}
         strokeWidth={4.5}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Circle cx={33} cy={16.5} r={3.2} fill={colors.onBrand} />
+      <Circle cx={33} cy={17} r={3.3} fill={colors.onBrand} />
     </Svg>
   );
 }

@@ -1,5 +1,6 @@
 // One choice in an OptionSheet.
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -44,7 +45,13 @@ export function OptionRow({
         icon={icon}
         iconTone={isSelected ? 'primary' : 'neutral'}
         isDisabled={isDisabled}
-        trailing={isSelected && <Check size={22} color={colors.primary} />}
+        trailing={
+          isSelected ? (
+            <Check size={22} color={colors.primary} />
+          ) : (
+            isDisabled && <Ban size={20} color={colors.textSecondary} />
+          )
+        }
       />
     </AppPressable>
   );
