@@ -4,9 +4,10 @@ import logging
 from collections.abc import Callable
 from inspect import iscoroutinefunction
 
+import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, Engine, ExceptionContext, event, make_url
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +21,19 @@ db = SQLAlchemy(
     },
     session_options={"expire_on_commit": False},
 )
+
+
+@event.listens_for(Engine, "handle_error")
+def redact_database_error(context: ExceptionContext) -> None:
+    """PostgreSQL quotes the rejected values in these errors, and logs must not contain them."""
+    error = context.original_exception
+    if isinstance(error, psycopg.IntegrityError | psycopg.DataError):
+        error.args = (
+            f"SQLSTATE {error.sqlstate}: table={error.diag.table_name}, "
+            f"column={error.diag.column_name}, constraint={error.diag.constraint_name}",
+        )
+        if context.sqlalchemy_exception is not None:
+            context.sqlalchemy_exception.args = error.args
 
 
 def build_engine_url(database_url: str) -> URL:
