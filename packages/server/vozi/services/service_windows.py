@@ -1,4 +1,4 @@
-"""Evaluation of service hours. Comparisons use the event's wall-clock time."""
+"""Evaluation of service hours, which are stored in the event's wall-clock time."""
 
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
@@ -12,6 +12,8 @@ from vozi.errors.rides import OutsideServiceHoursError
 from vozi.models.events import Event, ServiceHours
 from vozi.schemas.service_hours import ServiceScheduleOutput, ServiceWindowOutput
 
+MINUTE = timedelta(minutes=1)
+
 EVENT_SERVICE_HOURS = (
     select(ServiceHours.date, ServiceHours.start, ServiceHours.end)
     .where(ServiceHours.event_id == bindparam("event_id"))
@@ -20,7 +22,7 @@ EVENT_SERVICE_HOURS = (
 
 
 class Window(NamedTuple):
-    """Both ends are inclusive. Python compares datetimes of one timezone by their wall clock."""
+    """Both ends are inclusive, and in UTC."""
 
     start: datetime
     end: datetime
@@ -29,11 +31,11 @@ class Window(NamedTuple):
 def check_service_hours(event: Event, requested_for: datetime) -> None:
     """Refuse a time outside every window. An event without windows is unrestricted."""
     windows = list_windows(event)
-    local_time = convert_to_local_minute(event, requested_for)
-    if not windows or any(window.start <= local_time <= window.end for window in windows):
+    minute = truncate_to_minute(requested_for)
+    if not windows or any(window.start <= minute <= window.end for window in windows):
         return
-    remaining = drop_ended_windows(event, windows)
-    later = [window for window in remaining if window.start > local_time]
+    remaining = drop_ended_windows(windows)
+    later = [window for window in remaining if window.start > minute]
     candidates = later or remaining
     raise OutsideServiceHoursError(
         requested_for=requested_for,
@@ -43,7 +45,7 @@ def check_service_hours(event: Event, requested_for: datetime) -> None:
 
 def read_service_schedule(event: Event) -> ServiceScheduleOutput:
     windows = list_windows(event)
-    remaining = drop_ended_windows(event, merge_windows(windows))
+    remaining = drop_ended_windows(merge_windows(windows))
     return ServiceScheduleOutput(
         is_restricted=bool(windows), windows=[build_window_output(window) for window in remaining]
     )
@@ -54,36 +56,40 @@ def list_windows(event: Event) -> list[Window]:
     windows = []
     for date, start, end in db.session.execute(EVENT_SERVICE_HOURS, {"event_id": event.id}):
         end_date = date + timedelta(days=1) if end <= start else date
-        windows.append(
-            Window(
-                datetime.combine(date, start, timezone), datetime.combine(end_date, end, timezone)
-            )
-        )
+        local_start = datetime.combine(date, start, timezone)
+        # When the clocks go back, a window lasts until the second occurrence of its end time.
+        local_end = datetime.combine(end_date, end, timezone).replace(fold=1)
+        windows.append(Window(resolve_local_time(local_start), resolve_local_time(local_end)))
     return windows
+
+
+def resolve_local_time(local_time: datetime) -> datetime:
+    """Convert to UTC. A time that the clocks skip becomes the first minute that exists."""
+    while local_time.astimezone(UTC).astimezone(local_time.tzinfo) != local_time:
+        local_time += MINUTE
+    return local_time.astimezone(UTC)
 
 
 def merge_windows(windows: list[Window]) -> list[Window]:
     """Join overlapping and adjoining windows; `windows` is ordered by start."""
     merged: list[Window] = []
     for window in windows:
-        if merged and window.start <= merged[-1].end + timedelta(minutes=1):
+        if merged and window.start <= merged[-1].end + MINUTE:
             merged[-1] = Window(merged[-1].start, max(merged[-1].end, window.end))
         else:
             merged.append(window)
     return merged
 
 
-def drop_ended_windows(event: Event, windows: list[Window]) -> list[Window]:
-    now = convert_to_local_minute(event, get_now())
+def drop_ended_windows(windows: list[Window]) -> list[Window]:
+    now = truncate_to_minute(get_now())
     return [window for window in windows if window.end >= now]
 
 
-def convert_to_local_minute(event: Event, time: datetime) -> datetime:
+def truncate_to_minute(time: datetime) -> datetime:
     """Drop the seconds, so that 20:00:30 is inside a window that ends at 20:00."""
-    return time.astimezone(ZoneInfo(event.timezone)).replace(second=0, microsecond=0)
+    return time.replace(second=0, microsecond=0)
 
 
 def build_window_output(window: Window) -> ServiceWindowOutput:
-    return ServiceWindowOutput(
-        starts_at=window.start.astimezone(UTC), ends_at=window.end.astimezone(UTC)
-    )
+    return ServiceWindowOutput(starts_at=window.start, ends_at=window.end)
