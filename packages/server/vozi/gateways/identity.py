@@ -56,7 +56,7 @@ class OidcIdentityGateway:
         # Apple sends email_verified as a string.
         is_email_verified = claims.get("email_verified") in (True, "true")
         return Identity(
-            issuer=claims["iss"],
+            issuer=normalize_issuer(claims["iss"]),
             subject=claims["sub"],
             name=claims.get("name"),
             verified_email=claims.get("email") if is_email_verified else None,
@@ -66,10 +66,11 @@ class OidcIdentityGateway:
         issuer = pyjwt.decode(id_token, options={"verify_signature": False}).get("iss", "")
         if issuer not in self._issuers:
             raise InvalidIdTokenError(reason="unknown_issuer")
-        token = self._verify_signature(id_token, issuer)
+        token = self._verify_signature(id_token, normalize_issuer(issuer))
         options: dict[str, Any] = {
             "iss": {"essential": True, "value": issuer},
             "aud": {"essential": True, "values": self._audiences},
+            "sub": {"essential": True, "allow_blank": False},
         }
         claims = CodeIDToken(token.claims, token.header, options, {"nonce": nonce})
         claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
@@ -92,11 +93,16 @@ class OidcIdentityGateway:
         return key_set
 
 
+def normalize_issuer(issuer: str) -> str:
+    """Google's tokens name the same issuer with or without its scheme."""
+    return issuer if "://" in issuer else f"https://{issuer}"
+
+
 def fetch_key_set(issuer: str) -> KeySet:
     try:
         configuration = fetch_json(f"{issuer.rstrip('/')}/.well-known/openid-configuration")
         return KeySet.import_key_set(fetch_json(configuration["jwks_uri"]))
-    except (requests.RequestException, KeyError) as error:
+    except (requests.RequestException, JoseError, KeyError, TypeError, ValueError) as error:
         logger.error("Cannot fetch the key set of issuer %s: %r", issuer, error)
         raise ServiceUnavailableError from error
 
