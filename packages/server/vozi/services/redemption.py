@@ -59,7 +59,7 @@ def redeem_invitation(code: str, user: User, existing: Membership | None) -> Mem
     invited = invitation.membership
     if invited is existing:
         return invited
-    if invitation.redeemed_at is not None:
+    if invitation.redeemed_at is not None or invited.user_id is not None:
         raise CodeAlreadyUsedError
     if not invited.active:
         raise NoAccessError(event_id=invited.event_id)
