@@ -434,6 +434,7 @@ def upgrade() -> None:
                 "assign",
                 "reassign",
                 "unassign",
+                "flag_for_reassignment",
                 "pick_up",
                 "arrive",
                 "no_show",

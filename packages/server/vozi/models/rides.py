@@ -45,6 +45,8 @@ class RideAction(StrEnum):
     ASSIGN = auto()
     REASSIGN = auto()
     UNASSIGN = auto()
+    # The driver of a picked_up ride was deactivated.
+    FLAG_FOR_REASSIGNMENT = auto()
     PICK_UP = auto()
     ARRIVE = auto()
     NO_SHOW = auto()

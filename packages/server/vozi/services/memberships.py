@@ -10,7 +10,7 @@ from vozi.models.vehicles import Vehicle
 from vozi.services.accounts import publish_account
 from vozi.services.duty import close_duty_session
 from vozi.services.fleet import find_driver_duty_session, vehicle_changes
-from vozi.services.rides.changes import RideChange
+from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
 from vozi.services.rides.lookup import find_open_ride, list_driver_rides
 from vozi.services.rides.transitions import apply_status
 
@@ -46,6 +46,9 @@ def revoke_access(actor: Membership | None, membership: Membership) -> None:
     for ride in list_driver_rides(membership):
         if ride.status is RideStatus.ASSIGNED:
             apply_status(ride, RideStatus.REQUESTED, RideChange(RideAction.UNASSIGN, actor))
+        else:
+            change = RideChange(RideAction.FLAG_FOR_REASSIGNMENT, actor)
+            record_change(ride, RideSnapshot.from_ride(ride), change)
     own_ride = find_open_ride(membership)
     if own_ride is not None and own_ride.status is not RideStatus.PICKED_UP:
         apply_status(own_ride, RideStatus.CANCELLED, RideChange(RideAction.CANCEL, actor))
