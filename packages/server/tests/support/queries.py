@@ -1,0 +1,13 @@
+"""Counts the SQL statements of a request."""
+
+from unittest.mock import patch
+
+from vozi.database import db
+
+
+def count_queries(client, path):
+    dialect = db.engine.dialect
+    with patch.object(dialect, "do_execute", wraps=dialect.do_execute) as execute:
+        response = client.get(path)
+    assert response.status_code == 200
+    return execute.call_count
