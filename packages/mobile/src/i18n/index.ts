@@ -31,3 +31,7 @@ export function applyLanguage(language: Language): void {
 }
 
 export { i18next };
+
+export function getLanguage(): Language {
+  return i18next.language as Language;
+}

@@ -1,1 +1,4 @@
-export const offline = {};
+export const offline = {
+  changesPending: 'Offline — Änderungen ausstehend',
+  lastKnownData: 'Offline — gespeicherte Daten',
+};

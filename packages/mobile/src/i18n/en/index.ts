@@ -5,6 +5,7 @@ import { common } from './common';
 import { device } from './device';
 import { dispatch, dispatchErrors } from './dispatch';
 import { driver, driverErrors } from './driver';
+import { forms } from './forms';
 import { imports, importsErrors } from './imports';
 import { location } from './location';
 import { map } from './map';
@@ -12,6 +13,7 @@ import { notifications } from './notifications';
 import { offline } from './offline';
 import { organizer, organizerErrors } from './organizer';
 import { participants, participantsErrors } from './participants';
+import { people } from './people';
 import { report } from './report';
 import { ride, rideErrors } from './ride';
 import { rider } from './rider';
@@ -27,6 +29,7 @@ export const en = {
   device,
   dispatch,
   driver,
+  forms,
   imports,
   location,
   map,
@@ -34,6 +37,7 @@ export const en = {
   offline,
   organizer,
   participants,
+  people,
   report,
   ride,
   rider,

@@ -1,1 +1,4 @@
-export const offline = {};
+export const offline = {
+  changesPending: 'Offline — changes pending',
+  lastKnownData: 'Offline — showing saved data',
+};

@@ -1,1 +1,4 @@
-export const offline = {};
+export const offline = {
+  changesPending: 'Izvan mreže — promjene na čekanju',
+  lastKnownData: 'Izvan mreže — spremljeni podaci',
+};

@@ -1,0 +1,11 @@
+export const people = {
+  greeting: 'Hi, {{name}}',
+  greetingWithoutName: 'Welcome',
+  unnamed: 'Unnamed participant',
+  roles: {
+    rider: 'Rider',
+    driver: 'Driver',
+    coordinator: 'Coordinator',
+    organizer: 'Organizer',
+  },
+};

@@ -1,0 +1,8 @@
+export const forms = {
+  save: 'Spremi',
+  discard: 'Odbaci promjene',
+  discardTitle: 'Izaći bez spremanja?',
+  discardBody: 'Ono što ste ovdje unijeli bit će izgubljeno.',
+  keepEditing: 'Nastavi uređivati',
+  needsConnection: 'Za ovo je potrebna veza. Vaš unos ostaje ovdje.',
+};

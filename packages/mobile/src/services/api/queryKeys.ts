@@ -1,0 +1,20 @@
+// Query keys. A key is a prefix of the keys of everything that belongs to it.
+
+export function getAccountKey(): readonly unknown[] {
+  return ['account'];
+}
+
+/** `segments` name a resource of the event and its parameters, as in `'stops'`. */
+export function getEventKey(
+  eventId: string,
+  ...segments: unknown[]
+): readonly unknown[] {
+  return ['events', eventId, ...segments];
+}
+
+export function getRideKey(
+  rideId: string,
+  ...segments: unknown[]
+): readonly unknown[] {
+  return ['rides', rideId, ...segments];
+}
