@@ -1,0 +1,19 @@
+// The settings stack, which is available with and without an event.
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { AccountSettingsScreen } from '../screens/settings/AccountSettingsScreen';
+import { STACK_OPTIONS } from './stackOptions';
+
+export type SettingsStackParams = {
+  AccountSettings: undefined;
+};
+
+const Stack = createNativeStackNavigator<SettingsStackParams>();
+
+export function SettingsNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+// Options that every stack shares. Screens draw their own headers.
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+};
