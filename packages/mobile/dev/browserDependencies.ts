@@ -10,10 +10,9 @@ import { browserShareSheet } from './browser/browserShareSheet';
 import { PreviewDateTimePicker } from './browser/PreviewDateTimePicker';
 import { PreviewMapView } from './browser/PreviewMapView';
 
-export function createBrowserDependencies({
-  apiUrl,
-  identityProvider,
-}: Pick<Dependencies, 'apiUrl' | 'identityProvider'>): Dependencies {
+export function createBrowserDependencies(
+  apiUrl: string,
+): Omit<Dependencies, 'identityProvider'> {
   return {
     apiUrl,
     appVersion: version,
@@ -22,7 +21,6 @@ export function createBrowserDependencies({
     DateTimePicker: PreviewDateTimePicker,
     filePicker: browserFilePicker,
     geolocation: browserGeolocation,
-    identityProvider,
     links: browserLinks,
     notifications: browserNotifications,
     secureStorage: browserSecureStorage,
