@@ -34,6 +34,7 @@ function buildBundle(platform, bundlePath) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${path.dirname(bundlePath)}`,
     ],
     { cwd: MOBILE_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
   );
