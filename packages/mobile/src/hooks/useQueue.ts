@@ -20,3 +20,8 @@ export function useQueueRideAction(): (
   return (ride, action) =>
     void queue.addOperation({ type: 'ride', action, ride });
 }
+
+export function useRemoveQueueItem(): (clientId: string) => void {
+  const { queue } = useUserServices();
+  return clientId => void queue.removeItem(clientId);
+}

@@ -22,6 +22,7 @@ const NOTICE_TONES = {
 };
 
 interface NoticeProps {
+  title?: string;
   message: string;
   tone?: keyof typeof NOTICE_TONES;
   icon?: LucideIcon;
@@ -31,6 +32,7 @@ interface NoticeProps {
 }
 
 export function Notice({
+  title,
   message,
   tone = 'info',
   icon,
@@ -44,7 +46,7 @@ export function Notice({
   const Icon = icon ?? defaultIcon;
   const isError = tone === 'danger';
   const isInline = actionPlacement === 'inline';
-  useScreenReaderMessage(isError ? message : null);
+  useScreenReaderMessage(isError ? [title, message].join(' ').trim() : null);
 
   return (
     <View
@@ -54,11 +56,16 @@ export function Notice({
       <Icon size={19} color={colors[foreground]} />
       <View style={[styles.body, isInline && styles.inlineBody]}>
         <AppText
-          variant="secondaryMedium"
+          variant={title ? 'secondary' : 'secondaryMedium'}
           color={foreground}
           numberOfLines={numberOfLines}
           style={isInline && styles.inlineMessage}
         >
+          {!!title && (
+            <AppText variant="secondaryStrong" color={foreground}>
+              {`${title}\n`}
+            </AppText>
+          )}
           {message}
         </AppText>
         {action && (

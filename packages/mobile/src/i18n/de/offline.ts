@@ -1,4 +1,15 @@
 export const offline = {
   changesPending: 'Offline — Änderungen ausstehend',
   lastKnownData: 'Offline — gespeicherte Daten',
+  blocked:
+    'Das Senden schlägt immer wieder fehl und hält Ihre späteren Änderungen auf.',
+  discard: 'Verwerfen',
+  failedMessage: 'Eine Chatnachricht wurde nicht gesendet.',
+  failedActions: {
+    claim: 'Übernahme fehlgeschlagen: {{route}}',
+    'pick-up': 'Abholung nicht gespeichert: {{route}}',
+    arrive: 'Ankunft nicht gespeichert: {{route}}',
+    'no-show': '„Nicht erschienen“ nicht gespeichert: {{route}}',
+    cancel: 'Stornierung fehlgeschlagen: {{route}}',
+  },
 };

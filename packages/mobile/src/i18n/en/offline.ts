@@ -1,4 +1,14 @@
 export const offline = {
   changesPending: 'Offline — changes pending',
   lastKnownData: 'Offline — showing saved data',
+  blocked: 'This keeps failing and holds up your later changes.',
+  discard: 'Discard',
+  failedMessage: 'A chat message wasn’t sent.',
+  failedActions: {
+    claim: 'Claim failed: {{route}}',
+    'pick-up': 'Pickup not saved: {{route}}',
+    arrive: 'Arrival not saved: {{route}}',
+    'no-show': 'No-show not saved: {{route}}',
+    cancel: 'Cancellation failed: {{route}}',
+  },
 };

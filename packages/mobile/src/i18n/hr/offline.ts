@@ -1,4 +1,14 @@
 export const offline = {
   changesPending: 'Izvan mreže — promjene na čekanju',
   lastKnownData: 'Izvan mreže — spremljeni podaci',
+  blocked: 'Slanje stalno ne uspijeva i zadržava Vaše kasnije promjene.',
+  discard: 'Odbaci',
+  failedMessage: 'Poruka iz razgovora nije poslana.',
+  failedActions: {
+    claim: 'Prihvaćanje nije uspjelo: {{route}}',
+    'pick-up': 'Preuzimanje putnika nije spremljeno: {{route}}',
+    arrive: 'Dolazak nije spremljen: {{route}}',
+    'no-show': 'Nedolazak nije spremljen: {{route}}',
+    cancel: 'Otkazivanje nije uspjelo: {{route}}',
+  },
 };

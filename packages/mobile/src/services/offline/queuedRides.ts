@@ -12,6 +12,17 @@ function listPendingRideItems(items: QueueItem[]): QueueItem<RideOperation>[] {
   return items.filter(isPendingItem).filter(isRideItem);
 }
 
+/** Without `rideId`, lists the refused actions of every ride. */
+export function listRefusedRideItems(
+  items: QueueItem[],
+  rideId?: string,
+): QueueItem<RideOperation>[] {
+  return items
+    .filter(isRideItem)
+    .filter(item => !isPendingItem(item))
+    .filter(item => rideId === undefined || item.operation.ride.id === rideId);
+}
+
 export function hasQueuedAction(items: QueueItem[], rideId: string): boolean {
   return listPendingRideItems(items).some(
     item => item.operation.ride.id === rideId,

@@ -1,0 +1,53 @@
+// Ride actions that the server refused, and the item that blocks the queue, until the user removes them.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/common/Notice';
+import { formatRoute } from '../../helpers/rides';
+import { useQueueItems, useRemoveQueueItem } from '../../hooks/useQueue';
+import { describeErrorBody } from '../../services/api/errorMessages';
+import {
+  isDiscardableItem,
+  isRideItem,
+  type QueueItem,
+} from '../../services/offline/queueItems';
+import { listRefusedRideItems } from '../../services/offline/queuedRides';
+
+interface QueueFailureNoticesProps {
+  /** Limits the refusals to one ride. A blocking item delays every ride, so it always shows. */
+  rideId?: string;
+}
+
+export function QueueFailureNotices({
+  rideId,
+}: QueueFailureNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const items = useQueueItems();
+  const removeItem = useRemoveQueueItem();
+
+  function describeItem(item: QueueItem): string {
+    return isRideItem(item)
+      ? t(`offline.failedActions.${item.operation.action}`, {
+          route: formatRoute(item.operation.ride),
+        })
+      : t('offline.failedMessage');
+  }
+
+  return [
+    ...items.filter(isDiscardableItem),
+    ...listRefusedRideItems(items, rideId),
+  ].map(item => (
+    <Notice
+      key={item.clientId}
+      tone={item.refusal ? 'danger' : 'warning'}
+      title={
+        item.refusal ? describeErrorBody(item.refusal) : t('offline.blocked')
+      }
+      message={describeItem(item)}
+      actionPlacement="beneath"
+      action={{
+        label: t(item.refusal ? 'common.dismiss' : 'offline.discard'),
+        onPress: () => removeItem(item.clientId),
+      }}
+    />
+  ));
+}
