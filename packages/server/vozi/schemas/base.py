@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, ClassVar
 
+from email_validator import validate_email
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
@@ -39,9 +40,22 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def normalize_email(address: str) -> str:
+    """Check the syntax only. Flask-Mail cannot send to a local part that is not ASCII."""
+    return validate_email(address, check_deliverability=False, allow_smtputf8=False).normalized
+
+
 # PostgreSQL cannot store NUL.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, Field(min_length=1, max_length=120)]
+Email = Annotated[Text, Field(max_length=254), AfterValidator(normalize_email)]
+# 5 to 20 digits, an optional leading plus, and the separators that people write.
+Phone = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, max_length=40, pattern=r"^\(?\+?([\s()/.–-]*[0-9]){5,20}\)?$"
+    ),
+]
 SeatCount = Annotated[int, Field(ge=1, le=MAX_SEATS)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
