@@ -1,14 +1,20 @@
 """The application with development stand-ins and routes."""
 
+from pathlib import Path
+
 from flask import Flask
 from flask_cors import CORS
 
 from dev import scenarios
+from dev.databases import SERVER_DIRECTORY
 from dev.identity_provider import AUDIENCE, DevIdentityProvider, create_identity_blueprint
+from dev.storage import LocalStorageGateway
 from vozi.app import create_app
 from vozi.gateways import Gateways
 from vozi.gateways.identity import OidcIdentityGateway
 from vozi.settings import Settings
+
+DATA_DIRECTORY = SERVER_DIRECTORY / ".dev-data"
 
 
 def build_dev_settings(database_url: str, public_url: str, issuer: str) -> Settings:
@@ -23,9 +29,10 @@ def build_dev_settings(database_url: str, public_url: str, issuer: str) -> Setti
     )
 
 
-def build_dev_gateways(settings: Settings) -> Gateways:
+def build_dev_gateways(settings: Settings, data_directory: Path) -> Gateways:
     return Gateways(
         identity=OidcIdentityGateway(settings.oidc_issuers, settings.oidc_audiences),
+        storage=LocalStorageGateway(data_directory / "files"),
     )
 
 
@@ -33,7 +40,7 @@ def create_dev_app(database_url: str, port: int) -> Flask:
     base_url = f"http://127.0.0.1:{port}"
     provider = DevIdentityProvider(base_url)
     settings = build_dev_settings(database_url, base_url, provider.issuer)
-    app = create_app(settings, build_dev_gateways(settings))
+    app = create_app(settings, build_dev_gateways(settings, DATA_DIRECTORY))
     app.register_blueprint(create_identity_blueprint(provider))
     app.register_blueprint(scenarios.blueprint)
     # The browser preview is served from another port.

@@ -41,17 +41,17 @@ def settings(identity_provider):
 
 
 @pytest.fixture(scope="session")
-def app(settings):
+def app(settings, tmp_path_factory):
     drop_database(settings.database_url)
     create_database(settings.database_url)
-    app = create_app(settings, build_dev_gateways(settings))
+    app = create_app(settings, build_dev_gateways(settings, tmp_path_factory.mktemp("data")))
     app.test_client_class = IsolatedClient
     return app
 
 
 @pytest.fixture(autouse=True)
-def gateways(app, settings):
-    app.extensions["gateways"] = build_dev_gateways(settings)
+def gateways(app, settings, tmp_path):
+    app.extensions["gateways"] = build_dev_gateways(settings, tmp_path)
     return app.extensions["gateways"]
 
 

@@ -49,6 +49,11 @@ def register_database(app: Flask, database_url: str) -> None:
     ]
 
 
+def release_connection() -> None:
+    """Return the connection to the pool before slow I/O. Call it before any change is made."""
+    db.session.commit()
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer `callback` until `commit_transaction`; a failed request never runs it."""
     db.session.info.setdefault("after_commit", []).append(callback)

@@ -20,5 +20,17 @@ class Settings(BaseSettings):
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
 
 
+class S3Settings(BaseSettings):
+    """The production bucket. These variables start with S3_."""
+
+    model_config = SettingsConfigDict(env_prefix="S3_", hide_input_in_errors=True)
+
+    endpoint_url: str
+    region: str = "us-east-1"
+    bucket: str
+    access_key_id: str
+    secret_access_key: SecretStr
+
+
 def get_settings() -> Settings:
     return cast(Settings, current_app.extensions["settings"])

@@ -1,7 +1,7 @@
 // Stands in for the document and photo pickers with a file input.
-import type { FilePicker, PickedFile } from '../../src/adapters/dependencies';
+import type { FilePicker, PickedImage } from '../../src/adapters/dependencies';
 
-function pickFile(acceptedTypes: string): Promise<PickedFile | null> {
+function pickFile(acceptedTypes: string): Promise<PickedImage | null> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = acceptedTypes;
@@ -9,7 +9,14 @@ function pickFile(acceptedTypes: string): Promise<PickedFile | null> {
     input.onchange = () => {
       const file = input.files?.[0];
       resolve(
-        file ? { name: file.name, sizeBytes: file.size, formPart: file } : null,
+        file
+          ? {
+              name: file.name,
+              sizeBytes: file.size,
+              formPart: file,
+              uri: URL.createObjectURL(file),
+            }
+          : null,
       );
     };
     input.oncancel = () => resolve(null);

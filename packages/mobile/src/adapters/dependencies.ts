@@ -123,10 +123,15 @@ export interface PickedFile {
   formPart: Blob | { uri: string; name: string; type: string };
 }
 
+export interface PickedImage extends PickedFile {
+  /** Shows the image before it is uploaded. */
+  uri: string;
+}
+
 /** Each function resolves to null when the user cancels. */
 export interface FilePicker {
   pickDocument: () => Promise<PickedFile | null>;
-  pickImage: () => Promise<PickedFile | null>;
+  pickImage: () => Promise<PickedImage | null>;
 }
 
 export interface ShareSheet {

@@ -190,6 +190,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column("is_processed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("user_id IS NULL OR stop_id IS NULL", name=op.f("ck_photos_one_owner")),
+        sa.ForeignKeyConstraint(
+            ["stop_id"], ["stops.id"], name=op.f("fk_photos_stop_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_photos_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_stop_id"), "photos", ["stop_id"], unique=False)
+    op.create_index(op.f("ix_photos_user_id"), "photos", ["user_id"], unique=False)
+    op.create_table(
         "vehicles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -516,6 +533,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_vehicles_event_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_driver_membership_id"), table_name="vehicles")
     op.drop_table("vehicles")
+    op.drop_index(op.f("ix_photos_user_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_stop_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
     op.drop_table("matches")
     op.drop_index(op.f("ix_invitations_membership_id"), table_name="invitations")

@@ -6,11 +6,13 @@ from typing import cast
 from flask import current_app
 
 from vozi.gateways.identity import IdentityGateway
+from vozi.gateways.storage import StorageGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     identity: IdentityGateway
+    storage: StorageGateway
 
 
 def get_gateways() -> Gateways:

@@ -14,6 +14,10 @@ from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.rooms import get_user_room
 
 
+def get_user(user_id: UUID) -> User:
+    return db.session.get_one(User, user_id)
+
+
 def read_account(user_id: UUID) -> AccountOutput:
     memberships = db.session.scalars(
         select(Membership)
@@ -22,7 +26,7 @@ def read_account(user_id: UUID) -> AccountOutput:
         .where(Membership.user_id == user_id)
         .order_by(Event.start_date, Event.name)
     )
-    return AccountOutput(user=db.session.get_one(User, user_id), memberships=memberships.all())
+    return AccountOutput(user=get_user(user_id), memberships=memberships.all())
 
 
 def publish_account(user_id: UUID | None) -> None:
@@ -32,5 +36,5 @@ def publish_account(user_id: UUID | None) -> None:
 
 
 def set_locale(user_id: UUID, locale: Locale) -> AccountOutput:
-    db.session.get_one(User, user_id).locale = locale
+    get_user(user_id).locale = locale
     return read_account(user_id)

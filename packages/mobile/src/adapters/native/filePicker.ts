@@ -7,7 +7,7 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import type { FilePicker, PickedFile } from '../dependencies';
+import type { FilePicker, PickedFile, PickedImage } from '../dependencies';
 
 const MAXIMUM_IMAGE_SIZE_PX = 1600;
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
@@ -43,7 +43,7 @@ async function pickDocument(): Promise<PickedFile | null> {
   }
 }
 
-async function pickImage(): Promise<PickedFile | null> {
+async function pickImage(): Promise<PickedImage | null> {
   const { assets, didCancel, errorCode } = await launchImageLibrary({
     mediaType: 'photo',
     assetRepresentationMode: 'compatible',
@@ -64,6 +64,7 @@ async function pickImage(): Promise<PickedFile | null> {
   const name = `photo.${format}`;
   return {
     name,
+    uri: asset.uri,
     sizeBytes: asset.fileSize ?? null,
     formPart: { uri: asset.uri, name, type: `image/${format}` },
   };

@@ -14,6 +14,7 @@ import { offline } from './offline';
 import { organizer, organizerErrors } from './organizer';
 import { participants, participantsErrors } from './participants';
 import { people } from './people';
+import { photos, photosErrors } from './photos';
 import { report } from './report';
 import { ride, rideErrors } from './ride';
 import { rider } from './rider';
@@ -38,6 +39,7 @@ export const de = {
   organizer,
   participants,
   people,
+  photos,
   report,
   ride,
   rider,
@@ -53,6 +55,7 @@ export const de = {
     ...importsErrors,
     ...organizerErrors,
     ...participantsErrors,
+    ...photosErrors,
     ...rideErrors,
     ...settingsErrors,
     ...requestErrors,

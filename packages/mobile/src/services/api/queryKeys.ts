@@ -18,3 +18,7 @@ export function getRideKey(
 ): readonly unknown[] {
   return ['rides', rideId, ...segments];
 }
+
+export function getPhotoKey(photoId: string): readonly unknown[] {
+  return ['photos', photoId];
+}

@@ -1,0 +1,29 @@
+"""Erases a participant's personal data from an event. The membership and its rides stay."""
+
+from sqlalchemy import delete, update
+
+from vozi.database import db
+from vozi.models.memberships import Invitation, Membership
+from vozi.models.messages import Message
+from vozi.models.pings import LocationPing
+from vozi.models.rides import Ride
+from vozi.services.memberships import revoke_access
+
+
+def erase_membership(actor: Membership | None, membership: Membership) -> None:
+    """Anonymise and deactivate `membership`. The caller holds the event lock.
+
+    `actor` is None for a scheduled job.
+    """
+    membership.name = membership.email = membership.phone = None
+    membership.groups = []
+    membership.user = None
+    for statement in (
+        delete(Invitation).filter_by(membership_id=membership.id),
+        delete(LocationPing).filter_by(membership_id=membership.id),
+        update(Message).filter_by(sender_membership_id=membership.id).values(body=""),
+        update(Ride).filter_by(rider_membership_id=membership.id).values(note=""),
+    ):
+        db.session.execute(statement)
+    # This comes last, so that the socket events that it publishes carry no personal data.
+    revoke_access(actor, membership)
