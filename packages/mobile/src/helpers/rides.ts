@@ -17,6 +17,10 @@ export function isOpenRide(ride: RideReference): boolean {
   return OPEN_STATUSES.includes(ride.status);
 }
 
+export function isAwaitingPickup(ride: RideReference): boolean {
+  return ride.status === 'requested' || ride.status === 'assigned';
+}
+
 export function compareByRequestedTime(first: Ride, second: Ride): number {
   return Date.parse(first.requestedFor) - Date.parse(second.requestedFor);
 }

@@ -68,6 +68,7 @@ export function useFinishedRides(
   date?: string,
 ): UseInfiniteQueryResult<Ride[]> {
   const { api, eventId, path } = useEventServices();
+  const { role } = useMembership();
   return useInfiniteQuery({
     queryKey: [...getRideListKey(eventId, 'finished'), date],
     queryFn: ({ pageParam: cursor }) =>
@@ -78,6 +79,7 @@ export function useFinishedRides(
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
+    meta: { isPersisted: role === 'rider' },
   });
 }
 

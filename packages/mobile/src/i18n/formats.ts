@@ -2,7 +2,13 @@
 import 'dayjs/locale/de';
 import 'dayjs/locale/hr';
 import { getLanguage, i18next } from '.';
-import { countDaysBetween, formatCalendarDate } from '../helpers/eventTime';
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  formatEventTime,
+  getEventDate,
+  type Instant,
+} from '../helpers/eventTime';
 import type { time } from './en/time';
 
 export type DateStyle = keyof typeof time.patterns;
@@ -34,6 +40,15 @@ export function formatRelativeDay(date: string, today: string): string {
 export function formatDayHeading(date: string, today: string): string {
   const relativeDay = formatRelativeDay(date, today);
   return date === today ? `${relativeDay} · ${formatDate(date)}` : relativeDay;
+}
+
+/** Returns "Today, 14:30" or "Tue 13 July, 14:30". */
+export function formatDayAndTime(
+  instant: Instant,
+  { timezone, today }: { timezone: string; today: string },
+): string {
+  const day = formatRelativeDay(getEventDate(instant, timezone), today);
+  return `${day}, ${formatEventTime(instant, timezone)}`;
 }
 
 /** Omits what both dates share, as in "12–18 July 2027". */

@@ -27,6 +27,33 @@ export const ride = {
   seatsTaken: 'Belegte Plätze: {{load}} von {{capacity}}',
   swapStops: 'Start und Ziel tauschen',
   upcomingStep: '{{label}}: noch nicht',
+  edit: 'Fahrt ändern',
+  form: {
+    fromTitle: 'Start wählen',
+    toTitle: 'Ziel wählen',
+    fromRequired: 'Wählen Sie den Start.',
+    toRequired: 'Wählen Sie das Ziel.',
+    passengers: 'Fahrgäste',
+    limit: 'Bis zu {{limit}}',
+    ownLimit: 'Mit Ihnen bis zu {{limit}}',
+    now: 'Jetzt',
+    schedule: 'Planen',
+    pickup: 'Abholung',
+    timezone: 'Ortszeit {{city}}',
+    date: 'Abholdatum',
+    time: 'Abholzeit',
+    nextWindow:
+      'Um {{time}} Uhr gibt es keinen Fahrdienst. Nächste Betriebszeit: {{date}}, {{start}}–{{end}} Uhr.',
+    useWindow: '{{weekday}} {{start}} Uhr übernehmen',
+    leaveNow: 'Jetzt fahren',
+    serviceEnded: 'Der Fahrdienst dieser Veranstaltung ist beendet.',
+    note: 'Hinweis für den Fahrer (optional)',
+    notePlaceholder: 'Gepäck, Ausrüstung, Rollstuhl …',
+    noStopsTitle: 'Noch keine Haltestellen',
+    noStopsBody:
+      'Eine Fahrt braucht zwei Haltestellen. Sobald der Veranstalter sie angelegt hat, sind Anfragen möglich.',
+    checkAgain: 'Erneut prüfen',
+  },
 };
 
 export const rideErrors = {

@@ -27,6 +27,33 @@ export const ride = {
   seatsTaken: 'Seats taken: {{load}} of {{capacity}}',
   swapStops: 'Swap pickup and destination',
   upcomingStep: '{{label}}: not yet',
+  edit: 'Edit ride',
+  form: {
+    fromTitle: 'Where from?',
+    toTitle: 'Where to?',
+    fromRequired: 'Choose the pickup stop.',
+    toRequired: 'Choose the destination.',
+    passengers: 'Passengers',
+    limit: 'Up to {{limit}}',
+    ownLimit: 'Including you, up to {{limit}}',
+    now: 'Now',
+    schedule: 'Schedule',
+    pickup: 'Pickup',
+    timezone: '{{city}} time',
+    date: 'Pickup date',
+    time: 'Pickup time',
+    nextWindow:
+      'No transport at {{time}}. The next window is {{date}}, {{start}}–{{end}}.',
+    useWindow: 'Use {{weekday}} {{start}}',
+    leaveNow: 'Leave now',
+    serviceEnded: 'Transport for this event has ended.',
+    note: 'Note for the driver (optional)',
+    notePlaceholder: 'Luggage, equipment, a wheelchair…',
+    noStopsTitle: 'No stops yet',
+    noStopsBody:
+      'A ride needs two stops. Rides can be requested once the organizer has added them.',
+    checkAgain: 'Check again',
+  },
 };
 
 export const rideErrors = {

@@ -28,6 +28,33 @@ export const ride = {
   seatsTaken: 'Zauzeta mjesta: {{load}} od {{capacity}}',
   swapStops: 'Zamijeni polazište i odredište',
   upcomingStep: '{{label}}: još ne',
+  edit: 'Uredi vožnju',
+  form: {
+    fromTitle: 'Odaberite polazište',
+    toTitle: 'Odaberite odredište',
+    fromRequired: 'Odaberite polazište.',
+    toRequired: 'Odaberite odredište.',
+    passengers: 'Putnici',
+    limit: 'Najviše {{limit}}',
+    ownLimit: 'S Vama, najviše {{limit}}',
+    now: 'Odmah',
+    schedule: 'Zakaži',
+    pickup: 'Polazak',
+    timezone: 'Zona: {{city}}',
+    date: 'Datum polaska',
+    time: 'Vrijeme polaska',
+    nextWindow:
+      'U {{time}} nema prijevoza. Sljedeći termin: {{date}}, {{start}}–{{end}}.',
+    useWindow: 'Odaberi {{weekday}} u {{start}}',
+    leaveNow: 'Kreni odmah',
+    serviceEnded: 'Prijevoz za ovaj događaj je završio.',
+    note: 'Napomena vozaču (neobavezno)',
+    notePlaceholder: 'Prtljaga, oprema, invalidska kolica…',
+    noStopsTitle: 'Još nema stajališta',
+    noStopsBody:
+      'Za vožnju su potrebna dva stajališta. Vožnje se mogu zatražiti čim ih organizator doda.',
+    checkAgain: 'Provjeri ponovno',
+  },
 };
 
 export const rideErrors = {

@@ -1,8 +1,38 @@
-// The first screen of the rider stack.
+// The rider's home: the open ride or the way to request one, the matches and the past rides.
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
+import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
+import { useEventServices } from '../../hooks/useEventServices';
+import { useOpenRides } from '../../hooks/useRides';
+import { getEventKey } from '../../services/api/queryKeys';
 import { EventHomeHeader } from '../shared/EventHomeHeader';
+import { QueryContent } from '../shared/QueryContent';
+import { QueueFailureNotices } from '../shared/QueueFailureNotices';
+import { ActiveRideCard } from './ActiveRideCard';
+import { RecentRides } from './RecentRides';
+import { RequestCard } from './RequestCard';
+import { UpcomingMatches } from './UpcomingMatches';
 
 export function RiderHomeScreen(): ReactNode {
-  return <Screen header={<EventHomeHeader />}>{null}</Screen>;
+  const { eventId, queryClient } = useEventServices();
+  const openRidesQuery = useOpenRides();
+  const refresh = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: getEventKey(eventId) }),
+  );
+
+  return (
+    <Screen header={<EventHomeHeader />} isScrollable {...refresh}>
+      <QueueFailureNotices />
+      <QueryContent
+        query={openRidesQuery}
+        skeleton={<Skeleton height={160} />}
+        isCompact
+      >
+        {([ride]) => (ride ? <ActiveRideCard ride={ride} /> : <RequestCard />)}
+      </QueryContent>
+      <UpcomingMatches hasOpenRide={!!openRidesQuery.data?.length} />
+      <RecentRides />
+    </Screen>
+  );
 }

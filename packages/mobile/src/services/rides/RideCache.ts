@@ -1,12 +1,12 @@
 // Keeps every cached copy of a ride at its newest version, whatever order responses and events arrive in.
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import {
   compareByRequestedTime,
   isOpenRide,
   isReadableRide,
 } from '../../helpers/rides';
 import { getEventKey, getRideKey } from '../api/queryKeys';
-import type { Ride, RideReference } from '../api/types';
+import type { Ride, RidePage, RideReference } from '../api/types';
 
 export type KnownRide = Ride | RideReference;
 
@@ -70,6 +70,7 @@ export class RideCache {
             getRideListKey(eventId, listName),
           ) ?? [],
       )
+      .concat(this.listFinishedRides(eventId))
       .find(ride => ride.id === rideId);
     return listedRide ?? this.recentChanges.get(rideId)?.ride;
   }
@@ -94,6 +95,15 @@ export class RideCache {
   reconcileRide(ride: Ride): KnownRide {
     this.applyRide(ride);
     return this.recentChanges.get(ride.id)?.ride ?? ride;
+  }
+
+  private listFinishedRides(eventId: string): Ride[] {
+    return this.queryClient
+      .getQueriesData<InfiniteData<RidePage>>({
+        queryKey: getRideListKey(eventId, 'finished'),
+      })
+      .flatMap(([, data]) => data?.pages ?? [])
+      .flatMap(page => page.items);
   }
 
   private recordChange(ride: KnownRide): void {

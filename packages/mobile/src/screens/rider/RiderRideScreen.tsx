@@ -1,0 +1,64 @@
+// A ride as its rider sees it: the map, and a sheet with the driver, the timeline and the actions.
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/IconButton';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { EventMap } from '../../components/map/EventMap';
+import { MapSheetLayout } from '../../components/map/MapSheetLayout';
+import { isReadableRide } from '../../helpers/rides';
+import { useRide } from '../../hooks/useRides';
+import type { ScreenProps } from '../../navigation/types';
+import { QueryContent } from '../shared/QueryContent';
+import { RiderRideActions } from './RiderRideActions';
+import { RiderRideSheet } from './RiderRideSheet';
+
+export function RiderRideScreen({
+  navigation,
+  route,
+}: ScreenProps<'RideDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const rideQuery = useRide(route.params.rideId);
+  const ride = rideQuery.data;
+  const handleBack = () => navigation.goBack();
+
+  if (!ride || !isReadableRide(ride)) {
+    return (
+      <Screen
+        header={
+          <ScreenHeader title={t('rider.yourRide')} onBack={handleBack} />
+        }
+      >
+        <QueryContent query={rideQuery}>
+          {() => <Notice tone="neutral" message={t('errors.not_found')} />}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <MapSheetLayout
+      key={ride.id}
+      renderMap={padding => (
+        <EventMap
+          padding={padding}
+          markers={[]}
+          fitPoints={[ride.fromStop, ride.toStop]}
+        />
+      )}
+      topLeading={
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          variant="floating"
+          onPress={handleBack}
+        />
+      }
+      footer={ride.status !== 'picked_up' && <RiderRideActions ride={ride} />}
+    >
+      <RiderRideSheet ride={ride} />
+    </MapSheetLayout>
+  );
+}

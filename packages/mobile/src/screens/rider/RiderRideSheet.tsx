@@ -1,0 +1,63 @@
+// The content of the sheet on the rider's ride screen.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Divider } from '../../components/common/Divider';
+import { Notice } from '../../components/common/Notice';
+import { SheetScrollView } from '../../components/map/SheetScrollView';
+import { ContactRow } from '../../components/ride/ContactRow';
+import { PlateBadge } from '../../components/ride/PlateBadge';
+import { formatRoute } from '../../helpers/rides';
+import { useQueueItems } from '../../hooks/useQueue';
+import { formatName } from '../../i18n/formats';
+import type { Ride } from '../../services/api/types';
+import { hasQueuedAction } from '../../services/offline/queuedRides';
+import { createStyles } from '../../theme/createStyles';
+import { QueueFailureNotices } from '../shared/QueueFailureNotices';
+import { RideStatusTimeline } from '../shared/RideStatusTimeline';
+import { PickupTimeLine } from './PickupTimeLine';
+import { RideHeadline } from './RideHeadline';
+
+export function RiderRideSheet({ ride }: { ride: Ride }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isQueued = hasQueuedAction(useQueueItems(), ride.id);
+  const passengerText = t('ride.passengerCount', { count: ride.passengers });
+
+  return (
+    <SheetScrollView>
+      <View style={styles.texts}>
+        <RideHeadline ride={ride} />
+        <AppText variant="secondary" color="textSecondary">
+          {`${formatRoute(ride)} · ${passengerText}`}
+        </AppText>
+        <PickupTimeLine ride={ride} />
+      </View>
+      <QueueFailureNotices rideId={ride.id} />
+      {isQueued && <Notice tone="warning" message={t('rider.cancel.queued')} />}
+      {ride.driver && (
+        <ContactRow
+          name={formatName(ride.driver.name)}
+          subtitle={ride.vehicle && <PlateBadge plate={ride.vehicle.plate} />}
+        />
+      )}
+      <RideStatusTimeline ride={ride} />
+      {ride.note !== '' && (
+        <>
+          <Divider />
+          <View accessible style={styles.texts}>
+            <AppText variant="caption" color="textSecondary">
+              {t('rider.yourNote')}
+            </AppText>
+            <AppText>{ride.note}</AppText>
+          </View>
+        </>
+      )}
+    </SheetScrollView>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  texts: { gap: spacing.xs },
+}));

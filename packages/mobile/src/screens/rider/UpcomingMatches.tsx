@@ -1,0 +1,88 @@
+// The next matches of the rider's groups by day, each with a shortcut to a ride.
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListSkeleton } from '../../components/common/ListSkeleton';
+import { Notice } from '../../components/common/Notice';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { MatchRow } from '../../components/rider/MatchRow';
+import { formatEventTime, getEventDate } from '../../helpers/eventTime';
+import { useEventClock } from '../../hooks/useEventClock';
+import { useUpcomingMatches } from '../../hooks/useUpcomingMatches';
+import { formatDayHeading } from '../../i18n/formats';
+import type { Match } from '../../services/api/types';
+import { QueryContent } from '../shared/QueryContent';
+
+interface UpcomingMatchesProps {
+  hasOpenRide: boolean;
+}
+
+export function UpcomingMatches({
+  hasOpenRide,
+}: UpcomingMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useUpcomingMatches();
+
+  return (
+    <QueryContent
+      query={query}
+      skeleton={<ListSkeleton rowCount={2} />}
+      isCompact
+    >
+      {matches =>
+        matches.length > 0 ? (
+          <MatchDays matches={matches} hasOpenRide={hasOpenRide} />
+        ) : (
+          <Card>
+            <EmptyState
+              icon={CalendarDays}
+              title={t('rider.matches.emptyTitle')}
+              body={t('rider.matches.emptyBody')}
+              isCompact
+            />
+          </Card>
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function MatchDays({
+  matches,
+  hasOpenRide,
+}: UpcomingMatchesProps & { matches: Match[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timezone, today } = useEventClock();
+  const getDate = (match: Match) => getEventDate(match.startsAt, timezone);
+
+  const renderMatch = (match: Match) => (
+    <MatchRow
+      key={match.id}
+      title={match.title}
+      venueName={match.stop.name}
+      timeText={formatEventTime(match.startsAt, timezone)}
+      onRequestRide={
+        hasOpenRide
+          ? undefined
+          : () => navigation.navigate('RequestRide', { matchId: match.id })
+      }
+    />
+  );
+
+  return [...new Set(matches.map(getDate))].map((date, index) => (
+    <Fragment key={date}>
+      <SectionHeading title={formatDayHeading(date, today)} />
+      <RowGroup>
+        {matches.filter(match => getDate(match) === date).map(renderMatch)}
+      </RowGroup>
+      {hasOpenRide && index === 0 && (
+        <Notice tone="neutral" message={t('rider.openRideBody')} />
+      )}
+    </Fragment>
+  ));
+}
