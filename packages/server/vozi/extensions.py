@@ -1,6 +1,6 @@
 """Flask extensions that several layers share; `create_app` initializes them."""
 
-from flask import g
+from flask import g, request
 from flask_limiter import Limiter
 from flask_socketio import SocketIO
 
@@ -10,5 +10,15 @@ def get_user_rate_limit_key() -> str:
     return str(g.principal.user_id)
 
 
-limiter = Limiter(get_user_rate_limit_key, in_memory_fallback_enabled=True)
+def get_request_identifier() -> str:
+    """The limiter skips a request without an identifier, and a socket event has no endpoint."""
+    socket_event = getattr(request, "event", None)
+    return f"socket:{socket_event['message']}" if socket_event else request.endpoint or ""
+
+
+limiter = Limiter(
+    get_user_rate_limit_key,
+    request_identifier=get_request_identifier,
+    in_memory_fallback_enabled=True,
+)
 socketio = SocketIO()

@@ -412,6 +412,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("membership_id", "at", name=op.f("pk_location_pings")),
     )
+    op.create_index(op.f("ix_location_pings_at"), "location_pings", ["at"], unique=False)
+    op.create_index(
+        op.f("ix_location_pings_ride_id"),
+        "location_pings",
+        ["ride_id"],
+        unique=False,
+        postgresql_where="ride_id IS NOT NULL",
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -493,11 +501,30 @@ def upgrade() -> None:
             name=op.f("uq_ride_audit_entries_actor_membership_id_client_id"),
         ),
     )
+    op.create_table(
+        "latest_pings",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id", "at"],
+            ["location_pings.membership_id", "location_pings.at"],
+            name=op.f("fk_latest_pings_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_latest_pings")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("latest_pings")
     op.drop_table("ride_audit_entries")
     op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_location_pings_ride_id"),
+        table_name="location_pings",
+        postgresql_where="ride_id IS NOT NULL",
+    )
+    op.drop_index(op.f("ix_location_pings_at"), table_name="location_pings")
     op.drop_table("location_pings")
     op.drop_index(
         "uq_open_ride_per_rider",

@@ -1,0 +1,60 @@
+"""Location pings, positions and a rider's location sharing."""
+
+from uuid import UUID
+
+from flask import Blueprint
+
+from vozi.clock import get_now
+from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
+from vozi.routes.api import define_operation
+from vozi.routes.authorization import get_principal, require_role
+from vozi.schemas.positions import (
+    LocationSharingInput,
+    PingInput,
+    PingResultOutput,
+    RideTrackingResultOutput,
+    VehiclePositionListOutput,
+)
+from vozi.schemas.rides import RideOutput
+from vozi.services import pings, positions
+from vozi.services.access import ALL_ROLES
+from vozi.services.rides import sharing
+from vozi.services.rides.tracking import read_ride_tracking
+
+blueprint = Blueprint("positions", __name__)
+
+
+@blueprint.post("/pings")
+@pings.limit_ping_rate
+@define_operation()
+def record_ping(json: PingInput) -> PingResultOutput:
+    """Report the position of a driver on duty or of a rider who shares their location."""
+    return pings.record_ping(get_principal().user_id, json)
+
+
+@blueprint.get("/events/<uuid:event_id>/vehicle-positions")
+@require_role(*DISPATCH_ROLES)
+@define_operation()
+def list_vehicle_positions(actor: Membership) -> VehiclePositionListOutput:
+    """List the latest position of each vehicle on duty."""
+    items = positions.list_vehicle_positions(actor.event_id)
+    return VehiclePositionListOutput(items=items, server_time=get_now())
+
+
+@blueprint.get("/rides/<uuid:ride_id>/tracking")
+@require_role(*ALL_ROLES)
+@define_operation()
+def get_ride_tracking(actor: Membership, ride_id: UUID) -> RideTrackingResultOutput:
+    """Read the positions of the ride's driver and rider, and the arrival estimates."""
+    tracking = read_ride_tracking(actor, ride_id)
+    return RideTrackingResultOutput(tracking=tracking, server_time=get_now())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/location-sharing")
+@require_role(Role.RIDER)
+@define_operation()
+def set_location_sharing(
+    actor: Membership, ride_id: UUID, json: LocationSharingInput
+) -> RideOutput:
+    """Turn the rider's location sharing on or off for this ride."""
+    return sharing.set_location_sharing(actor, ride_id, json)
