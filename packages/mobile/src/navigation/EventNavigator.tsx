@@ -1,6 +1,7 @@
 // The opened event: its live subscription, and the stack of the member's role.
 import type { ComponentType, ReactNode } from 'react';
 import { useMembership } from '../context/ActiveEventContext';
+import { useEventChanges } from '../hooks/useEventChanges';
 import { useEventSubscription } from '../hooks/useSocket';
 import type { Role } from '../services/api/types';
 import { DispatchNavigator } from './DispatchNavigator';
@@ -18,6 +19,7 @@ const ROLE_NAVIGATORS: Record<Role, ComponentType> = {
 export function EventNavigator(): ReactNode {
   const { event, role } = useMembership();
   useEventSubscription(event.id);
+  useEventChanges();
   const RoleNavigator = ROLE_NAVIGATORS[role];
   return <RoleNavigator />;
 }

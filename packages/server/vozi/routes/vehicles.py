@@ -1,12 +1,15 @@
 """Vehicles."""
 
+from http import HTTPStatus
+from uuid import UUID
+
 from flask import Blueprint
 
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
-from vozi.schemas.vehicles import VehicleListOutput
-from vozi.services import fleet
+from vozi.schemas.vehicles import VehicleInput, VehicleListOutput, VehicleOutput
+from vozi.services import fleet, vehicles
 
 blueprint = Blueprint("vehicles", __name__)
 
@@ -17,3 +20,27 @@ blueprint = Blueprint("vehicles", __name__)
 def list_vehicles(actor: Membership) -> VehicleListOutput:
     """List the event's vehicles with their load and drivers."""
     return VehicleListOutput(items=fleet.list_vehicles(actor.event_id))
+
+
+@blueprint.post("/events/<uuid:event_id>/vehicles")
+@require_role(Role.ORGANIZER)
+@define_operation(HTTPStatus.CREATED)
+def create_vehicle(actor: Membership, json: VehicleInput) -> VehicleOutput:
+    """Add a vehicle."""
+    return vehicles.create_vehicle(actor, json)
+
+
+@blueprint.put("/events/<uuid:event_id>/vehicles/<uuid:vehicle_id>")
+@require_role(Role.ORGANIZER)
+@define_operation()
+def update_vehicle(actor: Membership, vehicle_id: UUID, json: VehicleInput) -> VehicleOutput:
+    """Change a vehicle."""
+    return vehicles.update_vehicle(actor, vehicle_id, json)
+
+
+@blueprint.delete("/events/<uuid:event_id>/vehicles/<uuid:vehicle_id>")
+@require_role(Role.ORGANIZER)
+@define_operation()
+def delete_vehicle(actor: Membership, vehicle_id: UUID) -> None:
+    """Delete a vehicle, or archive one that has history."""
+    vehicles.delete_vehicle(actor, vehicle_id)

@@ -11,6 +11,8 @@ from pydantic import AfterValidator, ValidationInfo, field_validator
 from vozi.models.events import DEFAULT_PASSENGER_LIMIT
 from vozi.schemas.base import CalendarDate, InputSchema, Name, Schema, SeatCount
 
+MAX_EVENT_DAY_COUNT = 366
+
 
 @cache
 def list_timezones() -> list[str]:
@@ -33,9 +35,10 @@ class EventInput(InputSchema):
 
     @field_validator("end_date")
     @classmethod
-    def check_date_order(cls, end_date: date, info: ValidationInfo) -> date:
-        if end_date < info.data.get("start_date", end_date):
-            raise ValueError("endDate is before startDate")
+    def check_duration(cls, end_date: date, info: ValidationInfo) -> date:
+        day_count = (end_date - info.data.get("start_date", end_date)).days + 1
+        if not 1 <= day_count <= MAX_EVENT_DAY_COUNT:
+            raise ValueError(f"startDate to endDate must span 1 to {MAX_EVENT_DAY_COUNT} days")
         return end_date
 
 
@@ -46,6 +49,39 @@ class EventOutput(Schema):
     end_date: date
     timezone: str
     max_passengers_per_request: int
+
+
+class EventCodeOutput(Schema):
+    """`inviteCode` is null while it is disabled."""
+
+    invite_code: str | None
+
+
+class EventSummaryOutput(Schema):
+    """The counts exclude deactivated members and archived records."""
+
+    participant_count: int
+    rider_count: int
+    driver_count: int
+    group_count: int
+    stop_count: int
+    vehicle_count: int
+    match_count: int
+    pending_ride_count: int
+    on_duty_vehicle_count: int
+    service_dates: list[date]
+
+
+class TimezoneOutput(Schema):
+    """The coordinates are those of the city in `name`."""
+
+    name: str
+    lat: float
+    lng: float
+
+
+class TimezoneListOutput(Schema):
+    items: list[TimezoneOutput]
 
 
 class EventSubscriptionInput(InputSchema):

@@ -3,8 +3,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from vozi.schemas.base import Schema
+from pydantic import Field
+
+from vozi.schemas.base import InputSchema, Name, Schema, Timestamp
 from vozi.schemas.stops import StopOutput
+
+
+class MatchInput(InputSchema):
+    """A match without `groupIds` is for everyone."""
+
+    title: Name
+    stop_id: UUID
+    starts_at: Timestamp
+    group_ids: list[UUID] = Field(default_factory=list, max_length=500)
 
 
 class MatchOutput(Schema):

@@ -1,9 +1,21 @@
 """Vehicles."""
 
+from typing import Annotated
 from uuid import UUID
 
-from vozi.schemas.base import Schema, SocketEvent
+from pydantic import Field
+
+from vozi.schemas.base import InputSchema, Name, Schema, SeatCount, SocketEvent, Text
 from vozi.schemas.people import PersonOutput
+
+
+class VehicleInput(InputSchema):
+    """`seats` excludes the driver; `driverMembershipId` is the default driver."""
+
+    plate: Annotated[Text, Field(min_length=1, max_length=16)]
+    label: Name
+    seats: SeatCount
+    driver_membership_id: UUID | None = None
 
 
 class VehicleSummaryOutput(Schema):

@@ -1,12 +1,19 @@
-"""Creation of events."""
+"""Events and their reusable codes."""
 
 from uuid import UUID
 
 from vozi.database import db
+from vozi.errors.setup import EventHasRidesError, OrganizerRequiredError
 from vozi.models.events import Event
 from vozi.models.memberships import Invitation, Membership, Role
+from vozi.models.rides import Ride
+from vozi.schemas.event_changes import EventResource
 from vozi.schemas.events import EventInput
+from vozi.services.access import lock_actor_event
+from vozi.services.accounts import publish_account
+from vozi.services.event_changes import publish_event_change, publish_event_deletion
 from vozi.services.invite_codes import create_invitation, generate_code
+from vozi.services.usage import has_row
 
 
 def create_event(details: EventInput, creator_id: UUID | None = None) -> Event:
@@ -18,3 +25,48 @@ def create_event(details: EventInput, creator_id: UUID | None = None) -> Event:
 
 def invite_organizer(event: Event) -> Invitation:
     return create_invitation(Membership(event=event, role=Role.ORGANIZER))
+
+
+def create_organized_event(user_id: UUID, details: EventInput) -> Membership:
+    """Create an event for an active organizer of another one, and make them its organizer."""
+    if not has_row(
+        Membership.user_id == user_id,
+        Membership.role == Role.ORGANIZER,
+        Membership.active.is_(True),
+    ):
+        raise OrganizerRequiredError
+    event = create_event(details, user_id)
+    membership = Membership(event=event, user_id=user_id, role=Role.ORGANIZER)
+    db.session.add(membership)
+    db.session.flush()
+    publish_account(user_id)
+    return membership
+
+
+def update_event(organizer: Membership, details: EventInput) -> Event:
+    event = lock_actor_event(organizer)
+    for field, value in details:
+        setattr(event, field, value)
+    publish_event_change(event.id, EventResource.EVENT)
+    return event
+
+
+def delete_event(organizer: Membership) -> None:
+    """Delete an event with all of its records, unless that would lose the history of rides."""
+    event = lock_actor_event(organizer)
+    if has_row(Ride.event_id == event.id):
+        raise EventHasRidesError
+    publish_event_deletion(event.id)
+    db.session.delete(event)
+
+
+def rotate_event_code(organizer: Membership) -> Event:
+    return set_event_code(organizer, generate_code())
+
+
+def set_event_code(organizer: Membership, code: str | None) -> Event:
+    """A null `code` disables joining by event code. Existing members keep their access."""
+    event = lock_actor_event(organizer)
+    event.invite_code = code
+    publish_event_change(event.id, EventResource.EVENT_CODE)
+    return event

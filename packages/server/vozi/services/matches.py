@@ -1,30 +1,68 @@
 """An event's match schedule."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import or_, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.memberships import Group, GroupMember, Membership
-from vozi.models.stops import Match
+from vozi.models.stops import Match, Stop
+from vozi.schemas.event_changes import EventResource
+from vozi.schemas.matches import MatchInput
+from vozi.services.access import get_event_record, lock_actor_event
+from vozi.services.event_changes import publish_event_change
 
 UPCOMING_MATCH_LIMIT = 20
+
+MATCHES = (
+    select(Match)
+    .options(joinedload(Match.stop), joinedload(Match.groups))
+    .order_by(Match.starts_at, Match.title)
+)
+
+
+def list_matches(event_id: UUID) -> Sequence[Match]:
+    return db.session.scalars(MATCHES.where(Match.event_id == event_id)).unique().all()
 
 
 def list_upcoming_matches(rider: Membership) -> Sequence[Match]:
     """List the next matches of the rider's groups. A match without groups is for everyone."""
     group_ids = select(GroupMember.group_id).where(GroupMember.membership_id == rider.id)
-    statement = (
-        select(Match)
-        .options(joinedload(Match.stop), selectinload(Match.groups))
-        .where(
-            Match.event_id == rider.event_id,
-            Match.starts_at >= get_now(),
-            or_(Match.groups.any(Group.id.in_(group_ids)), ~Match.groups.any()),
-        )
-        .order_by(Match.starts_at, Match.title)
-        .limit(UPCOMING_MATCH_LIMIT)
-    )
-    return db.session.scalars(statement).all()
+    statement = MATCHES.where(
+        Match.event_id == rider.event_id,
+        Match.starts_at >= get_now(),
+        or_(Match.groups.any(Group.id.in_(group_ids)), ~Match.groups.any()),
+    ).limit(UPCOMING_MATCH_LIMIT)
+    return db.session.scalars(statement).unique().all()
+
+
+def create_match(organizer: Membership, details: MatchInput) -> Match:
+    lock_actor_event(organizer)
+    return save_match(Match(event_id=organizer.event_id), details)
+
+
+def update_match(organizer: Membership, match_id: UUID, details: MatchInput) -> Match:
+    lock_actor_event(organizer)
+    return save_match(get_event_record(Match, organizer.event_id, match_id), details)
+
+
+def save_match(match: Match, details: MatchInput) -> Match:
+    match.title = details.title
+    match.starts_at = details.starts_at
+    match.stop = get_event_record(Stop, match.event_id, details.stop_id)
+    match.groups = [
+        get_event_record(Group, match.event_id, group_id) for group_id in set(details.group_ids)
+    ]
+    db.session.add(match)
+    db.session.flush()
+    publish_event_change(match.event_id, EventResource.MATCHES)
+    return match
+
+
+def delete_match(organizer: Membership, match_id: UUID) -> None:
+    lock_actor_event(organizer)
+    db.session.delete(get_event_record(Match, organizer.event_id, match_id))
+    publish_event_change(organizer.event_id, EventResource.MATCHES)

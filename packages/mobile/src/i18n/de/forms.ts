@@ -1,5 +1,7 @@
 export const forms = {
   save: 'Speichern',
+  delete: 'Löschen',
+  deleteTitle: '„{{name}}“ löschen?',
   discard: 'Änderungen verwerfen',
   discardTitle: 'Ohne Speichern verlassen?',
   discardBody: 'Ihre Eingaben gehen verloren.',

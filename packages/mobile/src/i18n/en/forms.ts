@@ -1,5 +1,7 @@
 export const forms = {
   save: 'Save',
+  delete: 'Delete',
+  deleteTitle: 'Delete “{{name}}”?',
   discard: 'Discard changes',
   discardTitle: 'Leave without saving?',
   discardBody: 'What you entered here will be lost.',

@@ -1,5 +1,7 @@
 export const forms = {
   save: 'Spremi',
+  delete: 'Izbriši',
+  deleteTitle: 'Izbrisati „{{name}}”?',
   discard: 'Odbaci promjene',
   discardTitle: 'Izaći bez spremanja?',
   discardBody: 'Ono što ste ovdje unijeli bit će izgubljeno.',

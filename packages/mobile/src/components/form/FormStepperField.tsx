@@ -1,0 +1,53 @@
+// A labelled Stepper that is bound to a react-hook-form value.
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
+import { AppText } from '../common/AppText';
+import { FieldFrame } from '../common/FieldFrame';
+import { Stepper } from '../common/Stepper';
+import type { BoundFieldProps } from './fieldProps';
+
+interface FormStepperFieldProps<
+  Values extends FieldValues,
+> extends BoundFieldProps<Values, number> {
+  label: string;
+  hint?: string;
+  /** An entry of `inputLimits`. */
+  limits: { minimum: number; maximum: number };
+}
+
+export function FormStepperField<Values extends FieldValues>({
+  label,
+  hint,
+  limits,
+  ...controllerProps
+}: FormStepperFieldProps<Values>): ReactNode {
+  const styles = useStyles();
+  const { field, fieldState } = useController(controllerProps);
+  return (
+    <FieldFrame hint={hint} error={fieldState.error?.message}>
+      <View style={styles.row}>
+        <AppText style={styles.label}>{label}</AppText>
+        <Stepper
+          label={label}
+          value={field.value}
+          min={limits.minimum}
+          max={limits.maximum}
+          onChange={field.onChange}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,63 @@
+// Deletes a record after a confirmation that names it, and shows a refusal in that confirmation.
+import type { UseMutationResult } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { describeError } from '../../services/api/errorMessages';
+
+interface DeleteButtonProps {
+  label: string;
+  recordName: string;
+  /** Says what the deletion affects. */
+  consequence: string;
+  deletion: UseMutationResult<unknown, Error, void>;
+  onDeleted: () => void;
+}
+
+export function DeleteButton({
+  label,
+  recordName,
+  consequence,
+  deletion,
+  onDeleted,
+}: DeleteButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleOpen(): void {
+    deletion.reset();
+    setIsConfirming(true);
+  }
+
+  function handleDeleted(): void {
+    setIsConfirming(false);
+    onDeleted();
+  }
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={label}
+        onPress={handleOpen}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive
+        icon={Trash}
+        title={t('forms.deleteTitle', { name: recordName })}
+        body={consequence}
+        confirmLabel={t('forms.delete')}
+        isLoading={deletion.isPending}
+        error={describeError(deletion.error)}
+        onConfirm={() =>
+          deletion.mutate(undefined, { onSuccess: handleDeleted })
+        }
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
