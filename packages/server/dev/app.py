@@ -8,6 +8,7 @@ from flask_cors import CORS
 from dev import scenarios
 from dev.databases import SERVER_DIRECTORY
 from dev.identity_provider import AUDIENCE, DevIdentityProvider, create_identity_blueprint
+from dev.mail import FakeMailGateway
 from dev.storage import LocalStorageGateway
 from vozi.app import create_app
 from vozi.gateways import Gateways
@@ -32,6 +33,7 @@ def build_dev_settings(database_url: str, public_url: str, issuer: str) -> Setti
 def build_dev_gateways(settings: Settings, data_directory: Path) -> Gateways:
     return Gateways(
         identity=OidcIdentityGateway(settings.oidc_issuers, settings.oidc_audiences),
+        mail=FakeMailGateway(data_directory / "mail"),
         storage=LocalStorageGateway(data_directory / "files"),
     )
 

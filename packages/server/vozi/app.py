@@ -1,6 +1,7 @@
 """The application factory."""
 
 from flask import Flask
+from flask_mail import Mail
 
 from vozi.commands import register_commands
 from vozi.database import register_database
@@ -21,6 +22,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     register_database(app, settings.database_url)
     register_routes(app)
     limiter.init_app(app)
+    Mail().init_app(app)
     register_socket(app, settings)
     register_jobs(app, settings)
     register_commands(app)

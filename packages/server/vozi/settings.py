@@ -3,7 +3,7 @@
 from typing import Literal, cast
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -30,6 +30,19 @@ class S3Settings(BaseSettings):
     bucket: str
     access_key_id: str
     secret_access_key: SecretStr
+
+
+class SmtpSettings(BaseSettings):
+    """`security` is "starttls" on port 587, "tls" on port 465, or "none" for a local relay."""
+
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str = ""
+    password: SecretStr = SecretStr("")
+    sender: EmailStr
 
 
 def get_settings() -> Settings:

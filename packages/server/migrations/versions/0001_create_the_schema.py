@@ -190,6 +190,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("locale", sa.Enum("en", "hr", "de", name="locale"), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("context", sa.JSON(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_outgoing_mails_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_mails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_membership_id"), "outgoing_mails", ["membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"),
+        "outgoing_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_outgoing_mails_user_id"), "outgoing_mails", ["user_id"], unique=False)
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -563,6 +595,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_user_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_stop_id"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_outgoing_mails_user_id"), table_name="outgoing_mails")
+    op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
+    op.drop_index(op.f("ix_outgoing_mails_membership_id"), table_name="outgoing_mails")
+    op.drop_table("outgoing_mails")
     op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
     op.drop_table("matches")
     op.drop_index(op.f("ix_invitations_membership_id"), table_name="invitations")

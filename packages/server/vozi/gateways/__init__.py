@@ -6,12 +6,14 @@ from typing import cast
 from flask import current_app
 
 from vozi.gateways.identity import IdentityGateway
+from vozi.gateways.mail import MailGateway
 from vozi.gateways.storage import StorageGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     identity: IdentityGateway
+    mail: MailGateway
     storage: StorageGateway
 
 
