@@ -9,18 +9,16 @@ import { useCallback, useEffect } from 'react';
 import { catchError, defer, EMPTY, switchMap } from 'rxjs';
 import { useMembership } from '../context/ActiveEventContext';
 import { isReadableRide } from '../helpers/rides';
-import type { ApiClient } from '../services/api/client';
 import { getRideKey } from '../services/api/queryKeys';
-import type { Ride, RidePage } from '../services/api/types';
+import type { Ride } from '../services/api/types';
 import {
   applyQueuedActions,
   applyQueuedActionsToList,
 } from '../services/offline/queuedRides';
+import { getOpenRidesQueryOptions } from '../services/rides/openRides';
 import { getRideListKey, type KnownRide } from '../services/rides/RideCache';
 import { useEventServices } from './useEventServices';
 import { useQueueItems } from './useQueue';
-
-const MAX_PAGE_SIZE = 200;
 
 /** The data is only a reference once the member may no longer read the ride. */
 export function useRide(rideId: string): UseQueryResult<KnownRide> {
@@ -49,17 +47,11 @@ export function useOpenRides(): UseQueryResult<Ride[]> {
   const { role } = useMembership();
   const queueItems = useQueueItems();
   return useQuery({
-    queryKey: getRideListKey(eventId, 'open'),
-    queryFn: () =>
-      rideCache.fetchList(eventId, 'open', () => fetchOpenRides(api, eventId)),
+    ...getOpenRidesQueryOptions({ api, rideCache }, eventId, role),
     select: useCallback(
       (rides: Ride[]) => applyQueuedActionsToList(rides, queueItems, eventId),
       [queueItems, eventId],
     ),
-    // Sharing compares by index, so an insertion would copy every later ride and re-render its row.
-    structuralSharing: false,
-    // A dispatcher's list can exceed what Android reads from storage as one value.
-    meta: { isPersisted: role === 'rider' || role === 'driver' },
   });
 }
 
@@ -96,21 +88,4 @@ function useRideSubscription(rideId: string): void {
       .subscribe(ride => rideCache.applyRide(ride));
     return () => subscription.unsubscribe();
   }, [realtime, rideCache, rideId]);
-}
-
-async function fetchOpenRides(
-  api: ApiClient,
-  eventId: string,
-): Promise<Ride[]> {
-  const rides: Ride[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: RidePage = await api.get('/events/{event_id}/rides', {
-      path: { event_id: eventId },
-      query: { state: 'open', limit: MAX_PAGE_SIZE, cursor },
-    });
-    rides.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return rides;
 }

@@ -11,6 +11,7 @@ import { useActiveEvent } from '../context/ActiveEventContext';
 import { useDesignTokens } from '../context/AppearanceContext';
 import { useInviteLink } from '../context/InviteLinkContext';
 import { useLocaleSync } from '../hooks/useAccount';
+import { useLocationTracking } from '../hooks/useDeviceLocation';
 import { EventPickerScreen } from '../screens/auth/EventPickerScreen';
 import { JoinEventScreen } from '../screens/auth/JoinEventScreen';
 import { NoAccessScreen } from '../screens/auth/NoAccessScreen';
@@ -30,6 +31,7 @@ export function SignedInNavigator(): ReactNode {
   const hasAccess =
     membership?.active ?? account.memberships.some(({ active }) => active);
   useLocaleSync(account.user.locale);
+  useLocationTracking(account.memberships);
 
   useEffect(() => {
     // No access has a code field of its own.

@@ -8,6 +8,8 @@ import { createQueryClient, persistQueries } from './api/queryClient';
 import { getAccountKey } from './api/queryKeys';
 import type { Session } from './api/types';
 import { retrySignal$ } from './deviceState';
+import { LocationTracker } from './location/LocationTracker';
+import { PositionStore } from './location/PositionStore';
 import { OfflineQueue } from './offline/OfflineQueue';
 import { sendQueueItem } from './offline/sendQueueItem';
 import { applySocketEvents } from './realtime/cacheUpdates';
@@ -21,13 +23,15 @@ export interface UserServices {
   queue: OfflineQueue;
   realtime: RealtimeClient;
   rideCache: RideCache;
-  /** Closes the socket, and stops the queue and all writes to storage. */
+  locationTracker: LocationTracker;
+  positionStore: PositionStore;
+  /** Closes the socket, and stops the queue, location tracking and all writes to storage. */
   stop: () => void;
 }
 
 /** Resolves once the cached data and the queue are restored from storage. */
 export async function startUserServices(
-  { apiUrl, appVersion }: Dependencies,
+  { apiUrl, appVersion, geolocation }: Dependencies,
   session: Session,
   onSessionExpired: () => void,
 ): Promise<UserServices> {
@@ -60,6 +64,11 @@ export async function startUserServices(
     queue,
     realtime,
     rideCache,
+    locationTracker: new LocationTracker(
+      { api, queryClient, queue, rideCache },
+      geolocation,
+    ),
+    positionStore: new PositionStore(),
     stop: () => subscription.unsubscribe(),
   };
 
@@ -69,6 +78,8 @@ export async function startUserServices(
     await persistQueries(queryClient, session.userId, appVersion),
   );
   subscription.add(applySocketEvents(realtime, queryClient, rideCache));
+  subscription.add(services.positionStore.applySocketEvents(realtime));
+  subscription.add(services.locationTracker.followServerState());
   subscription.add(realtime.connect());
   subscription.add(
     merge(retrySignal$, realtime.observeConnections()).subscribe(

@@ -37,6 +37,8 @@ interface EventMapProps extends Omit<
   initialRegion?: MapRegion;
   padding?: MapViewProps['padding'];
   isOffline?: boolean;
+  /** Shown just above the sheet. */
+  notice?: ReactNode;
 }
 
 function getInitialRegion([firstPoint]: Coordinates[]): MapRegion {
@@ -52,6 +54,7 @@ export function EventMap({
   initialRegion = getInitialRegion(fitPoints),
   padding = NO_PADDING,
   isOffline = false,
+  notice,
   ...mapProps
 }: EventMapProps): ReactNode {
   const styles = useStyles();
@@ -118,6 +121,7 @@ export function EventMap({
           />
         </View>
       )}
+      <View style={[styles.overlay, styles.notice, padding]}>{notice}</View>
     </View>
   );
 }
@@ -132,5 +136,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.sm,
     pointerEvents: 'none',
   },
+  notice: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
   centered: { justifyContent: 'center' },
 }));

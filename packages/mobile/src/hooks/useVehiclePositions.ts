@@ -1,0 +1,56 @@
+// The live positions of the event's vehicles, for dispatchers.
+import { useQuery } from '@tanstack/react-query';
+import {
+  getPositionFreshness,
+  type PositionFreshness,
+} from '../helpers/positionAge';
+import { getEventKey } from '../services/api/queryKeys';
+import type { VehiclePosition } from '../services/api/types';
+import type { VehiclePositions } from '../services/location/PositionStore';
+import {
+  getServerTime,
+  syncServerClock,
+} from '../services/location/serverClock';
+import { useEventServices } from './useEventServices';
+import { usePositionSelector } from './usePositionSelector';
+
+/** Maps vehicle ids to positions, and renders again for each batch of pings. */
+export function useVehiclePositions(): VehiclePositions {
+  useVehiclePositionsQuery();
+  return usePositionSelector(({ vehicles$ }) => vehicles$.value);
+}
+
+export function useVehiclePosition(vehicleId: string): VehiclePosition | null {
+  useVehiclePositionsQuery();
+  return usePositionSelector(
+    ({ vehicles$ }) => vehicles$.value.get(vehicleId) ?? null,
+  );
+}
+
+/** Does not render again for a ping that leaves the freshness unchanged. */
+export function useVehicleFreshness(vehicleId: string): PositionFreshness {
+  useVehiclePositionsQuery();
+  return usePositionSelector(({ vehicles$ }) =>
+    getPositionFreshness(vehicles$.value.get(vehicleId), getServerTime()),
+  );
+}
+
+/** The query only schedules the requests; their data goes to the position store. */
+function useVehiclePositionsQuery(): void {
+  const { api, eventId, path, positionStore } = useEventServices();
+  useQuery({
+    queryKey: getEventKey(eventId, 'vehiclePositions'),
+    queryFn: async ({ signal }) => {
+      const { items, serverTime } = await api.get(
+        '/events/{event_id}/vehicle-positions',
+        { path, signal },
+      );
+      syncServerClock(serverTime);
+      positionStore.replaceVehiclePositions(items);
+      return null;
+    },
+    // The store holds one event's vehicles, so a return from another event must fetch again.
+    gcTime: 0,
+    notifyOnChangeProps: [],
+  });
+}

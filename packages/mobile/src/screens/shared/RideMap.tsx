@@ -1,0 +1,84 @@
+// A ride's map: its stops, the path through them, the vehicle and the sharing rider.
+import type { ReactNode } from 'react';
+import type { Coordinates, MapViewProps } from '../../adapters/dependencies';
+import { EventMap } from '../../components/map/EventMap';
+import { PositionAgePill } from '../../components/map/PositionAgePill';
+import {
+  buildRiderMarker,
+  buildStopMarker,
+  buildVehicleMarker,
+} from '../../components/map/rideMarkers';
+import { useMembership } from '../../context/ActiveEventContext';
+import { getPositionFreshness } from '../../helpers/positionAge';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useRideTracking } from '../../hooks/useRideTracking';
+import { useServerNow } from '../../hooks/useServerNow';
+import type { Position, Ride } from '../../services/api/types';
+import { convertDevicePosition } from '../../services/location/LocationTracker';
+
+interface RideMapProps {
+  ride: Ride;
+  padding: MapViewProps['padding'];
+}
+
+interface RidePositions {
+  vehicle: Position | null;
+  rider: Position | null;
+  isLoading: boolean;
+}
+
+export function RideMap({ ride, padding }: RideMapProps): ReactNode {
+  const serverNow = useServerNow();
+  const isActive = ride.status === 'assigned' || ride.status === 'picked_up';
+  const { vehicle, rider, isLoading } = useRidePositions(ride, isActive);
+  const isLive =
+    isActive && getPositionFreshness(vehicle, serverNow) !== 'unavailable';
+  const stops =
+    isLive && ride.status === 'picked_up'
+      ? [ride.toStop]
+      : [ride.fromStop, ride.toStop];
+  const path = vehicle && isLive ? [vehicle, ...stops] : stops;
+  const markers = [
+    ...stops.map(buildStopMarker),
+    rider && buildRiderMarker(rider, serverNow),
+    vehicle && buildVehicleMarker(vehicle, isLive),
+  ].filter(marker => marker !== null);
+
+  return (
+    <EventMap
+      padding={padding}
+      markers={markers}
+      path={path}
+      fitPoints={markers.map(marker => marker.coordinates)}
+      fitKey={markers.map(marker => getGridCell(marker.coordinates)).join()}
+      notice={
+        isActive &&
+        !isLoading && (
+          <PositionAgePill position={vehicle} serverNow={serverNow} />
+        )
+      }
+    />
+  );
+}
+
+function useRidePositions(ride: Ride, isActive: boolean): RidePositions {
+  const { role } = useMembership();
+  const { position: devicePosition } = useDeviceLocation();
+  const { value: tracking, isLoading } = useRideTracking(ride, value => value);
+  // A driver's own position needs no network.
+  const vehicle =
+    role === 'driver' && isActive && devicePosition
+      ? convertDevicePosition(devicePosition)
+      : (tracking?.driverPosition ?? null);
+  const isRiderVisible = isActive && ride.shareLocation && tracking !== null;
+  return {
+    vehicle,
+    rider: isRiderVisible ? tracking.riderPosition : null,
+    isLoading: isLoading && tracking === null,
+  };
+}
+
+/** Cells are about 1 km wide, so the camera follows the vehicle without undoing each pan of the user. */
+function getGridCell({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(2)}/${lng.toFixed(2)}`;
+}

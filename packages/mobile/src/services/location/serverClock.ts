@@ -1,0 +1,12 @@
+// Positions are dated by the server's clock, since a phone's clock can be minutes off.
+
+let offsetMs = 0;
+
+export function syncServerClock(serverTime: string): void {
+  offsetMs = Date.parse(serverTime) - Date.now();
+}
+
+/** Converts epoch milliseconds on the device's clock to the server's clock. */
+export function getServerTime(deviceTime = Date.now()): number {
+  return deviceTime + offsetMs;
+}
