@@ -21,4 +21,6 @@ limiter = Limiter(
     request_identifier=get_request_identifier,
     in_memory_fallback_enabled=True,
 )
+# The window is short, because a limited message delays the status taps queued behind it.
+limit_message_rate = limiter.shared_limit("20 per 20 seconds", scope="messages")
 socketio = SocketIO()

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useMembership } from '../context/ActiveEventContext';
 import { useEventChanges } from '../hooks/useEventChanges';
 import { useEventSubscription } from '../hooks/useSocket';
+import { useUnreadCountSync } from '../hooks/useUnreadCounts';
 import type { Role } from '../services/api/types';
 import { DispatchNavigator } from './DispatchNavigator';
 import { DriverNavigator } from './DriverNavigator';
@@ -19,6 +20,7 @@ const ROLE_NAVIGATORS: Record<Role, ComponentType> = {
 export function EventNavigator(): ReactNode {
   const { event, role } = useMembership();
   useEventSubscription(event.id);
+  useUnreadCountSync();
   useEventChanges();
   const RoleNavigator = ROLE_NAVIGATORS[role];
   return <RoleNavigator />;

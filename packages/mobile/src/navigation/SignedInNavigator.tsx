@@ -15,6 +15,7 @@ import { useLocationTracking } from '../hooks/useDeviceLocation';
 import { EventPickerScreen } from '../screens/auth/EventPickerScreen';
 import { JoinEventScreen } from '../screens/auth/JoinEventScreen';
 import { NoAccessScreen } from '../screens/auth/NoAccessScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import type { DesignTokens } from '../theme/tokens';
 import { EventNavigator } from './EventNavigator';
 import { SettingsNavigator } from './SettingsNavigator';
@@ -57,6 +58,7 @@ export function SignedInNavigator(): ReactNode {
           {membership?.active && (
             <>
               <Stack.Screen name="Event" component={EventNavigator} />
+              <Stack.Screen name="Chat" component={ChatScreen} />
             </>
           )}
           {!hasAccess && (

@@ -14,6 +14,7 @@ type RoleStackParams = RiderStackParams &
 
 export type RootStackParams = {
   Event: NavigatorScreenParams<RoleStackParams> | undefined;
+  Chat: { rideId: string };
   NoAccess: undefined;
   EventPicker: undefined;
   JoinEvent: undefined;

@@ -458,8 +458,28 @@ def upgrade() -> None:
         sa.Column("ride_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("sender_membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum("rider", "driver", "coordinator", "organizer", name="role"),
+            nullable=False,
+        ),
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "quick_reply",
+            sa.Enum(
+                "at_stop",
+                "two_minutes",
+                "where_are_you",
+                "running_late",
+                "on_my_way",
+                "finding_driver",
+                "driver_delayed",
+                "thank_you",
+                name="quickreply",
+            ),
+            nullable=True,
+        ),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("char_length(body) <= 1000", name=op.f("ck_messages_body_length")),
         sa.ForeignKeyConstraint(
@@ -478,6 +498,23 @@ def upgrade() -> None:
             name=op.f("uq_messages_sender_membership_id_client_id"),
         ),
     )
+    op.create_table(
+        "read_markers",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_read_markers_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["rides.id"], name=op.f("fk_read_markers_ride_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "ride_id", name=op.f("pk_read_markers")),
+    )
+    op.create_index(op.f("ix_read_markers_ride_id"), "read_markers", ["ride_id"], unique=False)
     op.create_table(
         "ride_audit_entries",
         sa.Column("ride_id", sa.Uuid(), nullable=False),
@@ -550,6 +587,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("latest_pings")
     op.drop_table("ride_audit_entries")
+    op.drop_index(op.f("ix_read_markers_ride_id"), table_name="read_markers")
+    op.drop_table("read_markers")
     op.drop_table("messages")
     op.drop_index(
         op.f("ix_location_pings_ride_id"),
@@ -621,6 +660,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_nonces_expires_at"), table_name="sign_in_nonces")
     op.drop_table("sign_in_nonces")
     op.execute("DROP TYPE locale")
+    op.execute("DROP TYPE quickreply")
     op.execute("DROP TYPE rideaction")
     op.execute("DROP TYPE ridestatus")
     op.execute("DROP TYPE role")

@@ -1,5 +1,10 @@
 // What the offline queue stores. Items survive app updates, so their shape is a stored format.
-import type { ErrorBody, Ride, RideActionInput } from '../api/types';
+import type {
+  ErrorBody,
+  QuickReply,
+  Ride,
+  RideActionInput,
+} from '../api/types';
 
 export type QueuedRideAction =
   'claim' | 'pick-up' | 'arrive' | 'no-show' | 'cancel';
@@ -11,7 +16,14 @@ export interface RideOperation {
   ride: Ride;
 }
 
-export type QueuedOperation = RideOperation;
+export interface MessageOperation {
+  type: 'message';
+  body: string;
+  quickReply: QuickReply | null;
+  ride: Ride;
+}
+
+export type QueuedOperation = RideOperation | MessageOperation;
 
 export interface QueueItem<
   Operation = QueuedOperation,
@@ -38,4 +50,10 @@ export function isDiscardableItem(item: QueueItem): boolean {
 
 export function isRideItem(item: QueueItem): item is QueueItem<RideOperation> {
   return item.operation.type === 'ride';
+}
+
+export function isMessageItem(
+  item: QueueItem,
+): item is QueueItem<MessageOperation> {
+  return item.operation.type === 'message';
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { merge, tap, type Subscription } from 'rxjs';
 import { getAccountKey, getEventKey } from '../api/queryKeys';
 import type { Duty, Vehicle, VehiclesUpdated } from '../api/types';
+import { applyMessages } from '../chat/threadCache';
 import type { RideCache } from '../rides/RideCache';
 import type { RealtimeClient } from './RealtimeClient';
 
@@ -23,6 +24,13 @@ export function applySocketEvents(
       .pipe(
         tap(({ rides, removed }) =>
           [...rides, ...removed].forEach(ride => rideCache.applyRide(ride)),
+        ),
+      ),
+    realtime
+      .observeEvent('message.new')
+      .pipe(
+        tap(({ message }) =>
+          applyMessages(queryClient, message.rideId, [message]),
         ),
       ),
     realtime

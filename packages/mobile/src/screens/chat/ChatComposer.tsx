@@ -1,0 +1,76 @@
+// Quick replies and the message field, or the reason why the chat is read-only.
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { MessageField } from '../../components/chat/MessageField';
+import { Chip } from '../../components/common/Chip';
+import { Notice } from '../../components/common/Notice';
+import { useMembership } from '../../context/ActiveEventContext';
+import { useUserServices } from '../../context/SessionContext';
+import { isChatWritable, listQuickReplies } from '../../helpers/chatThread';
+import { useNow } from '../../hooks/ui/useNow';
+import { useChatDraft } from '../../hooks/useChatDraft';
+import { inputLimits } from '../../services/api/formRules';
+import type { QuickReply, Ride } from '../../services/api/types';
+import { createStyles } from '../../theme/createStyles';
+
+export function ChatComposer({ ride }: { ride: Ride }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { queue } = useUserServices();
+  const [draft, saveDraft] = useChatDraft(ride.id);
+  const quickReplies = listQuickReplies(ride, useMembership().role);
+  const now = useNow();
+
+  function queueMessage(body: string, quickReply: QuickReply | null): void {
+    void queue.addOperation({ type: 'message', body, quickReply, ride });
+  }
+
+  function handleSend(text: string): void {
+    queueMessage(text, null);
+    saveDraft('');
+  }
+
+  if (!isChatWritable(ride, now)) {
+    return (
+      <Notice tone="neutral" icon={Lock} message={t('errors.chat_closed')} />
+    );
+  }
+  return (
+    <>
+      {quickReplies.length > 0 && draft === '' && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.replies}
+          contentContainerStyle={styles.repliesContent}
+        >
+          {quickReplies.map(quickReply => {
+            const label = t(`chat.quickReplies.${quickReply}`);
+            return (
+              <Chip
+                key={quickReply}
+                label={label}
+                onPress={() => queueMessage(label, quickReply)}
+              />
+            );
+          })}
+        </ScrollView>
+      )}
+      <MessageField
+        value={draft}
+        maxLength={inputLimits.MessageInput.body.maxLength}
+        onChangeText={saveDraft}
+        onSend={handleSend}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The row scrolls to the edges of the screen, through the footer's padding.
+  replies: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  repliesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

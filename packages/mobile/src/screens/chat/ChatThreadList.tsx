@@ -1,0 +1,123 @@
+// The thread, newest at the bottom. It loads older pages, and marks what is shown as read.
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
+import { AppText } from '../../components/common/AppText';
+import { Notice } from '../../components/common/Notice';
+import { useMembership } from '../../context/ActiveEventContext';
+import {
+  getLastContiguousSequence,
+  hasOlderMessages,
+  type ChatThread,
+} from '../../helpers/chatThread';
+import { useEventClock } from '../../hooks/useEventClock';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useChatThread, useLoadOlderMessages } from '../../hooks/useMessages';
+import { useQueueItems } from '../../hooks/useQueue';
+import { useMoveReadMarker } from '../../hooks/useUnreadCounts';
+import { describeError } from '../../services/api/errorMessages';
+import type { Ride, Role } from '../../services/api/types';
+import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
+import { createStyles } from '../../theme/createStyles';
+import { ChatRowView } from './ChatRowView';
+
+const EMPTY_THREAD: ChatThread = { firstSequence: 1, messages: [] };
+// Within this distance of the newest message, the list follows new ones.
+const AUTOSCROLL_DISTANCE = 120;
+
+export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  const clock = useEventClock();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const threadQuery = useChatThread(ride.id);
+  const olderPage = useLoadOlderMessages(ride.id);
+  const thread = threadQuery.data ?? EMPTY_THREAD;
+  const rows = buildChatRows(ride, thread, useQueueItems()).reverse();
+  const queuedKey = rows[0]?.type === 'queued' ? rows[0].key : null;
+  useMarkAsRead(ride.id, getLastContiguousSequence(thread));
+
+  useEffect(() => {
+    if (queuedKey !== null) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
+  }, [queuedKey]);
+
+  function loadOlderPage(): void {
+    if (hasOlderMessages(thread) && !olderPage.isPending) {
+      olderPage.mutate(thread.firstSequence);
+    }
+  }
+
+  function handleRetry(): void {
+    void threadQuery.refetch();
+    loadOlderPage();
+  }
+
+  function renderThreadStart(): ReactNode {
+    if (threadQuery.data && !hasOlderMessages(thread)) {
+      return (
+        <AppText variant="caption" color="textSecondary" style={styles.readers}>
+          {t(`chat.readers.${getReadersKey(ride, role)}`)}
+        </AppText>
+      );
+    }
+    const error = threadQuery.error ?? olderPage.error;
+    if (error === null && !threadQuery.isPaused) {
+      return <ChatSkeleton />;
+    }
+    return (
+      <Notice
+        tone="warning"
+        message={describeError(error) ?? t('chat.earlierMessagesOffline')}
+        action={{ label: t('common.retry'), onPress: handleRetry }}
+        actionPlacement="beneath"
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      inverted
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={({ item }) => <ChatRowView row={item} {...clock} />}
+      ListFooterComponent={<>{renderThreadStart()}</>}
+      onEndReached={loadOlderPage}
+      maintainVisibleContentPosition={{
+        autoscrollToTopThreshold: AUTOSCROLL_DISTANCE,
+      }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function useMarkAsRead(rideId: string, lastSequence: number): void {
+  const moveReadMarker = useMoveReadMarker(rideId);
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
+  useEffect(() => {
+    if (isVisible && lastSequence > 0) {
+      moveReadMarker(lastSequence);
+    }
+  }, [isVisible, lastSequence, moveReadMarker]);
+}
+
+function getReadersKey(ride: Ride, role: Role) {
+  if (role !== 'rider' && role !== 'driver') {
+    return 'forDispatcher';
+  }
+  return ride.status === 'requested' ? 'withoutDriver' : 'withDriver';
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.lg },
+  readers: { paddingVertical: spacing.md, textAlign: 'center' },
+}));

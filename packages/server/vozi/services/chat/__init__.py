@@ -1,0 +1,1 @@
+"""The chat thread of a ride: sending, reading and unread messages."""

@@ -1,0 +1,66 @@
+"""Stores and publishes a chat message."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from vozi.clock import get_now
+from vozi.database import db
+from vozi.errors.chat import ChatClosedError
+from vozi.errors.rides import ClientIdReusedError
+from vozi.models.memberships import Membership
+from vozi.models.messages import Message
+from vozi.models.rides import OPEN_STATUSES, Ride
+from vozi.schemas.messages import MessageCreated, MessageInput, MessageOutput
+from vozi.services.chat.reading import MESSAGE_OUTPUTS, get_last_sequence
+from vozi.services.publishing.emitter import publish_event
+from vozi.services.publishing.rooms import list_ride_rooms
+from vozi.services.rides.lookup import get_actor_ride
+
+# How long the chat of a finished ride stays writable, for example to ask about a lost bag.
+CHAT_GRACE_PERIOD = timedelta(hours=24)
+
+LOCKED_RIDE = select(Ride.id).where(Ride.id == bindparam("ride_id")).with_for_update(key_share=True)
+MESSAGE_BY_CLIENT_ID = MESSAGE_OUTPUTS.where(
+    Message.sender_membership_id == bindparam("sender_id"),
+    Message.client_id == bindparam("client_id"),
+)
+
+
+def send_message(sender: Membership, ride_id: UUID, details: MessageInput) -> MessageOutput:
+    # The ride's row lock serializes its sequence numbers, and blocks no other ride.
+    db.session.execute(LOCKED_RIDE, {"ride_id": ride_id})
+    parameters = {"sender_id": sender.id, "client_id": details.client_id}
+    if replayed_row := db.session.execute(MESSAGE_BY_CLIENT_ID, parameters).first():
+        if replayed_row.ride_id != ride_id:
+            raise ClientIdReusedError(client_id=details.client_id)
+        return MessageOutput.model_validate(replayed_row)
+
+    ride = get_actor_ride(sender, ride_id)
+    check_chat_writable(ride)
+    insert_message(sender, ride, details)
+    row = db.session.execute(MESSAGE_BY_CLIENT_ID, parameters).one()
+    message = MessageOutput.model_validate(row)
+    publish_event(MessageCreated(message=message), list_ride_rooms(ride))
+    return message
+
+
+def check_chat_writable(ride: Ride) -> None:
+    if ride.status not in OPEN_STATUSES and get_now() >= ride.status_changed_at + CHAT_GRACE_PERIOD:
+        raise ChatClosedError(ride_id=ride.id)
+
+
+def insert_message(sender: Membership, ride: Ride, details: MessageInput) -> None:
+    db.session.add(
+        Message(
+            ride_id=ride.id,
+            sequence=get_last_sequence(ride.id) + 1,
+            sender_membership_id=sender.id,
+            sender_role=sender.role,
+            client_id=details.client_id,
+            body=details.body,
+            quick_reply=details.quick_reply,
+        )
+    )
+    db.session.flush()
