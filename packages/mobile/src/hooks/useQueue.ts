@@ -5,6 +5,7 @@ import type {
   QueuedRideAction,
   QueueItem,
 } from '../services/offline/queueItems';
+import { hasQueuedAction } from '../services/offline/queuedRides';
 import { useSubjectValue } from './useSubjectValue';
 
 export function useQueueItems(): QueueItem[] {
@@ -24,4 +25,8 @@ export function useQueueRideAction(): (
 export function useRemoveQueueItem(): (clientId: string) => void {
   const { queue } = useUserServices();
   return clientId => void queue.removeItem(clientId);
+}
+
+export function useHasQueuedAction(rideId: string): boolean {
+  return hasQueuedAction(useQueueItems(), rideId);
 }

@@ -8,17 +8,21 @@ import {
 import { useCallback, useEffect } from 'react';
 import { catchError, defer, EMPTY, switchMap } from 'rxjs';
 import { useMembership } from '../context/ActiveEventContext';
-import { isReadableRide } from '../helpers/rides';
 import { getRideKey } from '../services/api/queryKeys';
-import type { Ride } from '../services/api/types';
+import type { Ride, Vehicle } from '../services/api/types';
 import {
-  applyQueuedActions,
   applyQueuedActionsToList,
+  applyQueueToRide,
+  findClaimedRide,
+  getQueuedLoad,
 } from '../services/offline/queuedRides';
 import { getOpenRidesQueryOptions } from '../services/rides/openRides';
-import { getRideListKey, type KnownRide } from '../services/rides/RideCache';
+import { getRideListKey } from '../services/rides/RideCache';
+import type { KnownRide } from '../services/rides/rideVersions';
+import { useDuty } from './useDuty';
 import { useEventServices } from './useEventServices';
 import { useQueueItems } from './useQueue';
+import { useSubjectValue } from './useSubjectValue';
 
 /** The data is only a reference once the member may no longer read the ride. */
 export function useRide(rideId: string): UseQueryResult<KnownRide> {
@@ -27,31 +31,59 @@ export function useRide(rideId: string): UseQueryResult<KnownRide> {
   useRideSubscription(rideId);
   return useQuery({
     queryKey: getRideKey(rideId, 'detail'),
-    queryFn: async () =>
-      rideCache.reconcileRide(
-        await api.get('/rides/{ride_id}', { path: { ride_id: rideId } }),
+    queryFn: () =>
+      rideCache.fetchRide(eventId, rideId, () =>
+        api.get('/rides/{ride_id}', { path: { ride_id: rideId } }),
       ),
-    initialData: () => rideCache.findRide(eventId, rideId),
+    initialData: () =>
+      rideCache.findRide(eventId, rideId) ??
+      findClaimedRide(queueItems, rideId),
     initialDataUpdatedAt: 0,
     select: useCallback(
-      (ride: KnownRide) =>
-        isReadableRide(ride) ? applyQueuedActions(ride, queueItems) : ride,
+      (ride: KnownRide) => applyQueueToRide(ride, queueItems),
       [queueItems],
     ),
   });
 }
 
+/** Whether the ride was taken from this driver, even if it is available again. */
+export function useIsRideRevoked(rideId: string): boolean {
+  const { rideCache } = useEventServices();
+  return useSubjectValue(rideCache.revokedRideIds$).includes(rideId);
+}
+
 /** A rider's own open ride, a driver's assigned rides, or all open rides for a dispatcher; oldest first. */
 export function useOpenRides(): UseQueryResult<Ride[]> {
-  const { api, eventId, rideCache } = useEventServices();
-  const { role } = useMembership();
+  const { eventId } = useEventServices();
   const queueItems = useQueueItems();
-  return useQuery({
-    ...getOpenRidesQueryOptions({ api, rideCache }, eventId, role),
-    select: useCallback(
+  return useOpenRidesQuery(
+    useCallback(
       (rides: Ride[]) => applyQueuedActionsToList(rides, queueItems, eventId),
       [queueItems, eventId],
     ),
+  );
+}
+
+/** The driver's current or default vehicle, with the queued taps counted in its load. */
+export function useDriverVehicle(): Vehicle | null {
+  const { eventId } = useEventServices();
+  const queueItems = useQueueItems();
+  const vehicle = useDuty().data?.vehicle;
+  const rides = useOpenRidesQuery().data ?? [];
+  const queuedRides = applyQueuedActionsToList(rides, queueItems, eventId);
+  return vehicle
+    ? { ...vehicle, load: getQueuedLoad(vehicle, rides, queuedRides) }
+    : null;
+}
+
+function useOpenRidesQuery(
+  select?: (rides: Ride[]) => Ride[],
+): UseQueryResult<Ride[]> {
+  const { api, eventId, rideCache } = useEventServices();
+  const { role } = useMembership();
+  return useQuery({
+    ...getOpenRidesQueryOptions({ api, rideCache }, eventId, role),
+    select,
   });
 }
 

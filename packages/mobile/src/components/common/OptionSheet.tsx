@@ -31,6 +31,8 @@ interface OptionSheetProps<Value> extends OptionListProps<Value> {
   isVisible: boolean;
   title: string;
   subtitle?: string;
+  /** Replaces the list while `options` are loading or have failed to load. */
+  placeholder?: ReactNode;
   onClose: () => void;
 }
 
@@ -38,6 +40,7 @@ export function OptionSheet<Value extends string | number | null>({
   isVisible,
   title,
   subtitle,
+  placeholder,
   onClose,
   onSelect,
   ...listProps
@@ -67,11 +70,13 @@ export function OptionSheet<Value extends string | number | null>({
         )
       }
     >
-      <OptionList
-        {...listProps}
-        isSearchable={isSearchable}
-        onSelect={handleSelect}
-      />
+      {placeholder || (
+        <OptionList
+          {...listProps}
+          isSearchable={isSearchable}
+          onSelect={handleSelect}
+        />
+      )}
     </ModalSheet>
   );
 }

@@ -1,6 +1,7 @@
 export const offline = {
   changesPending: 'Offline — changes pending',
   lastKnownData: 'Offline — showing saved data',
+  waitingToSync: 'Waiting to sync',
   blocked: 'This keeps failing and holds up your later changes.',
   discard: 'Discard',
   failedMessage: 'A chat message wasn’t sent.',

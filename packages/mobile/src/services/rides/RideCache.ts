@@ -1,22 +1,33 @@
 // Keeps every cached copy of a ride at its newest version, whatever order responses and events arrive in.
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { BehaviorSubject } from 'rxjs';
 import {
   compareByRequestedTime,
   isOpenRide,
   isReadableRide,
 } from '../../helpers/rides';
+import { hasErrorCode } from '../api/errors';
 import { getEventKey, getRideKey } from '../api/queryKeys';
-import type { Ride, RidePage, RideReference } from '../api/types';
+import type { Ride, RidePage } from '../api/types';
+import {
+  buildRideReference,
+  getNewerRide,
+  hasFullAccess,
+  type KnownRide,
+} from './rideVersions';
 
-export type KnownRide = Ride | RideReference;
+const LIST_NAMES = ['open', 'available'] as const;
 
-// The server omits the rider for a driver who does not hold the ride.
-const LIST_FILTERS = {
-  open: (ride: Ride) => isOpenRide(ride) && ride.rider !== null,
-  available: (ride: Ride) => ride.status === 'requested',
+type ListName = (typeof LIST_NAMES)[number];
+
+const LIST_FILTERS: Record<ListName, (ride: Ride) => boolean> = {
+  open: ride => isOpenRide(ride) && hasFullAccess(ride),
+  available: ride => ride.status === 'requested',
 };
-
-type ListName = keyof typeof LIST_FILTERS;
 
 const MAX_RECENT_CHANGE_COUNT = 5000;
 
@@ -28,6 +39,8 @@ export function getRideListKey(
 }
 
 export class RideCache {
+  /** The rides that a driver held and has lost. */
+  readonly revokedRideIds$ = new BehaviorSubject<string[]>([]);
   private readonly recentChanges = new Map<
     string,
     { ride: KnownRide; sequence: number }
@@ -36,65 +49,81 @@ export class RideCache {
 
   constructor(private readonly queryClient: QueryClient) {}
 
-  /** Applies a ride from an event or a response, unless a newer version is known. */
-  applyRide(ride: KnownRide): void {
-    if (!isNewer(ride, this.recentChanges.get(ride.id)?.ride)) {
-      return;
+  /** Applies a ride from an event or a response, unless a newer version is known. Returns the newest. */
+  applyRide(ride: KnownRide): KnownRide {
+    const knownRide = this.findRide(ride.eventId, ride.id);
+    const appliedRide = this.recentChanges.get(ride.id)?.ride;
+    const newestRide = getNewerRide(knownRide, ride);
+    if (!isEqual(appliedRide, newestRide)) {
+      this.storeRide(newestRide, knownRide);
     }
-    this.recordChange(ride);
-    this.queryClient.setQueryData<KnownRide>(
-      getRideKey(ride.id, 'detail'),
-      cachedRide =>
-        cachedRide && isNewer(ride, cachedRide) ? ride : undefined,
-    );
-    for (const listName of ['open', 'available'] as const) {
-      this.queryClient.setQueryData<Ride[]>(
-        getRideListKey(ride.eventId, listName),
-        rides => rides && mergeIntoList(rides, ride, listName),
-      );
-    }
-    if (isReadableRide(ride) && !isOpenRide(ride)) {
-      void this.queryClient.invalidateQueries(
-        { queryKey: getRideListKey(ride.eventId, 'finished') },
-        { cancelRefetch: false },
-      );
-    }
+    return newestRide;
   }
 
-  /** Finds a ride in the cached lists or the recent changes, so that its screen opens without waiting. */
+  /** Finds the newest cached copy of a ride, so that its screen opens without waiting. */
   findRide(eventId: string, rideId: string): KnownRide | undefined {
-    const listedRide = (['open', 'available'] as const)
-      .flatMap(
-        listName =>
-          this.queryClient.getQueryData<Ride[]>(
-            getRideListKey(eventId, listName),
-          ) ?? [],
-      )
-      .concat(this.listFinishedRides(eventId))
-      .find(ride => ride.id === rideId);
-    return listedRide ?? this.recentChanges.get(rideId)?.ride;
+    const lists = [
+      ...LIST_NAMES.map(listName => this.getList(eventId, listName)),
+      this.listFinishedRides(eventId),
+    ];
+    return [
+      this.recentChanges.get(rideId)?.ride,
+      this.getDetail(rideId),
+      ...lists.map(rides => rides?.find(({ id }) => id === rideId)),
+    ]
+      .filter(ride => ride !== undefined)
+      .reduce<KnownRide | undefined>(getNewerRide, undefined);
   }
 
   /** Fetches a list, and repeats on it the changes that arrived while the request was under way. */
   async fetchList(
     eventId: string,
     listName: ListName,
-    fetchRides: () => Promise<Ride[]>,
+    requestRides: () => Promise<Ride[]>,
   ): Promise<Ride[]> {
     const startSequence = this.sequence;
-    let rides = await fetchRides();
+    let rides = await requestRides();
     for (const { ride, sequence } of this.recentChanges.values()) {
       if (sequence > startSequence && ride.eventId === eventId) {
         rides = mergeIntoList(rides, ride, listName);
       }
     }
+    // After a lost event, the list is ahead of the ride's own screen.
+    rides
+      .filter(ride => ride.version > (this.getDetail(ride.id) ?? ride).version)
+      .forEach(ride => this.applyRide(ride));
     return rides;
   }
 
-  /** Applies a fetched ride, and returns its newest known version. */
-  reconcileRide(ride: Ride): KnownRide {
-    this.applyRide(ride);
-    return this.recentChanges.get(ride.id)?.ride ?? ride;
+  /** Fetches a ride. A known ride that the member may no longer read becomes a reference. */
+  async fetchRide(
+    eventId: string,
+    rideId: string,
+    requestRide: () => Promise<Ride>,
+  ): Promise<KnownRide> {
+    const startVersion = this.findRide(eventId, rideId)?.version;
+    try {
+      return this.applyRide(await requestRide());
+    } catch (error) {
+      const knownRide = this.findRide(eventId, rideId);
+      if (knownRide === undefined || !hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+      if (knownRide.version !== startVersion) {
+        return knownRide;
+      }
+      const reference = buildRideReference(knownRide);
+      this.storeRide(reference, knownRide);
+      return reference;
+    }
+  }
+
+  private getDetail(rideId: string): KnownRide | undefined {
+    return this.queryClient.getQueryData(getRideKey(rideId, 'detail'));
+  }
+
+  private getList(eventId: string, listName: ListName): Ride[] | undefined {
+    return this.queryClient.getQueryData(getRideListKey(eventId, listName));
   }
 
   private listFinishedRides(eventId: string): Ride[] {
@@ -106,6 +135,33 @@ export class RideCache {
       .flatMap(page => page.items);
   }
 
+  private storeRide(ride: KnownRide, knownRide: KnownRide | undefined): void {
+    this.recordChange(ride);
+    this.recordAccess(ride, knownRide);
+    if (this.getDetail(ride.id) !== undefined) {
+      this.queryClient.setQueryData(getRideKey(ride.id, 'detail'), ride);
+    }
+    LIST_NAMES.forEach(listName => this.updateList(ride, listName));
+    if (isReadableRide(ride) && !isOpenRide(ride)) {
+      void this.queryClient.invalidateQueries(
+        { queryKey: getRideListKey(ride.eventId, 'finished') },
+        { cancelRefetch: false },
+      );
+    }
+  }
+
+  private updateList(ride: KnownRide, listName: ListName): void {
+    const rides = this.getList(ride.eventId, listName);
+    const mergedRides = rides && mergeIntoList(rides, ride, listName);
+    // Writing an unchanged list would mark it fresh and store it again.
+    if (mergedRides !== rides) {
+      this.queryClient.setQueryData(
+        getRideListKey(ride.eventId, listName),
+        mergedRides,
+      );
+    }
+  }
+
   private recordChange(ride: KnownRide): void {
     // A Map iterates in insertion order, so its first key is the oldest change.
     this.recentChanges.delete(ride.id);
@@ -115,31 +171,37 @@ export class RideCache {
       this.recentChanges.delete(oldestId);
     }
   }
+
+  private recordAccess(
+    ride: KnownRide,
+    knownRide: KnownRide | undefined,
+  ): void {
+    if (knownRide && hasFullAccess(knownRide) !== hasFullAccess(ride)) {
+      const otherIds = this.revokedRideIds$.value.filter(id => id !== ride.id);
+      this.revokedRideIds$.next(
+        hasFullAccess(ride) ? otherIds : [...otherIds, ride.id],
+      );
+    }
+  }
 }
 
-/** At equal versions a readable ride wins: the winner of a claim also hears that the ride left the Available list. */
-function isNewer(ride: KnownRide, knownRide: KnownRide | undefined): boolean {
-  return (
-    knownRide === undefined ||
-    ride.version > knownRide.version ||
-    (ride.version === knownRide.version && isReadableRide(ride))
-  );
+function isEqual(first: unknown, second: unknown): boolean {
+  return replaceEqualDeep(first, second) === first;
 }
 
+/** Returns `rides` itself when `ride` does not change the list. */
 function mergeIntoList(
   rides: Ride[],
   ride: KnownRide,
   listName: ListName,
 ): Ride[] {
-  if (
-    !isNewer(
-      ride,
-      rides.find(({ id }) => id === ride.id),
-    )
-  ) {
+  const listedRide = rides.find(({ id }) => id === ride.id);
+  if (isEqual(listedRide, getNewerRide(listedRide, ride))) {
     return rides;
   }
-  const otherRides = rides.filter(({ id }) => id !== ride.id);
+  const otherRides = listedRide
+    ? rides.filter(({ id }) => id !== ride.id)
+    : rides;
   return isReadableRide(ride) && LIST_FILTERS[listName](ride)
     ? [...otherRides, ride].sort(compareByRequestedTime)
     : otherRides;
