@@ -48,6 +48,7 @@ export function createFakeDependencies(
     },
     notifications: {
       requestPermission: jest.fn(() => Promise.resolve(true)),
+      hasPermission: jest.fn(() => Promise.resolve(true)),
       displayNotification: createAsyncMock(),
       scheduleNotification: createAsyncMock(),
       cancelNotification: createAsyncMock(),

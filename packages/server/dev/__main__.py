@@ -11,6 +11,7 @@ from dev.app import create_dev_app
 from dev.databases import create_database, drop_database, get_database_url
 from dev.demo import seed_demo_data
 from dev.openapi import OPENAPI_PATH, build_openapi_text
+from dev.scheduler import start_periodic_tasks
 from vozi.realtime.delivery import start_delivery_loops
 
 DEFAULT_PORT = 8000
@@ -83,6 +84,7 @@ def run_server(app: Flask, host: str, port: int) -> None:
     # Werkzeug's access log would record the socket token in the query string.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     start_delivery_loops(app)
+    start_periodic_tasks(app)
     server = make_server(host, port, app, threaded=True)
     click.echo(f"API: http://{host}:{port}")
     server.serve_forever()

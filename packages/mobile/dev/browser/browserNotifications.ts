@@ -50,6 +50,7 @@ export const browserNotifications: Notifications = {
     // The console log needs no permission.
     return Promise.resolve(true);
   },
+  hasPermission: () => Promise.resolve(true),
   displayNotification: notification =>
     Promise.resolve(displayNotification(notification)),
   scheduleNotification: (notification, timestamp) =>

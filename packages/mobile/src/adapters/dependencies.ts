@@ -102,6 +102,8 @@ export interface LocalNotification {
 export interface Notifications {
   /** Resolves to whether the system allows notifications. */
   requestPermission: () => Promise<boolean>;
+  /** Like `requestPermission`, without a prompt. */
+  hasPermission: () => Promise<boolean>;
   displayNotification: (notification: LocalNotification) => Promise<void>;
   /** `timestamp` is in epoch milliseconds and must be in the future. */
   scheduleNotification: (

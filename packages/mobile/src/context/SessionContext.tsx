@@ -1,6 +1,7 @@
 // Owns the session: restores it at launch, signs in and out, and runs the user's services.
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { getLanguage } from '../i18n';
+import { removePersistedQueries } from '../services/api/queryClient';
 import type { Session } from '../services/api/types';
 import { watchDeviceState } from '../services/deviceState';
 import {
@@ -55,11 +56,13 @@ export function SessionProvider({
     async (session: Session | null) => {
       if (session !== null) {
         // An expired session keeps the stored queue, which is sent after the next sign-in.
+        // Cached data is removed, because the account may have been deleted.
         setServices(
           await startUserServices(
             dependencies,
             session,
-            () => void clearSession(),
+            () =>
+              void removePersistedQueries(session.userId).then(clearSession),
           ),
         );
       }

@@ -51,3 +51,7 @@ export function formatCalendarDate(
 export function getTimezoneCity(timezone: string): string {
   return timezone.replace(/.*\//, '').replace(/_/g, ' ');
 }
+
+export function getDeviceTimezone(): string {
+  return dayjs.tz.guess();
+}

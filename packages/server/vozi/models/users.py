@@ -1,6 +1,6 @@
 """Accounts and their sessions."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -8,6 +8,9 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vozi.models.base import Base, CreationTime, PrimaryKey
+
+# A deletion request can be withdrawn for this long.
+DELETION_DELAY = timedelta(days=7)
 
 
 class Locale(StrEnum):
@@ -31,6 +34,10 @@ class User(Base):
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     share_location_default: Mapped[bool] = mapped_column(default=False)
     deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def deletion_due_at(self) -> datetime | None:
+        return self.deletion_requested_at + DELETION_DELAY if self.deletion_requested_at else None
 
 
 class UserSession(Base):

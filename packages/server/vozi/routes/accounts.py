@@ -1,11 +1,12 @@
 """The signed-in user's account."""
 
-from flask import Blueprint
+from flask import Blueprint, Response
 
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal
-from vozi.schemas.accounts import AccountOutput, LocaleInput
-from vozi.services import accounts
+from vozi.routes.authorization import allow_anonymous, get_principal
+from vozi.routes.pages import render_page
+from vozi.schemas.accounts import AccountOutput, LocaleInput, LocationDefaultInput, ProfileInput
+from vozi.services import account_deletion, accounts
 
 blueprint = Blueprint("accounts", __name__)
 
@@ -22,3 +23,38 @@ def get_account() -> AccountOutput:
 def set_locale(json: LocaleInput) -> AccountOutput:
     """Set the language of the user's mail and notifications."""
     return accounts.set_locale(get_principal().user_id, json.locale)
+
+
+@blueprint.put("/me/profile")
+@define_operation()
+def update_profile(json: ProfileInput) -> AccountOutput:
+    """Set the name and phone number that appear on the user's rides."""
+    return accounts.update_profile(get_principal().user_id, json)
+
+
+@blueprint.put("/me/location-default")
+@define_operation()
+def set_location_default(json: LocationDefaultInput) -> AccountOutput:
+    """Set whether the user's new rides start with location sharing on."""
+    return accounts.set_location_default(get_principal().user_id, json.share_location_default)
+
+
+@blueprint.put("/me/deletion-request")
+@define_operation()
+def request_deletion() -> AccountOutput:
+    """Schedule the erasure of the user's data. Repeating the request keeps its date."""
+    return account_deletion.request_deletion(get_principal().user_id)
+
+
+@blueprint.delete("/me/deletion-request")
+@define_operation()
+def withdraw_deletion() -> AccountOutput:
+    """Withdraw the deletion request."""
+    return account_deletion.withdraw_deletion(get_principal().user_id)
+
+
+@blueprint.get("/data-deletion")
+@allow_anonymous
+def show_deletion_page() -> Response:
+    """Explain data deletion; the app's Google Play listing must link to such a page."""
+    return render_page("data_deletion.html")

@@ -1,5 +1,6 @@
 """The signed-in user and their memberships."""
 
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from pydantic import Field
 
 from vozi.models.memberships import Role
 from vozi.models.users import Locale
-from vozi.schemas.base import InputSchema, Schema, SocketEvent, Text
+from vozi.schemas.base import InputSchema, Name, Phone, Schema, SocketEvent, Text
 from vozi.schemas.events import EventOutput
 
 
@@ -19,6 +20,7 @@ class UserOutput(Schema):
     photo_id: UUID | None
     locale: Locale
     share_location_default: bool
+    deletion_due_at: datetime | None
 
 
 class MembershipOutput(Schema):
@@ -35,6 +37,15 @@ class AccountOutput(Schema):
 
 class LocaleInput(InputSchema):
     locale: Locale
+
+
+class ProfileInput(InputSchema):
+    display_name: Name
+    phone: Phone | None
+
+
+class LocationDefaultInput(InputSchema):
+    share_location_default: bool
 
 
 class InviteCodeInput(InputSchema):

@@ -9,7 +9,7 @@ from vozi.database import db
 from vozi.models.events import Event
 from vozi.models.memberships import Membership
 from vozi.models.users import Locale, User
-from vozi.schemas.accounts import AccountOutput, AccountUpdated
+from vozi.schemas.accounts import AccountOutput, AccountUpdated, ProfileInput
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.rooms import get_user_room
 
@@ -37,4 +37,18 @@ def publish_account(user_id: UUID | None) -> None:
 
 def set_locale(user_id: UUID, locale: Locale) -> AccountOutput:
     get_user(user_id).locale = locale
+    return read_account(user_id)
+
+
+def update_profile(user_id: UUID, profile: ProfileInput) -> AccountOutput:
+    user = get_user(user_id)
+    user.display_name = profile.display_name
+    user.phone = profile.phone
+    publish_account(user_id)
+    return read_account(user_id)
+
+
+def set_location_default(user_id: UUID, share_location_default: bool) -> AccountOutput:
+    get_user(user_id).share_location_default = share_location_default
+    publish_account(user_id)
     return read_account(user_id)

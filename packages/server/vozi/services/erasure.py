@@ -7,6 +7,9 @@ from vozi.models.memberships import Invitation, Membership
 from vozi.models.messages import Message
 from vozi.models.pings import LocationPing
 from vozi.models.rides import Ride
+from vozi.schemas.event_changes import EventResource
+from vozi.services.event_changes import publish_event_change
+from vozi.services.mail import delete_unsent_mail
 from vozi.services.memberships import revoke_access
 
 
@@ -25,5 +28,7 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
         update(Ride).filter_by(rider_membership_id=membership.id).values(note=""),
     ):
         db.session.execute(statement)
+    delete_unsent_mail(membership.id)
+    publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
     # This comes last, so that the socket events that it publishes carry no personal data.
     revoke_access(actor, membership)

@@ -141,6 +141,10 @@ def sign_out(principal: Principal) -> None:
     revoke_sessions(UserSession.id == principal.session_id)
 
 
+def delete_expired_sessions() -> None:
+    revoke_sessions(UserSession.last_used_at < get_now() - SESSION_IDLE_TIMEOUT)
+
+
 def revoke_sessions(condition: ColumnElement[bool]) -> None:
     """Delete the sessions that match `condition`, and disconnect their sockets."""
     statement = delete(UserSession).where(condition).returning(UserSession.socket_id)

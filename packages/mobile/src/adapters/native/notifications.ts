@@ -55,6 +55,11 @@ export const notifications: Notifications = {
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
 
+  async hasPermission() {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  },
+
   async displayNotification(notification) {
     await notifee.displayNotification(await buildNotification(notification));
   },

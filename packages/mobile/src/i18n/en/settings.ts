@@ -7,6 +7,53 @@ export const settings = {
     '{{count}} change is waiting for a connection. Signing out deletes it.',
   unsentBody_other:
     '{{count}} changes are waiting for a connection. Signing out deletes them.',
+  version: 'Vozi {{version}}',
+  general: 'General',
+  language: 'Language',
+  appearance: 'Appearance',
+  followDevice: 'Same as device',
+  light: 'Light',
+  dark: 'Dark',
+  notifications: 'Notifications',
+  notificationsLimit:
+    'Ride updates and messages arrive only while Vozi is open or sharing your location. Reminders also arrive when it is closed.',
+  notificationsBlocked: 'Your phone blocks notifications from Vozi.',
+  openSystemSettings: 'Open phone settings',
+  privacy: 'Privacy',
+  shareLocation: 'Share location',
+  shareLocationHint: 'Default for new rides',
+  profile: {
+    title: 'Profile',
+    summary: 'Name, photo and phone',
+    photo: 'Profile photo',
+    photoHint: 'Helps riders and drivers recognise each other.',
+    name: 'Name',
+    phone: 'Phone (optional)',
+    phoneHint:
+      'With country code, such as +385. Dispatch and organizers see it, and so does your driver or rider during a ride.',
+  },
+  deletion: {
+    title: 'Data deletion',
+    request: 'Request data deletion',
+    requested: 'Deletion requested',
+    dueDate: 'Scheduled for {{date}}',
+    introTitle: 'Delete your account and data',
+    introBody:
+      'Your data is deleted 7 days after your request. Until then you can change your mind.',
+    dueTitle: 'Your data will be deleted on {{date}} at {{time}}',
+    dueBody: 'Until then you can keep using Vozi and withdraw the request.',
+    account: 'Your account is deleted',
+    accountDetail: 'Name, phone, email, photo and access to all your events',
+    activity: 'What you shared is deleted',
+    activityDetail: 'Messages, announcements, ride notes and locations',
+    rides: 'Rides stay, without your name',
+    ridesDetail: 'A ride you are still waiting for is cancelled',
+    organizerWarning:
+      'If you are an event’s only organizer, appoint another one first. Your data is deleted either way.',
+    confirmTitle: 'Delete your data in 7 days?',
+    confirmBody: 'Once it is deleted, it cannot be restored.',
+    confirm: 'Request deletion',
+    withdraw: 'Withdraw request',
+    withdrawn: 'Request withdrawn. Your data stays.',
+  },
 };
-
-export const settingsErrors = {};

@@ -18,7 +18,7 @@ import { photos, photosErrors } from './photos';
 import { report } from './report';
 import { ride, rideErrors } from './ride';
 import { rider } from './rider';
-import { settings, settingsErrors } from './settings';
+import { settings } from './settings';
 import { time } from './time';
 import { requestErrors, validation } from './requests';
 
@@ -57,7 +57,6 @@ export const hr = {
     ...participantsErrors,
     ...photosErrors,
     ...rideErrors,
-    ...settingsErrors,
     ...requestErrors,
   },
 };

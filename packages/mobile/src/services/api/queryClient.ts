@@ -13,6 +13,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const STORAGE_NAME = 'queries';
 const RETRY_COUNT = 2;
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
@@ -41,7 +42,7 @@ export async function persistQueries(
 ): Promise<() => void> {
   let isStopped = false;
   const persister = createAsyncStoragePersister({
-    key: buildUserKey(userId, 'queries'),
+    key: buildUserKey(userId, STORAGE_NAME),
     storage: {
       getItem: key => AsyncStorage.getItem(key),
       removeItem: key => AsyncStorage.removeItem(key),
@@ -67,4 +68,8 @@ export async function persistQueries(
     isStopped = true;
     unsubscribe();
   };
+}
+
+export function removePersistedQueries(userId: string): Promise<void> {
+  return AsyncStorage.removeItem(buildUserKey(userId, STORAGE_NAME));
 }

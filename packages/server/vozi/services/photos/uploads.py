@@ -9,7 +9,9 @@ from vozi.gateways import get_gateways
 from vozi.models.photos import Photo
 from vozi.models.stops import Stop
 from vozi.models.users import User
+from vozi.schemas.event_changes import EventResource
 from vozi.services.accounts import publish_account
+from vozi.services.event_changes import publish_event_change
 from vozi.services.photos.images import check_image_header
 from vozi.services.tasks import enqueue_task
 
@@ -59,3 +61,5 @@ def set_current_photo(owner: PhotoOwner, photo_id: UUID | None) -> None:
     owner.photo_id = photo_id
     if isinstance(owner, User):
         publish_account(owner.id)
+    else:
+        publish_event_change(owner.event_id, EventResource.STOPS)

@@ -1,0 +1,72 @@
+// The location sharing default, and the way to data deletion.
+import { useNavigation } from '@react-navigation/native';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { useActiveEvent } from '../../context/ActiveEventContext';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSetLocationDefault } from '../../hooks/useAccountSettings';
+import { describeError } from '../../services/api/errorMessages';
+import { formatDeletionTime } from './formatDeletionTime';
+
+export function PrivacySettings(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deletionDueAt, shareLocationDefault } = useActiveEvent().account.user;
+  const locationDefault = useSetLocationDefault();
+  const { geolocation } = useDependencies();
+
+  function handleLocationChange(isOn: boolean): void {
+    locationDefault.mutate(isOn);
+    if (isOn) {
+      void geolocation.requestPermission();
+    }
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('settings.privacy')} />
+      <RowGroup>
+        <SwitchRow
+          icon={Navigation}
+          title={t('settings.shareLocation')}
+          subtitle={t('settings.shareLocationHint')}
+          value={
+            locationDefault.isPending
+              ? locationDefault.variables
+              : shareLocationDefault
+          }
+          isDisabled={locationDefault.isPending}
+          onChange={handleLocationChange}
+        />
+        <ListRow
+          isDanger
+          icon={Trash}
+          title={t(
+            deletionDueAt
+              ? 'settings.deletion.requested'
+              : 'settings.deletion.request',
+          )}
+          subtitle={
+            deletionDueAt
+              ? t(
+                  'settings.deletion.dueDate',
+                  formatDeletionTime(deletionDueAt),
+                )
+              : undefined
+          }
+          onPress={() => navigation.navigate('DataDeletion')}
+        />
+      </RowGroup>
+      {locationDefault.error && (
+        <Notice tone="danger" message={describeError(locationDefault.error)} />
+      )}
+    </>
+  );
+}
