@@ -10,6 +10,7 @@ from werkzeug.serving import make_server
 from dev.app import create_dev_app
 from dev.databases import create_database, drop_database, get_database_url
 from dev.demo import seed_demo_data
+from dev.demo.movement import start_vehicle_simulation
 from dev.openapi import OPENAPI_PATH, build_openapi_text
 from dev.scheduler import start_periodic_tasks
 from vozi.realtime.delivery import start_delivery_loops
@@ -34,6 +35,7 @@ def serve_demo(host: str, port: int) -> None:
     app = create_dev_app(database_url, port)
     with app.app_context():
         seed_demo_data()
+    start_vehicle_simulation(app)
     run_server(app, host, port)
 
 

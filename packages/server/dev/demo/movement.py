@@ -1,0 +1,85 @@
+"""Sends the pings of the demo's drivers, so that vehicles move on the maps."""
+
+import time
+from random import Random
+from threading import Thread
+from typing import NamedTuple
+
+from flask import Flask
+from sqlalchemy import select
+
+from dev.accounts import TEST_ACCOUNTS
+from dev.demo.people import VEHICLES
+from vozi.clock import get_now
+from vozi.database import commit_transaction, db
+from vozi.models.memberships import Membership
+from vozi.models.rides import RideStatus
+from vozi.models.users import User
+from vozi.models.vehicles import DutySession
+from vozi.realtime.delivery import run_operation
+from vozi.schemas.positions import PingInput
+from vozi.services.estimates import Coordinates, get_distance_km
+from vozi.services.pings import record_ping
+from vozi.services.positions import read_vehicle_positions
+from vozi.services.rides.lookup import list_driver_rides
+
+
+class Point(NamedTuple):
+    lat: float
+    lng: float
+
+
+PING_INTERVAL_SECONDS = 5
+SPEED_KMH = 30
+STEP_KM = SPEED_KMH * PING_INTERVAL_SECONDS / 3600
+WAYPOINT_INTERVAL_SECONDS = 240
+CITY_CENTRE = Point(45.792, 15.965)
+CITY_RADIUS_DEGREES = 0.025
+
+SIMULATED_DRIVER_NAMES = {name for _, _, _, name, _ in VEHICLES} - {
+    account.name for account in TEST_ACCOUNTS
+}
+SIMULATED_DRIVERS = (
+    select(User.id, Membership)
+    .join_from(DutySession, Membership)
+    .join(User)
+    .where(DutySession.ended_at.is_(None), User.display_name.in_(SIMULATED_DRIVER_NAMES))
+)
+
+
+def start_vehicle_simulation(app: Flask) -> None:
+    def run_loop() -> None:
+        while True:
+            run_operation(app, move_vehicles)
+            time.sleep(PING_INTERVAL_SECONDS)
+
+    Thread(target=run_loop, daemon=True).start()
+
+
+def move_vehicles() -> None:
+    for user_id, driver in db.session.execute(SIMULATED_DRIVERS).all():
+        positions = read_vehicle_positions(DutySession.membership_id == driver.id)
+        start: Coordinates = positions[0] if positions else generate_point(str(driver.name))
+        lat, lng = advance_position(start, choose_destination(driver))
+        ping = PingInput(event_id=driver.event_id, lat=lat, lng=lng, accuracy_m=8, at=get_now())
+        record_ping(user_id, ping)
+    commit_transaction()
+
+
+def choose_destination(driver: Membership) -> Coordinates:
+    """Return the next stop of the driver's first ride, else a periodically changing waypoint."""
+    if rides := list_driver_rides(driver):
+        return rides[0].to_stop if rides[0].status is RideStatus.PICKED_UP else rides[0].from_stop
+    return generate_point(f"{driver.name}/{get_now().timestamp() // WAYPOINT_INTERVAL_SECONDS}")
+
+
+def generate_point(seed: str) -> Point:
+    random = Random(seed)
+    return Point(*(value + CITY_RADIUS_DEGREES * random.uniform(-1, 1) for value in CITY_CENTRE))
+
+
+def advance_position(start: Coordinates, end: Coordinates) -> Point:
+    fraction = STEP_KM / max(get_distance_km(start, end), STEP_KM)
+    return Point(
+        start.lat + fraction * (end.lat - start.lat), start.lng + fraction * (end.lng - start.lng)
+    )
