@@ -10,6 +10,6 @@ module.exports = {
   testTimeout: 30_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@notifee|@shopify/flash-list|lucide-react-native))',
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@notifee|@shopify/flash-list|lucide-react-native|uuid))',
   ],
 };
