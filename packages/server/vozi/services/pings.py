@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Boolean, DateTime, Double, bindparam, delete, exists, select
+from sqlalchemy import Boolean, DateTime, Double, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from vozi.clock import get_now
@@ -78,8 +78,10 @@ INSERTED_PING = (
     )
     .cte("inserted_ping")
 )
+# The commit does not wait for the disk: a database crash loses at most the last second of pings.
+ASYNCHRONOUS_COMMIT = func.set_config("synchronous_commit", "off", True)
 STORE_PING = select(
-    SENDER.c.id, IS_TRACKED.label("is_tracked"), IS_STORED.label("is_stored")
+    SENDER.c.id, IS_TRACKED.label("is_tracked"), IS_STORED.label("is_stored"), ASYNCHRONOUS_COMMIT
 ).add_cte(INSERTED_PING)
 
 
