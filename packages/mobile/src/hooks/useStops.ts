@@ -1,8 +1,13 @@
 // The event's stops.
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getEventKey } from '../services/api/queryKeys';
-import type { Stop } from '../services/api/types';
+import type { Stop, StopInput } from '../services/api/types';
 import { useEventServices } from './useEventServices';
+import { useSetupMutation } from './useSetupMutation';
 
 export function useStops(): UseQueryResult<Stop[]> {
   const { api, eventId, path } = useEventServices();
@@ -12,4 +17,30 @@ export function useStops(): UseQueryResult<Stop[]> {
       (await api.get('/events/{event_id}/stops', { path })).items,
     meta: { isPersisted: true },
   });
+}
+
+/** Adds a stop when `stopId` is undefined. */
+export function useSaveStop(
+  stopId: string | undefined,
+): UseMutationResult<Stop, Error, StopInput> {
+  const { api, path } = useEventServices();
+  return useSetupMutation('stops', body =>
+    stopId === undefined
+      ? api.post('/events/{event_id}/stops', { path, body })
+      : api.put('/events/{event_id}/stops/{stop_id}', {
+          path: { ...path, stop_id: stopId },
+          body,
+        }),
+  );
+}
+
+export function useDeleteStop(
+  stopId: string,
+): UseMutationResult<unknown, Error, void> {
+  const { api, path } = useEventServices();
+  return useSetupMutation('stops', () =>
+    api.delete('/events/{event_id}/stops/{stop_id}', {
+      path: { ...path, stop_id: stopId },
+    }),
+  );
 }

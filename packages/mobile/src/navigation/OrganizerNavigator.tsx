@@ -1,11 +1,37 @@
 // The organizer stack.
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { EventFormScreen } from '../screens/organizer/EventFormScreen';
+import { EventsScreen } from '../screens/organizer/EventsScreen';
+import { MatchFormScreen } from '../screens/organizer/MatchFormScreen';
+import { MatchesScreen } from '../screens/organizer/MatchesScreen';
 import { OrganizerMenuScreen } from '../screens/organizer/OrganizerMenuScreen';
+import { ServiceDayFormScreen } from '../screens/organizer/ServiceDayFormScreen';
+import { ServiceHoursScreen } from '../screens/organizer/ServiceHoursScreen';
+import { StopFormScreen } from '../screens/organizer/StopFormScreen';
+import { StopsScreen } from '../screens/organizer/StopsScreen';
+import { VehicleFormScreen } from '../screens/organizer/VehicleFormScreen';
+import { VehiclesScreen } from '../screens/organizer/VehiclesScreen';
+import {
+  DispatchNavigator,
+  type DispatchStackParams,
+} from './DispatchNavigator';
 import { STACK_OPTIONS } from './stackOptions';
 
 export type OrganizerStackParams = {
   OrganizerMenu: undefined;
+  Dispatch: NavigatorScreenParams<DispatchStackParams> | undefined;
+  Stops: undefined;
+  StopForm: { stopId: string } | undefined;
+  Vehicles: undefined;
+  VehicleForm: { vehicleId: string } | undefined;
+  ServiceHours: undefined;
+  ServiceDayForm: { date: string } | undefined;
+  Matches: undefined;
+  MatchForm: { matchId: string } | undefined;
+  Events: undefined;
+  EventForm: { eventId: string } | undefined;
 };
 
 const Stack = createNativeStackNavigator<OrganizerStackParams>();
@@ -14,6 +40,17 @@ export function OrganizerNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="OrganizerMenu" component={OrganizerMenuScreen} />
+      <Stack.Screen name="Dispatch" component={DispatchNavigator} />
+      <Stack.Screen name="Stops" component={StopsScreen} />
+      <Stack.Screen name="StopForm" component={StopFormScreen} />
+      <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+      <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen name="ServiceHours" component={ServiceHoursScreen} />
+      <Stack.Screen name="ServiceDayForm" component={ServiceDayFormScreen} />
+      <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="MatchForm" component={MatchFormScreen} />
+      <Stack.Screen name="Events" component={EventsScreen} />
+      <Stack.Screen name="EventForm" component={EventFormScreen} />
     </Stack.Navigator>
   );
 }

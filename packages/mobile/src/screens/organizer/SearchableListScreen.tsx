@@ -1,0 +1,51 @@
+// A ListScreen that gains a search field once its list is long.
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState';
+import { SearchField } from '../../components/common/SearchField';
+import { matchesQuery } from '../../helpers/textSearch';
+import { ListScreen } from '../shared/ListScreen';
+
+const MIN_SEARCHABLE_ROW_COUNT = 9;
+
+type SearchableListScreenProps<Item> = Omit<
+  ComponentProps<typeof ListScreen<Item>>,
+  'children'
+> & {
+  getSearchText: (item: Item) => string;
+};
+
+export function SearchableListScreen<Item>({
+  query: { data: items, error, fetchStatus, refetch },
+  emptyState,
+  getSearchText,
+  ...listProps
+}: SearchableListScreenProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
+  const data = isSearching
+    ? items?.filter(item => matchesQuery(getSearchText(item), searchText))
+    : items;
+  const noResults = (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('common.noResults')}
+      body={t('common.noResultsHint')}
+    />
+  );
+
+  return (
+    <ListScreen
+      query={{ data, error, fetchStatus, refetch }}
+      emptyState={isSearching ? noResults : emptyState}
+      {...listProps}
+    >
+      {(isSearching || (items?.length ?? 0) >= MIN_SEARCHABLE_ROW_COUNT) && (
+        <SearchField value={searchText} onChangeText={setSearchText} />
+      )}
+    </ListScreen>
+  );
+}
