@@ -1,5 +1,5 @@
 // The frame of a screen: safe areas, header, content, pinned footer and keyboard avoidance.
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -14,11 +14,14 @@ import { useBottomPadding } from '../../hooks/ui/useBottomPadding';
 import { useStatusBannerHeight } from '../../hooks/ui/useStatusBannerHeight';
 import { createStyles } from '../../theme/createStyles';
 
+export type ScrollHandle = ComponentRef<typeof ScrollView>;
+
 interface ScreenProps {
   header?: ReactNode;
   footer?: ReactNode;
   /** Leave unset when the content is a list, which scrolls by itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollHandle>;
   /** Side padding, and a gap between the children. */
   isPadded?: boolean;
   /** A tab bar below the screen already covers the bottom safe area. */
@@ -35,6 +38,7 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
+  scrollRef,
   isPadded = true,
   hasTabBar = false,
   background = 'background',
@@ -67,6 +71,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && (

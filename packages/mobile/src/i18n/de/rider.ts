@@ -37,6 +37,10 @@ export const rider = {
     cancelledByDispatch: 'Die Disposition hat die Fahrt storniert',
     no_show: '{{name}} hat Sie nicht angetroffen',
   },
+  estimates: {
+    pickup: '{{name}} ist in ca. {{duration}} da',
+    destination: 'Ankunft in ca. {{duration}}',
+  },
   matches: {
     ride: 'Fahrt',
     rideTo: 'Fahrt zum Spiel: {{title}}',
@@ -56,6 +60,5 @@ export const rider = {
     body: '{{route}}. Ihre Anfrage wird zurückgezogen.',
     bodyWithDriver: '{{route}}. Wir sagen Ihrem Fahrer ab.',
     keep: 'Fahrt behalten',
-    queued: 'Wartet auf Synchronisierung',
   },
 };

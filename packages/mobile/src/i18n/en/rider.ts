@@ -36,6 +36,10 @@ export const rider = {
     cancelledByDispatch: 'Dispatch cancelled this ride',
     no_show: '{{name}} couldn’t find you',
   },
+  estimates: {
+    pickup: '{{name}} is about {{duration}} away',
+    destination: 'Arriving in about {{duration}}',
+  },
   matches: {
     ride: 'Ride',
     rideTo: 'Ride to {{title}}',
@@ -54,6 +58,5 @@ export const rider = {
     body: '{{route}}. Your request will be withdrawn.',
     bodyWithDriver: '{{route}}. Your driver will be told not to come.',
     keep: 'Keep ride',
-    queued: 'Waiting to sync',
   },
 };

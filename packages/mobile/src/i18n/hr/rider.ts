@@ -36,6 +36,10 @@ export const rider = {
     cancelledByDispatch: 'Dispečer je otkazao vožnju',
     no_show: 'Vozač Vas nije pronašao',
   },
+  estimates: {
+    pickup: '{{name}} stiže za oko {{duration}}',
+    destination: 'Stižete za oko {{duration}}',
+  },
   matches: {
     ride: 'Vožnja',
     rideTo: 'Vožnja na utakmicu: {{title}}',
@@ -54,6 +58,5 @@ export const rider = {
     body: '{{route}}. Vaš će zahtjev biti povučen.',
     bodyWithDriver: '{{route}}. Javit ćemo vozaču da ne dolazi.',
     keep: 'Zadrži vožnju',
-    queued: 'Čeka sinkronizaciju',
   },
 };

@@ -1,5 +1,6 @@
 // The rider's open ride on the home screen.
 import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,11 +8,13 @@ import { AppPressable } from '../../components/common/AppPressable';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider } from '../../components/common/Divider';
+import { IconButton } from '../../components/common/IconButton';
 import { PassengerPill } from '../../components/ride/PassengerPill';
 import { PlateBadge } from '../../components/ride/PlateBadge';
 import { RideProgressBar } from '../../components/ride/RideProgressBar';
 import { RouteSummary } from '../../components/ride/RouteSummary';
 import { StatusPill } from '../../components/ride/StatusPill';
+import { useUnreadCount } from '../../hooks/useUnreadCounts';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { PickupTimeLine } from './PickupTimeLine';
@@ -21,6 +24,7 @@ export function ActiveRideCard({ ride }: { ride: Ride }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unreadCount = useUnreadCount(ride.id);
 
   return (
     <Card>
@@ -52,6 +56,13 @@ export function ActiveRideCard({ ride }: { ride: Ride }): ReactNode {
             {ride.vehicle?.label ?? t('rider.noVehicleYet')}
           </AppText>
         </View>
+        <IconButton
+          icon={MessageCircle}
+          variant="tinted"
+          label={t('ride.openChat')}
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('Chat', { rideId: ride.id })}
+        />
       </View>
     </Card>
   );

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { getHeadlineKey } from '../../helpers/rideHeadline';
 import { useScreenReaderMessage } from '../../hooks/ui/useScreenReaderMessage';
-import { formatFirstName } from '../../i18n/formats';
+import { useArrivalEstimate } from '../../hooks/useArrivalEstimate';
+import { formatFirstName, formatMinutes } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 
 export function RideHeadline({ ride }: { ride: Ride }): ReactNode {
@@ -15,11 +16,19 @@ export function RideHeadline({ ride }: { ride: Ride }): ReactNode {
     ? formatFirstName(ride.driver.name)
     : t('rider.yourDriver');
   const statusText = t(`rider.headlines.${getHeadlineKey(ride)}`, { name });
+  const estimatedMinutes = useArrivalEstimate(ride);
+  const nextStop = ride.status === 'picked_up' ? 'destination' : 'pickup';
+  // The estimate is not announced, since it changes every minute.
   useScreenReaderMessage(isFocused ? statusText : null);
 
   return (
     <AppText role="heading" variant="title">
-      {statusText}
+      {estimatedMinutes === null
+        ? statusText
+        : t(`rider.estimates.${nextStop}`, {
+            name,
+            duration: formatMinutes(estimatedMinutes),
+          })}
     </AppText>
   );
 }

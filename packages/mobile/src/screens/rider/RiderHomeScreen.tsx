@@ -1,5 +1,6 @@
 // The rider's home: the open ride or the way to request one, the matches and the past rides.
 import type { ReactNode } from 'react';
+import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
@@ -17,22 +18,30 @@ import { UpcomingMatches } from './UpcomingMatches';
 export function RiderHomeScreen(): ReactNode {
   const { eventId, queryClient } = useEventServices();
   const openRidesQuery = useOpenRides();
-  const refresh = usePullToRefresh(() =>
-    queryClient.invalidateQueries({ queryKey: getEventKey(eventId) }),
-  );
+  const refetch = () =>
+    queryClient.invalidateQueries({ queryKey: getEventKey(eventId) });
+  const refresh = usePullToRefresh(refetch);
 
   return (
     <Screen header={<EventHomeHeader />} isScrollable {...refresh}>
       <QueueFailureNotices />
       <QueryContent
-        query={openRidesQuery}
-        skeleton={<Skeleton height={160} />}
-        isCompact
+        query={{ ...openRidesQuery, refetch }}
+        skeleton={
+          <>
+            <Skeleton height={160} />
+            <ListSkeleton rowCount={2} />
+          </>
+        }
       >
-        {([ride]) => (ride ? <ActiveRideCard ride={ride} /> : <RequestCard />)}
+        {([ride]) => (
+          <>
+            {ride ? <ActiveRideCard ride={ride} /> : <RequestCard />}
+            <UpcomingMatches hasOpenRide={ride !== undefined} />
+            <RecentRides />
+          </>
+        )}
       </QueryContent>
-      <UpcomingMatches hasOpenRide={!!openRidesQuery.data?.length} />
-      <RecentRides />
     </Screen>
   );
 }

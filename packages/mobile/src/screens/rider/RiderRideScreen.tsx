@@ -6,12 +6,12 @@ import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { EventMap } from '../../components/map/EventMap';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout';
 import { isReadableRide } from '../../helpers/rides';
 import { useRide } from '../../hooks/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryContent } from '../shared/QueryContent';
+import { RideMap } from '../shared/RideMap';
 import { RiderRideActions } from './RiderRideActions';
 import { RiderRideSheet } from './RiderRideSheet';
 
@@ -41,13 +41,7 @@ export function RiderRideScreen({
   return (
     <MapSheetLayout
       key={ride.id}
-      renderMap={padding => (
-        <EventMap
-          padding={padding}
-          markers={[]}
-          fitPoints={[ride.fromStop, ride.toStop]}
-        />
-      )}
+      renderMap={padding => <RideMap ride={ride} padding={padding} />}
       topLeading={
         <IconButton
           icon={ChevronLeft}

@@ -6,16 +6,17 @@ import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
 import { Notice } from '../../components/common/Notice';
 import { SheetScrollView } from '../../components/map/SheetScrollView';
-import { ContactRow } from '../../components/ride/ContactRow';
 import { PlateBadge } from '../../components/ride/PlateBadge';
-import { formatRoute } from '../../helpers/rides';
+import { formatRoute, isAwaitingPickup, isOpenRide } from '../../helpers/rides';
 import { useQueueItems } from '../../hooks/useQueue';
-import { formatName } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 import { hasQueuedAction } from '../../services/offline/queuedRides';
 import { createStyles } from '../../theme/createStyles';
+import { MeetingPoint } from '../shared/MeetingPoint';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
+import { RideContactRow } from '../shared/RideContactRow';
 import { RideStatusTimeline } from '../shared/RideStatusTimeline';
+import { ShareLocationRow } from '../shared/ShareLocationRow';
 import { PickupTimeLine } from './PickupTimeLine';
 import { RideHeadline } from './RideHeadline';
 
@@ -35,14 +36,22 @@ export function RiderRideSheet({ ride }: { ride: Ride }): ReactNode {
         <PickupTimeLine ride={ride} />
       </View>
       <QueueFailureNotices rideId={ride.id} />
-      {isQueued && <Notice tone="warning" message={t('rider.cancel.queued')} />}
-      {ride.driver && (
-        <ContactRow
-          name={formatName(ride.driver.name)}
-          subtitle={ride.vehicle && <PlateBadge plate={ride.vehicle.plate} />}
-        />
+      {isQueued && (
+        <Notice tone="warning" message={t('offline.waitingToSync')} />
       )}
+      <RideContactRow
+        ride={ride}
+        contact={ride.driver}
+        subtitle={ride.vehicle && <PlateBadge plate={ride.vehicle.plate} />}
+      />
+      {isAwaitingPickup(ride) && <MeetingPoint stop={ride.fromStop} />}
       <RideStatusTimeline ride={ride} />
+      {isOpenRide(ride) && (
+        <View>
+          <Divider />
+          <ShareLocationRow ride={ride} />
+        </View>
+      )}
       {ride.note !== '' && (
         <>
           <Divider />

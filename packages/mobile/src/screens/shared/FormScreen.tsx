@@ -1,12 +1,12 @@
 // The frame of a form: scrolling fields, a pinned submit button, and a question before input is lost.
 import { useNavigation } from '@react-navigation/native';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { Notice } from '../../components/common/Notice';
-import { Screen } from '../../components/common/Screen';
+import { Screen, type ScrollHandle } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOffline } from '../../hooks/useSocket';
@@ -20,6 +20,8 @@ interface FormScreenProps {
   /** A refusal that belongs to no single field. */
   error: string | null;
   onSubmit: () => unknown;
+  /** Lets a form bring a refused field into view. */
+  scrollRef?: Ref<ScrollHandle>;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function FormScreen({
   isSubmitting,
   error,
   onSubmit,
+  scrollRef,
   children,
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ export function FormScreen({
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       header={
         <ScreenHeader title={title} onClose={() => navigation.goBack()} />
       }

@@ -1,7 +1,8 @@
 // The fields of the ride form, their validation and their submission.
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollHandle } from '../../../components/common/Screen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useMembership } from '../../../context/ActiveEventContext';
 import {
@@ -73,6 +74,15 @@ export function RideForm({
   // A prefilled stop that was archived since counts as not chosen.
   const fromStop = stops.find(stop => stop.id === values.fromStopId);
   const toStop = stops.find(stop => stop.id === values.toStopId);
+  const timeError = selectError(submission.error, 'requestedFor');
+  const scrollRef = useRef<ScrollHandle>(null);
+
+  // On a small screen the refusal of the time appears below the visible area.
+  useEffect(() => {
+    if (timeError !== null) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [timeError]);
 
   function handleChange(changes: Partial<RideFormValues>): void {
     setValues(changes, { shouldDirty: true });
@@ -89,6 +99,7 @@ export function RideForm({
 
   function submitValues(): void {
     if (!validateChildren() || !fromStop || !toStop || fromStop === toStop) {
+      scrollRef.current?.scrollTo({ y: 0 });
       return;
     }
     submission.mutate(
@@ -107,7 +118,8 @@ export function RideForm({
       submitLabel={submitLabel}
       isSubmitting={submission.isPending}
       error={describeError(selectError(submission.error, 'form'))}
-      onSubmit={handleSubmit(submitValues)}
+      scrollRef={scrollRef}
+      onSubmit={() => handleSubmit(submitValues)()}
     >
       {children}
       <StopsField
@@ -125,7 +137,7 @@ export function RideForm({
       />
       <PickupTimeField
         value={values.requestedFor}
-        error={selectError(submission.error, 'requestedFor')}
+        error={timeError}
         onChange={requestedFor => handleChange({ requestedFor })}
       />
       <FormTextField
