@@ -36,9 +36,9 @@ export function useVehicleFreshness(vehicleId: string): PositionFreshness {
 }
 
 /** The query only schedules the requests; their data goes to the position store. */
-function useVehiclePositionsQuery(): void {
+export function useVehiclePositionsQuery(): { isSuccess: boolean } {
   const { api, eventId, path, positionStore } = useEventServices();
-  useQuery({
+  return useQuery({
     queryKey: getEventKey(eventId, 'vehiclePositions'),
     queryFn: async ({ signal }) => {
       const { items, serverTime } = await api.get(
@@ -51,6 +51,6 @@ function useVehiclePositionsQuery(): void {
     },
     // The store holds one event's vehicles, so a return from another event must fetch again.
     gcTime: 0,
-    notifyOnChangeProps: [],
+    notifyOnChangeProps: ['isSuccess'],
   });
 }
