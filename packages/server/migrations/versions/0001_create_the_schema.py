@@ -25,6 +25,15 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(replace(translate(regexp_replace(normalize(btrim(coalesce(display_name, '') || ' ' || coalesce(email, '')), NFD), '[\\u0300-\\u036f]', '', 'g'), 'ĐđØøŁłı', 'ddoolli'), 'ß', 'ss'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("locale", sa.Enum("en", "hr", "de", name="locale"), nullable=False),
         sa.Column("share_location_default", sa.Boolean(), nullable=False),
@@ -92,6 +101,15 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("locale", sa.Enum("en", "hr", "de", name="locale"), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(replace(translate(regexp_replace(normalize(btrim(coalesce(name, '') || ' ' || coalesce(email, '')), NFD), '[\\u0300-\\u036f]', '', 'g'), 'ĐđØøŁłı', 'ddoolli'), 'ß', 'ss'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_memberships_event_id"), ondelete="CASCADE"
         ),

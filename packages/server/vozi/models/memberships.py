@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vozi.models.base import Base, EventRecord
 from vozi.models.events import Event
+from vozi.models.search import define_search_column
 from vozi.models.users import Locale, User
 
 
@@ -42,6 +43,7 @@ class Membership(EventRecord):
     email: Mapped[str | None]
     phone: Mapped[str | None]
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
+    search_text: Mapped[str] = define_search_column("name", "email")
 
     event: Mapped[Event] = relationship()
     user: Mapped[User | None] = relationship()

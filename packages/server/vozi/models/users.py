@@ -8,6 +8,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vozi.models.base import Base, CreationTime, PrimaryKey
+from vozi.models.search import define_search_column
 
 # A deletion request can be withdrawn for this long.
 DELETION_DELAY = timedelta(days=7)
@@ -30,6 +31,7 @@ class User(Base):
     # Set only when the identity provider has verified the address.
     email: Mapped[str | None]
     phone: Mapped[str | None]
+    search_text: Mapped[str] = define_search_column("display_name", "email")
     photo_id: Mapped[UUID | None]
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     share_location_default: Mapped[bool] = mapped_column(default=False)

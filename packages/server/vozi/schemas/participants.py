@@ -1,12 +1,22 @@
 """Participants, as their event's organizers see them."""
 
+from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field
 
 from vozi.models.memberships import Role
 from vozi.models.users import Locale
-from vozi.schemas.base import Email, InputSchema, Name, Phone
+from vozi.schemas.base import Email, InputSchema, Name, Phone, Schema, Text
+from vozi.schemas.groups import GroupReferenceOutput
+
+
+class ParticipantStatus(StrEnum):
+    INVITED = auto()
+    JOINED = auto()
+    DEACTIVATED = auto()
+    DELETION_REQUESTED = auto()
 
 
 class ParticipantInput(InputSchema):
@@ -16,3 +26,61 @@ class ParticipantInput(InputSchema):
     locale: Locale
     role: Role
     group_ids: list[UUID] = Field(default_factory=list, max_length=200)
+
+
+class NewParticipantInput(ParticipantInput):
+    """Requests with the same `clientId` concern the same participant."""
+
+    client_id: UUID
+
+
+class ParticipantListQuery(InputSchema):
+    """Every word of `search` must occur in the name or the email address."""
+
+    search: Text = Field(default="", max_length=254)
+    role: Role | None = None
+    status: ParticipantStatus | None = None
+    group_id: UUID | None = None
+    offset: int = Field(default=0, ge=0, le=1_000_000)
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+class ParticipantOutput(Schema):
+    """`name` and `email` come from the roster entry, or else from the user's profile."""
+
+    id: UUID
+    name: str | None
+    email: str | None
+    role: Role
+    status: ParticipantStatus
+    groups: list[GroupReferenceOutput]
+
+
+class ParticipantPageOutput(Schema):
+    items: list[ParticipantOutput]
+    total_count: int
+    next_offset: int | None
+
+
+class InvitationOutput(Schema):
+    code: str
+    url: str
+
+
+class ParticipantUserOutput(Schema):
+    display_name: str | None
+    email: str | None
+    phone: str | None
+    photo_id: UUID | None
+    deletion_requested_at: datetime | None
+    deletion_due_at: datetime | None
+
+
+class ParticipantDetailOutput(ParticipantOutput):
+    """`email` and `phone` are the roster entry's own; `invitation` is the unredeemed code."""
+
+    phone: str | None
+    locale: Locale
+    active: bool
+    user: ParticipantUserOutput | None
+    invitation: InvitationOutput | None

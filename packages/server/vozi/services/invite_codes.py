@@ -9,6 +9,7 @@ from sqlalchemy import select, union_all
 from vozi.database import db
 from vozi.models.events import Event
 from vozi.models.memberships import Invitation, Membership
+from vozi.settings import get_settings
 
 # Excludes the look-alikes 0, O, 1, I and L.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -22,6 +23,21 @@ def generate_code() -> str:
 def normalize_code(text: str) -> str:
     """Ignore letter case, spaces and every kind of hyphen."""
     return re.sub(r"\W", "", text).upper()
+
+
+def format_code(code: str) -> str:
+    """Split the code into two groups of four characters."""
+    return f"{code[:4]} {code[4:]}"
+
+
+def build_join_url(code: str) -> str:
+    return f"{get_settings().public_url.rstrip('/')}/join/{code}"
+
+
+def find_unredeemed_invitation(membership: Membership) -> Invitation | None:
+    return db.session.scalar(
+        select(Invitation).filter_by(membership_id=membership.id, redeemed_at=None)
+    )
 
 
 def find_code_event_id(code: str) -> UUID | None:

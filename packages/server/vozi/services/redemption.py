@@ -16,8 +16,10 @@ from vozi.models.memberships import Invitation, Membership, Role
 from vozi.models.rides import Ride, RideAuditEntry
 from vozi.models.users import User
 from vozi.models.vehicles import Vehicle
+from vozi.schemas.event_changes import EventResource
 from vozi.services.access import find_membership, lock_event
 from vozi.services.accounts import publish_account
+from vozi.services.event_changes import publish_event_change
 from vozi.services.invite_codes import find_code_event_id, normalize_code
 from vozi.services.memberships import change_role
 from vozi.services.rides.lookup import check_no_open_ride, find_open_ride
@@ -49,6 +51,7 @@ def redeem_code(user_id: UUID, typed_code: str) -> Membership:
     else:
         membership = redeem_invitation(code, user, existing)
     publish_account(user_id)
+    publish_event_change(event_id, EventResource.PARTICIPANTS)
     return membership
 
 

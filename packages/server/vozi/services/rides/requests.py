@@ -13,6 +13,7 @@ from vozi.models.vehicles import Vehicle
 from vozi.schemas.rides import RideActionInput, RideEditInput, RideInput, RideOutput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.fleet import check_capacity
+from vozi.services.rides.cancellation_mail import mail_cancellation
 from vozi.services.rides.changes import RideChange, RideSnapshot, find_replayed_ride, record_change
 from vozi.services.rides.lookup import check_no_open_ride, get_actor_ride
 from vozi.services.rides.transitions import apply_status, check_status, check_version
@@ -81,6 +82,8 @@ def cancel_ride(actor: Membership, ride_id: UUID, client_action: RideActionInput
         return replayed_ride
     ride = get_actor_ride(actor, ride_id)
     check_status(ride, RideStatus.REQUESTED, RideStatus.ASSIGNED)
+    if actor.role is not Role.RIDER:
+        mail_cancellation(ride)
     return apply_status(ride, RideStatus.CANCELLED, change)
 
 

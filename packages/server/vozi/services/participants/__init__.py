@@ -1,0 +1,1 @@
+"""The management of an event's participants by its organizers."""

@@ -1,0 +1,114 @@
+"""Issuing, mailing and revoking personal codes."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from vozi.database import db
+from vozi.errors.participants import (
+    InvitationNotSendableError,
+    ParticipantDeactivatedError,
+    ParticipantJoinedError,
+)
+from vozi.models.events import Event
+from vozi.models.mail import OutgoingMail
+from vozi.models.memberships import Invitation, Membership
+from vozi.schemas.event_changes import EventResource
+from vozi.services.access import lock_actor_event
+from vozi.services.event_changes import publish_event_change
+from vozi.services.invite_codes import (
+    build_join_url,
+    create_invitation,
+    find_unredeemed_invitation,
+    format_code,
+)
+from vozi.services.mail import delete_unsent_mail, queue_mails
+from vozi.services.participants.reading import get_participant
+
+
+def issue_invitation(organizer: Membership, membership_id: UUID) -> None:
+    """Replace the participant's code, if there is one, and mail the new code."""
+    event = lock_actor_event(organizer)
+    membership = get_participant(event.id, membership_id)
+    check_invitable(membership)
+    delete_invitation(membership)
+    mail_invitations(event, [create_invitation(membership)])
+    publish_event_change(event.id, EventResource.PARTICIPANTS)
+
+
+def resend_invitation(organizer: Membership, membership_id: UUID) -> None:
+    event = lock_actor_event(organizer)
+    membership = get_participant(event.id, membership_id)
+    check_invitable(membership)
+    invitation = find_unredeemed_invitation(membership)
+    if invitation is None or membership.email is None:
+        raise InvitationNotSendableError(membership_id=membership.id)
+    delete_unsent_mail(membership.id)
+    mail_invitations(event, [invitation])
+
+
+def revoke_invitation(organizer: Membership, membership_id: UUID) -> None:
+    event = lock_actor_event(organizer)
+    membership = get_participant(event.id, membership_id)
+    check_pending(membership)
+    delete_invitation(membership)
+    publish_event_change(event.id, EventResource.PARTICIPANTS)
+
+
+def change_email(membership: Membership, email: str | None) -> None:
+    """Mail an unredeemed invitation to `email`. A code that the old address got stops working."""
+    previous_email, membership.email = membership.email, email
+    if email in (None, previous_email):
+        return
+    invitation = find_unredeemed_invitation(membership)
+    if invitation is None:
+        return
+    if previous_email is not None:
+        delete_invitation(membership)
+        invitation = create_invitation(membership)
+    mail_invitations(membership.event, [invitation])
+
+
+def mail_invitations(event: Event, invitations: Sequence[Invitation]) -> None:
+    """Queue a mail for each invitation whose membership is active and has an email address."""
+    queue_mails(
+        [
+            build_invitation_mail(event, invitation)
+            for invitation in invitations
+            if invitation.membership.active and invitation.membership.email is not None
+        ]
+    )
+
+
+def build_invitation_mail(event: Event, invitation: Invitation) -> OutgoingMail:
+    membership = invitation.membership
+    return OutgoingMail(
+        membership_id=membership.id,
+        recipient=membership.email,
+        locale=membership.locale,
+        template="invitation",
+        context={
+            "event_name": event.name,
+            "name": membership.name,
+            "role": membership.role,
+            "code": format_code(invitation.code),
+            "join_url": build_join_url(invitation.code),
+        },
+    )
+
+
+def delete_invitation(membership: Membership) -> None:
+    db.session.execute(delete(Invitation).where(Invitation.membership_id == membership.id))
+    delete_unsent_mail(membership.id)
+
+
+def check_pending(membership: Membership) -> None:
+    if membership.user_id is not None:
+        raise ParticipantJoinedError(membership_id=membership.id)
+
+
+def check_invitable(membership: Membership) -> None:
+    check_pending(membership)
+    if not membership.active:
+        raise ParticipantDeactivatedError(membership_id=membership.id)

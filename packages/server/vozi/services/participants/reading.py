@@ -1,0 +1,132 @@
+"""Searching, listing and reading participants."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, func, or_, select
+
+from vozi.database import db
+from vozi.errors.requests import NotFoundError
+from vozi.models.memberships import Group, GroupMember, Membership
+from vozi.models.search import build_search_text
+from vozi.models.users import User
+from vozi.schemas.groups import GroupReferenceOutput
+from vozi.schemas.participants import (
+    InvitationOutput,
+    ParticipantDetailOutput,
+    ParticipantListQuery,
+    ParticipantOutput,
+    ParticipantPageOutput,
+    ParticipantStatus,
+)
+from vozi.services.invite_codes import build_join_url, find_unredeemed_invitation
+
+# An erased membership has no user and no name, and is inactive. It stays only for its rides.
+IS_PARTICIPANT = or_(
+    Membership.active, Membership.user_id.is_not(None), Membership.name.is_not(None)
+)
+# A participant shows the first status that applies; a filter matches every one that applies.
+STATUS_CONDITIONS: dict[ParticipantStatus, ColumnElement[bool]] = {
+    ParticipantStatus.DELETION_REQUESTED: User.deletion_requested_at.is_not(None),
+    ParticipantStatus.DEACTIVATED: ~Membership.active,
+    ParticipantStatus.INVITED: Membership.active & Membership.user_id.is_(None),
+    ParticipantStatus.JOINED: Membership.active & Membership.user_id.is_not(None),
+}
+PARTICIPANT_ROWS = (
+    select(
+        Membership.id,
+        func.coalesce(Membership.name, User.display_name).label("name"),
+        func.coalesce(Membership.email, User.email).label("email"),
+        Membership.role,
+        case(*((condition, status.value) for status, condition in STATUS_CONDITIONS.items())).label(
+            "status"
+        ),
+    )
+    .outerjoin(Membership.user)
+    .where(IS_PARTICIPANT)
+)
+SORT_KEY = func.coalesce(func.nullif(Membership.search_text, ""), User.search_text)
+
+
+def get_participant(event_id: UUID, membership_id: UUID) -> Membership:
+    membership = db.session.scalar(
+        select(Membership).filter_by(id=membership_id, event_id=event_id).where(IS_PARTICIPANT)
+    )
+    if membership is None:
+        raise NotFoundError(resource=Membership.__name__)
+    return membership
+
+
+def read_participant(event_id: UUID, membership_id: UUID) -> ParticipantDetailOutput:
+    membership = get_participant(event_id, membership_id)
+    row = db.session.execute(PARTICIPANT_ROWS.where(Membership.id == membership_id)).one()
+    return ParticipantDetailOutput(
+        id=membership.id,
+        name=row.name,
+        email=membership.email,
+        phone=membership.phone,
+        locale=membership.locale,
+        role=membership.role,
+        status=row.status,
+        active=membership.active,
+        groups=membership.groups,
+        user=membership.user,
+        invitation=read_invitation(membership),
+    )
+
+
+def read_invitation(membership: Membership) -> InvitationOutput | None:
+    invitation = find_unredeemed_invitation(membership)
+    if invitation is None:
+        return None
+    return InvitationOutput(code=invitation.code, url=build_join_url(invitation.code))
+
+
+def list_participants(event_id: UUID, query: ParticipantListQuery) -> ParticipantPageOutput:
+    statement = PARTICIPANT_ROWS.where(Membership.event_id == event_id, *build_filters(query))
+    total_count = db.session.scalars(statement.with_only_columns(func.count(Membership.id))).one()
+    rows = db.session.execute(
+        statement.order_by(SORT_KEY, Membership.id).offset(query.offset).limit(query.limit)
+    ).all()
+    groups = list_groups_by_member([row.id for row in rows])
+    end_offset = query.offset + query.limit
+    return ParticipantPageOutput(
+        items=[ParticipantOutput(**row._asdict(), groups=groups[row.id]) for row in rows],
+        total_count=total_count,
+        next_offset=end_offset if end_offset < total_count else None,
+    )
+
+
+def build_filters(query: ParticipantListQuery) -> list[ColumnElement[bool]]:
+    conditions = build_search_conditions(query.search)
+    if query.role is not None:
+        conditions.append(Membership.role == query.role)
+    if query.status is not None:
+        conditions.append(STATUS_CONDITIONS[query.status])
+    if query.group_id is not None:
+        conditions.append(Membership.groups.any(Group.id == query.group_id))
+    return conditions
+
+
+def build_search_conditions(search: str) -> list[ColumnElement[bool]]:
+    """Match each word of `search` against a statement's `Membership` and `User`."""
+    if not search:
+        return []
+    words = db.session.scalars(select(build_search_text(search))).one().split()
+    return [
+        Membership.search_text.contains(word, autoescape=True)
+        | User.search_text.contains(word, autoescape=True)
+        for word in words
+    ]
+
+
+def list_groups_by_member(membership_ids: list[UUID]) -> dict[UUID, list[GroupReferenceOutput]]:
+    groups = defaultdict(list)
+    for row in db.session.execute(
+        select(GroupMember.membership_id, Group.id, Group.name)
+        .join(Group)
+        .where(GroupMember.membership_id.in_(membership_ids))
+        .order_by(Group.name)
+    ):
+        groups[row.membership_id].append(GroupReferenceOutput.model_validate(row))
+    return groups
