@@ -1,7 +1,7 @@
 // The loaded part of a ride's chat, and the rules that follow from it.
 import type { Message, QuickReply, Ride, Role } from '../services/api/types';
 import { DAY_MS } from './durations';
-import { isOpenRide } from './rides';
+import { isAwaitingPickup, isOpenRide } from './rides';
 
 export interface ChatThread {
   /** Messages before this sequence number are not loaded yet. */
@@ -55,8 +55,8 @@ export function isChatWritable(ride: Ride, now: number): boolean {
 }
 
 /** Quick replies arrange the pickup, so there are none after it. */
-export function listQuickReplies({ status }: Ride, role: Role): QuickReply[] {
-  if (status !== 'requested' && status !== 'assigned') {
+export function listQuickReplies(ride: Ride, role: Role): QuickReply[] {
+  if (!isAwaitingPickup(ride)) {
     return [];
   }
   switch (role) {
@@ -78,7 +78,7 @@ export function listQuickReplies({ status }: Ride, role: Role): QuickReply[] {
       ];
     default:
       return [
-        status === 'requested' ? 'finding_driver' : 'driver_delayed',
+        ride.status === 'requested' ? 'finding_driver' : 'driver_delayed',
         'where_are_you',
         'thank_you',
       ];

@@ -9,6 +9,7 @@ import { useMembership } from '../context/ActiveEventContext';
 import { useUserServices } from '../context/SessionContext';
 import type { ChatThread } from '../helpers/chatThread';
 import { DAY_MS } from '../helpers/durations';
+import { isDispatchRole } from '../helpers/roles';
 import type { MessagePage } from '../services/api/types';
 import {
   applyMessages,
@@ -25,7 +26,7 @@ export function useChatThread(rideId: string): UseQueryResult<ChatThread> {
     queryFn: () => fetchThread(api, rideId, queryClient.getQueryData(queryKey)),
     gcTime: DAY_MS,
     // A dispatcher opens too many threads to keep them in storage.
-    meta: { isPersisted: role === 'rider' || role === 'driver' },
+    meta: { isPersisted: !isDispatchRole(role) },
   });
 }
 

@@ -1,6 +1,7 @@
 // The opened event: its live subscription, and the stack of the member's role.
 import type { ComponentType, ReactNode } from 'react';
 import { useMembership } from '../context/ActiveEventContext';
+import { useAnnouncementSync } from '../hooks/useAnnouncements';
 import { useEventChanges } from '../hooks/useEventChanges';
 import { useEventSubscription } from '../hooks/useSocket';
 import { useUnreadCountSync } from '../hooks/useUnreadCounts';
@@ -21,6 +22,7 @@ export function EventNavigator(): ReactNode {
   const { event, role } = useMembership();
   useEventSubscription(event.id);
   useUnreadCountSync();
+  useAnnouncementSync();
   useEventChanges();
   const RoleNavigator = ROLE_NAVIGATORS[role];
   return <RoleNavigator />;

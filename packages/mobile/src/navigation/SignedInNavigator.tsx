@@ -12,6 +12,8 @@ import { useDesignTokens } from '../context/AppearanceContext';
 import { useInviteLink } from '../context/InviteLinkContext';
 import { useLocaleSync } from '../hooks/useAccount';
 import { useLocationTracking } from '../hooks/useDeviceLocation';
+import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
+import { ComposeAnnouncementScreen } from '../screens/announcements/ComposeAnnouncementScreen';
 import { EventPickerScreen } from '../screens/auth/EventPickerScreen';
 import { JoinEventScreen } from '../screens/auth/JoinEventScreen';
 import { NoAccessScreen } from '../screens/auth/NoAccessScreen';
@@ -59,6 +61,14 @@ export function SignedInNavigator(): ReactNode {
             <>
               <Stack.Screen name="Event" component={EventNavigator} />
               <Stack.Screen name="Chat" component={ChatScreen} />
+              <Stack.Screen
+                name="Announcements"
+                component={AnnouncementsScreen}
+              />
+              <Stack.Screen
+                name="ComposeAnnouncement"
+                component={ComposeAnnouncementScreen}
+              />
             </>
           )}
           {!hasAccess && (

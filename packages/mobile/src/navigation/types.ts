@@ -15,6 +15,8 @@ type RoleStackParams = RiderStackParams &
 export type RootStackParams = {
   Event: NavigatorScreenParams<RoleStackParams> | undefined;
   Chat: { rideId: string };
+  Announcements: undefined;
+  ComposeAnnouncement: undefined;
   NoAccess: undefined;
   EventPicker: undefined;
   JoinEvent: undefined;

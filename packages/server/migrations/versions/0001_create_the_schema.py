@@ -159,6 +159,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stops_event_id"), "stops", ["event_id"], unique=False)
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("author_membership_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("rider", "driver", "coordinator", "organizer", name="role"),
+            nullable=True,
+        ),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(body) <= 500", name=op.f("ck_announcements_body_length")),
+        sa.CheckConstraint(
+            "role IS NULL OR group_id IS NULL", name=op.f("ck_announcements_single_audience")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_announcements_author_membership_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_announcements_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_announcements_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+        sa.UniqueConstraint(
+            "author_membership_id",
+            "client_id",
+            name=op.f("uq_announcements_author_membership_id_client_id"),
+        ),
+    )
+    op.create_index(op.f("ix_announcements_event_id"), "announcements", ["event_id"], unique=False)
+    op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -662,6 +700,8 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_index(op.f("ix_group_members_membership_id"), table_name="group_members")
     op.drop_table("group_members")
+    op.drop_index(op.f("ix_announcements_event_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_stops_event_id"), table_name="stops")
     op.drop_table("stops")
     op.drop_index(op.f("ix_service_hours_event_id"), table_name="service_hours")

@@ -1,1 +1,33 @@
-export const announcements = {};
+export const announcements = {
+  title: 'Durchsagen',
+  noticeLabel: 'Durchsage: {{body}}',
+  emptyTitle: 'Keine Durchsagen',
+  emptyBody: 'Hier erscheinen Hinweise der Disposition zum Fahrdienst.',
+  emptyBodyForDispatcher:
+    'Informieren Sie alle, eine Rolle oder eine Gruppe über Änderungen im Fahrdienst.',
+  shownUntil: 'Sichtbar bis {{time}}',
+  compose: 'Neue Durchsage',
+  body: 'Nachricht',
+  bodyHint: 'Die Empfänger sehen den Text ohne Übersetzung.',
+  audience: 'Empfänger',
+  audiences: {
+    everyone: 'Alle',
+    rider: 'Alle Fahrgäste',
+    driver: 'Alle Fahrer',
+    coordinator: 'Alle Koordinatoren',
+    organizer: 'Alle Veranstalter',
+  },
+  groupSize_one: 'Gruppe · {{count}} Mitglied',
+  groupSize_other: 'Gruppe · {{count}} Mitglieder',
+  groupsUnavailable:
+    'Die Gruppen wurden nicht geladen. Öffnen Sie die Liste für einen neuen Versuch.',
+  duration: 'Anzeigedauer',
+  dayCount_one: '{{count}} Tag',
+  dayCount_other: '{{count}} Tage',
+  send: 'Durchsage senden',
+  sent: 'Durchsage gesendet',
+  withdraw: 'Zurückziehen',
+  withdrawTitle: 'Diese Durchsage zurückziehen?',
+  withdrawBody: 'Sie verschwindet für alle Empfänger aus der App.',
+  confirmWithdrawal: 'Durchsage zurückziehen',
+};

@@ -1,1 +1,32 @@
-export const announcements = {};
+export const announcements = {
+  title: 'Announcements',
+  noticeLabel: 'Announcement: {{body}}',
+  emptyTitle: 'No announcements',
+  emptyBody: 'Transport news from dispatch will appear here.',
+  emptyBodyForDispatcher:
+    'Tell everyone, a role or a group about a change in transport.',
+  shownUntil: 'Shown until {{time}}',
+  compose: 'New announcement',
+  body: 'Message',
+  bodyHint: 'Recipients see it as you write it, without translation.',
+  audience: 'Send to',
+  audiences: {
+    everyone: 'Everyone',
+    rider: 'All riders',
+    driver: 'All drivers',
+    coordinator: 'All coordinators',
+    organizer: 'All organizers',
+  },
+  groupSize_one: 'Group · {{count}} member',
+  groupSize_other: 'Group · {{count}} members',
+  groupsUnavailable: 'The groups didn’t load. Open the list to try again.',
+  duration: 'Show for',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  send: 'Send announcement',
+  sent: 'Announcement sent',
+  withdraw: 'Withdraw',
+  withdrawTitle: 'Withdraw this announcement?',
+  withdrawBody: 'It disappears from the app for all recipients.',
+  confirmWithdrawal: 'Withdraw announcement',
+};

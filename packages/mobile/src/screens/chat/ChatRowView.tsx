@@ -8,6 +8,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useUserServices } from '../../context/SessionContext';
 import { formatEventTime, getEventDate } from '../../helpers/eventTime';
+import { isDispatchRole } from '../../helpers/roles';
 import { formatFirstName, formatRelativeDay } from '../../i18n/formats';
 import { formatMessageText } from '../../i18n/messageText';
 import { describeErrorBody } from '../../services/api/errorMessages';
@@ -69,10 +70,9 @@ function StoredMessage({
   if (sender.membershipId === membershipId) {
     return <MessageBubble variant="sent" text={text} caption={time} />;
   }
-  const roleName =
-    senderRole === 'rider' || senderRole === 'driver'
-      ? t(`people.roles.${senderRole}`)
-      : t('chat.dispatch');
+  const roleName = isDispatchRole(senderRole)
+    ? t('chat.dispatch')
+    : t(`people.roles.${senderRole}`);
   const firstName = sender.name && formatFirstName(sender.name);
   return (
     <MessageBubble

@@ -12,6 +12,7 @@ import {
   hasOlderMessages,
   type ChatThread,
 } from '../../helpers/chatThread';
+import { isDispatchRole } from '../../helpers/roles';
 import { useEventClock } from '../../hooks/useEventClock';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useChatThread, useLoadOlderMessages } from '../../hooks/useMessages';
@@ -111,7 +112,7 @@ function useMarkAsRead(rideId: string, lastSequence: number): void {
 }
 
 function getReadersKey(ride: Ride, role: Role) {
-  if (role !== 'rider' && role !== 'driver') {
+  if (isDispatchRole(role)) {
     return 'forDispatcher';
   }
   return ride.status === 'requested' ? 'withoutDriver' : 'withDriver';

@@ -8,6 +8,7 @@ import {
   useMembership,
 } from '../../context/ActiveEventContext';
 import { formatFirstName } from '../../i18n/formats';
+import { AnnouncementsButton } from '../announcements/AnnouncementsButton';
 import { SettingsButton } from './SettingsButton';
 
 interface EventHomeHeaderProps {
@@ -29,7 +30,12 @@ export function EventHomeHeader({ title }: EventHomeHeaderProps): ReactNode {
       title={title ?? greeting}
       eventName={event.name}
       onSwitchEvent={() => navigation.navigate('EventPicker')}
-      trailing={<SettingsButton />}
+      trailing={
+        <>
+          <AnnouncementsButton />
+          <SettingsButton />
+        </>
+      }
     />
   );
 }

@@ -1,0 +1,97 @@
+"""Sending, withdrawing and listing announcements."""
+
+from collections.abc import Iterator
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from vozi.clock import get_now
+from vozi.database import db
+from vozi.models.announcements import Announcement
+from vozi.models.memberships import DISPATCH_ROLES, Group, GroupMember, Membership
+from vozi.schemas.announcements import (
+    AnnouncementCreated,
+    AnnouncementInput,
+    AnnouncementListOutput,
+    AnnouncementOutput,
+    AnnouncementWithdrawn,
+)
+from vozi.services.access import get_event_record
+from vozi.services.publishing.batches import Batch, Delivery
+from vozi.services.publishing.rooms import ACTIVE_MEMBER_IDS, get_membership_room
+
+IS_SAME_EVENT = Membership.event_id == Announcement.event_id
+IS_GROUP_MEMBER = exists().where(
+    GroupMember.group_id == Announcement.group_id, GroupMember.membership_id == Membership.id
+)
+IS_IN_AUDIENCE = and_(
+    or_(Announcement.role.is_(None), Announcement.role == Membership.role),
+    or_(Announcement.group_id.is_(None), IS_GROUP_MEMBER),
+)
+# Dispatchers read every announcement, so that any of them can withdraw it.
+IS_READER = or_(IS_IN_AUDIENCE, Membership.role.in_(DISPATCH_ROLES))
+
+ANNOUNCEMENT_OUTPUTS = (
+    select(*Announcement.__table__.columns, Group.name.label("group_name"))
+    .select_from(Announcement)
+    .outerjoin(Group, Group.id == Announcement.group_id)
+)
+READER_IDS = ACTIVE_MEMBER_IDS.join(Announcement, IS_SAME_EVENT).where(
+    Announcement.id == bindparam("announcement_id"), IS_READER
+)
+
+
+def list_announcements(actor: Membership) -> AnnouncementListOutput:
+    statement = (
+        ANNOUNCEMENT_OUTPUTS.join(Membership, IS_SAME_EVENT)
+        .where(Membership.id == actor.id, IS_READER, Announcement.expires_at > get_now())
+        .order_by(Announcement.created_at.desc())
+    )
+    return AnnouncementListOutput(items=db.session.execute(statement).all())
+
+
+def send_announcement(dispatcher: Membership, details: AnnouncementInput) -> AnnouncementOutput:
+    if details.group_id is not None:
+        get_event_record(Group, dispatcher.event_id, details.group_id)
+    inserted_id = db.session.scalar(
+        insert(Announcement)
+        .values(
+            event_id=dispatcher.event_id,
+            author_membership_id=dispatcher.id,
+            client_id=details.client_id,
+            body=details.body,
+            role=details.role,
+            group_id=details.group_id,
+            expires_at=get_now() + timedelta(hours=details.duration_hours),
+        )
+        .on_conflict_do_nothing()
+        .returning(Announcement.id)
+    )
+    if inserted_id is not None:
+        announcement_changes.add(dispatcher.event_id, inserted_id)
+    statement = ANNOUNCEMENT_OUTPUTS.where(
+        Announcement.author_membership_id == dispatcher.id,
+        Announcement.client_id == details.client_id,
+    )
+    return AnnouncementOutput.model_validate(db.session.execute(statement).one())
+
+
+def withdraw_announcement(dispatcher: Membership, announcement_id: UUID) -> None:
+    announcement = get_event_record(Announcement, dispatcher.event_id, announcement_id)
+    announcement.expires_at = min(announcement.expires_at, get_now())
+    announcement_changes.add(announcement.event_id, announcement.id)
+
+
+def build_announcement_deliveries(event_id: UUID, changed_ids: list[UUID]) -> Iterator[Delivery]:
+    for row in db.session.execute(ANNOUNCEMENT_OUTPUTS.where(Announcement.id.in_(changed_ids))):
+        reader_ids = db.session.scalars(READER_IDS, {"announcement_id": row.id})
+        rooms = [get_membership_room(reader_id) for reader_id in reader_ids]
+        if row.expires_at <= get_now():
+            yield AnnouncementWithdrawn(event_id=event_id, id=row.id), rooms
+        else:
+            yield AnnouncementCreated(announcement=row), rooms
+
+
+announcement_changes = Batch(build_announcement_deliveries, interval_seconds=1)
