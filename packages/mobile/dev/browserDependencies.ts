@@ -13,11 +13,13 @@ import { PreviewMapView } from './browser/PreviewMapView';
 export function createBrowserDependencies(
   apiUrl: string,
 ): Omit<Dependencies, 'identityProvider'> {
+  // `?map=off` stands in for a build without a Maps key.
+  const hasMap = new URLSearchParams(location.search).get('map') !== 'off';
   return {
     apiUrl,
     appVersion: version,
     getDeviceLocale: () => navigator.language,
-    MapView: PreviewMapView,
+    MapView: hasMap ? PreviewMapView : null,
     DateTimePicker: PreviewDateTimePicker,
     filePicker: browserFilePicker,
     geolocation: browserGeolocation,

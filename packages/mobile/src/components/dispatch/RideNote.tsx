@@ -1,0 +1,10 @@
+// The rider's note, which can decide the choice of vehicle. An empty note renders nothing.
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+import { Notice } from '../common/Notice';
+
+export function RideNote({ note }: { note: string }): ReactNode {
+  return (
+    note !== '' && <Notice tone="neutral" icon={StickyNote} message={note} />
+  );
+}

@@ -1,0 +1,51 @@
+// The finished rides of one day, newest first.
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState';
+import { DaySelector } from '../../components/dispatch/DaySelector';
+import { useEventClock } from '../../hooks/useEventClock';
+import { useFinishedRides } from '../../hooks/useRides';
+import type { ScreenProps } from '../../navigation/types';
+import type { Ride } from '../../services/api/types';
+import { ListScreen } from '../shared/ListScreen';
+import { DispatchRideRow } from './DispatchRideRow';
+
+export function DispatchFinishedRidesScreen({
+  navigation,
+}: ScreenProps<'DispatchFinishedRides'>): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useEventClock();
+  const [date, setDate] = useState(today);
+  const ridesQuery = useFinishedRides(date);
+
+  const openRide = useCallback(
+    (ride: Ride) => navigation.navigate('RideDetail', { rideId: ride.id }),
+    [navigation],
+  );
+
+  function handleEndReached(): void {
+    if (ridesQuery.hasNextPage) {
+      void ridesQuery.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <ListScreen
+      title={t('dispatch.finished.title')}
+      query={ridesQuery}
+      getKey={ride => ride.id}
+      renderRow={ride => <DispatchRideRow ride={ride} onPress={openRide} />}
+      onEndReached={handleEndReached}
+      emptyState={
+        <EmptyState
+          icon={CalendarCheck}
+          title={t('dispatch.finished.emptyTitle')}
+          body={t('dispatch.finished.emptyBody')}
+        />
+      }
+    >
+      <DaySelector date={date} today={today} onChange={setDate} />
+    </ListScreen>
+  );
+}

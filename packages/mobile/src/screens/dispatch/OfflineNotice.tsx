@@ -1,0 +1,19 @@
+// Says why a dispatcher's action is disabled. It renders nothing while online.
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/common/Notice';
+import { useIsOffline } from '../../hooks/useSocket';
+
+export function OfflineNotice(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    useIsOffline() && (
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        message={t('dispatch.needsConnection')}
+      />
+    )
+  );
+}

@@ -1,0 +1,80 @@
+// A ride as dispatchers see it: its map, people, actions and history.
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { IconButton } from '../../../components/common/IconButton';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { MapSheetLayout } from '../../../components/map/MapSheetLayout';
+import { SheetScrollView } from '../../../components/map/SheetScrollView';
+import { isOpenRide, isReadableRide } from '../../../helpers/rides';
+import { useRide } from '../../../hooks/useRides';
+import type { ScreenProps } from '../../../navigation/types';
+import type { Ride } from '../../../services/api/types';
+import { QueryContent } from '../../shared/QueryContent';
+import { RideMap } from '../../shared/RideMap';
+import { AssignSheet } from '../assignment/AssignSheet';
+import { RideActions } from './RideActions';
+import { RideFlagNotice } from './RideFlagNotice';
+import { RideHeading } from './RideHeading';
+import { RideHistory } from './RideHistory';
+import { RidePeople } from './RidePeople';
+
+export function DispatchRideScreen({
+  navigation,
+  route,
+}: ScreenProps<'RideDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const rideQuery = useRide(route.params.rideId);
+  const [rideToAssign, setRideToAssign] = useState<Ride | null>(null);
+  const ride = rideQuery.data;
+
+  if (!ride || !isReadableRide(ride)) {
+    return (
+      <Screen header={<ScreenHeader onBack={() => navigation.goBack()} />}>
+        <QueryContent query={rideQuery}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
+
+  const isPending = ride.status === 'requested';
+  return (
+    <MapSheetLayout
+      renderMap={padding => <RideMap ride={ride} padding={padding} />}
+      topLeading={
+        <IconButton
+          icon={ChevronLeft}
+          variant="floating"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+      footer={
+        isOpenRide(ride) && (
+          <Button
+            label={t(
+              isPending ? 'dispatch.ride.assign' : 'dispatch.ride.reassign',
+            )}
+            variant={isPending ? 'primary' : 'tinted'}
+            onPress={() => setRideToAssign(ride)}
+          />
+        )
+      }
+    >
+      <SheetScrollView>
+        <RideHeading ride={ride} />
+        <RideFlagNotice ride={ride} onAssign={() => setRideToAssign(ride)} />
+        <RidePeople ride={ride} />
+        <RideActions ride={ride} />
+        <RideHistory ride={ride} />
+      </SheetScrollView>
+      {rideToAssign && (
+        <AssignSheet
+          ride={rideToAssign}
+          onClose={() => setRideToAssign(null)}
+        />
+      )}
+    </MapSheetLayout>
+  );
+}

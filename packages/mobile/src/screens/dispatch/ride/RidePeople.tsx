@@ -1,0 +1,30 @@
+// A ride's rider with their note, and its driver.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RideNote } from '../../../components/dispatch/RideNote';
+import { PlateBadge } from '../../../components/ride/PlateBadge';
+import type { Ride } from '../../../services/api/types';
+import { RideContactRow } from '../../shared/RideContactRow';
+
+export function RidePeople({ ride }: { ride: Ride }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RideContactRow
+        ride={ride}
+        contact={ride.rider}
+        subtitle={[t('people.roles.rider'), ...ride.riderGroupNames].join(
+          ' · ',
+        )}
+      />
+      <RideNote note={ride.note} />
+      {ride.vehicle && (
+        <RideContactRow
+          ride={ride}
+          contact={ride.driver}
+          subtitle={<PlateBadge plate={ride.vehicle.plate} />}
+        />
+      )}
+    </>
+  );
+}

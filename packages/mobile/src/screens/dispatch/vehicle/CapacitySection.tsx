@@ -1,0 +1,53 @@
+// A vehicle's capacity override, and its out-of-service switch.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/common/ListRow';
+import { Notice } from '../../../components/common/Notice';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { useIsOffline } from '../../../hooks/useSocket';
+import { useSetCapacityOverride } from '../../../hooks/useVehicleDispatch';
+import { describeError } from '../../../services/api/errorMessages';
+import type { Vehicle } from '../../../services/api/types';
+import { OfflineNotice } from '../OfflineNotice';
+import { CapacitySheet } from './CapacitySheet';
+
+export function CapacitySection({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const mutation = useSetCapacityOverride(vehicle.id);
+  const [isEditing, setIsEditing] = useState(false);
+  const override = mutation.isPending
+    ? mutation.variables
+    : vehicle.capacityOverride;
+
+  return (
+    <>
+      <SectionHeading title={t('dispatch.vehicle.availability')} />
+      <RowGroup>
+        <ListRow
+          title={t('dispatch.capacity.title')}
+          value={t('dispatch.capacity.seatCount', { count: vehicle.capacity })}
+          onPress={() => setIsEditing(true)}
+        />
+        <SwitchRow
+          title={t('dispatch.capacity.outOfService')}
+          subtitle={t('dispatch.capacity.outOfServiceHint')}
+          value={override === 0}
+          isDisabled={isOffline || mutation.isPending}
+          onChange={isOutOfService =>
+            mutation.mutate(isOutOfService ? 0 : null)
+          }
+        />
+      </RowGroup>
+      <OfflineNotice />
+      {mutation.error && (
+        <Notice tone="danger" message={describeError(mutation.error)} />
+      )}
+      {isEditing && (
+        <CapacitySheet vehicle={vehicle} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+// The open rides that make up a vehicle's load.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { Notice } from '../../../components/common/Notice';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { useRideFlags } from '../../../hooks/useRideFlags';
+import { useOpenRides } from '../../../hooks/useRides';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { QueryContent } from '../../shared/QueryContent';
+import { DispatchRideRow } from '../DispatchRideRow';
+
+export function VehicleRides({ vehicleId }: { vehicleId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getFlag = useRideFlags(useServerNow());
+  const ridesQuery = useOpenRides();
+  const rides =
+    ridesQuery.data?.filter(ride => ride.vehicle?.id === vehicleId) ?? [];
+
+  return (
+    <>
+      <SectionHeading title={t('dispatch.vehicle.rides')} />
+      <QueryContent
+        query={ridesQuery}
+        skeleton={<ListSkeleton rowCount={1} />}
+        isCompact
+      >
+        {() =>
+          rides.length === 0 ? (
+            <Notice tone="neutral" message={t('dispatch.vehicle.noRides')} />
+          ) : (
+            <RowGroup>
+              {rides.map(ride => (
+                <DispatchRideRow
+                  key={ride.id}
+                  ride={ride}
+                  flag={getFlag(ride)}
+                  onPress={() =>
+                    navigation.navigate('RideDetail', { rideId: ride.id })
+                  }
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+// Says whether a vehicle is on duty, and how old its position is.
+import { useTranslation } from 'react-i18next';
+import { SECOND_MS } from '../../../helpers/durations';
+import {
+  getPositionAgeMs,
+  getPositionFreshness,
+} from '../../../helpers/positionAge';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { useVehiclePosition } from '../../../hooks/useVehiclePositions';
+import type { Vehicle } from '../../../services/api/types';
+
+export function useVehicleStatusText(vehicle: Vehicle): string {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const position = useVehiclePosition(vehicle.id);
+  const freshness = getPositionFreshness(position, now);
+
+  if (vehicle.dutyDriver === null) {
+    return t(vehicle.defaultDriver ? 'dispatch.offDuty' : 'dispatch.noDriver');
+  }
+  if (position === null || freshness === 'unavailable') {
+    return t('location.unavailable');
+  }
+  const seconds = Math.floor(getPositionAgeMs(position, now) / SECOND_MS);
+  return freshness === 'fresh'
+    ? t('dispatch.vehicle.seenJustNow')
+    : t('dispatch.vehicle.seenSecondsAgo', { seconds });
+}
