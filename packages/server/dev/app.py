@@ -9,6 +9,7 @@ from dev import scenarios, stored_pings
 from dev.databases import SERVER_DIRECTORY
 from dev.identity_provider import AUDIENCE, DevIdentityProvider, create_identity_blueprint
 from dev.mail import FakeMailGateway
+from dev.push import FakePushGateway
 from dev.storage import LocalStorageGateway
 from vozi.app import create_app
 from vozi.gateways import Gateways
@@ -34,6 +35,7 @@ def build_dev_gateways(settings: Settings, data_directory: Path) -> Gateways:
     return Gateways(
         identity=OidcIdentityGateway(settings.oidc_issuers, settings.oidc_audiences),
         mail=FakeMailGateway(data_directory / "mail"),
+        push=FakePushGateway(),
         storage=LocalStorageGateway(data_directory / "files"),
     )
 

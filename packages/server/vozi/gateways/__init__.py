@@ -7,6 +7,7 @@ from flask import current_app
 
 from vozi.gateways.identity import IdentityGateway
 from vozi.gateways.mail import MailGateway
+from vozi.gateways.push import PushGateway
 from vozi.gateways.storage import StorageGateway
 
 
@@ -14,6 +15,7 @@ from vozi.gateways.storage import StorageGateway
 class Gateways:
     identity: IdentityGateway
     mail: MailGateway
+    push: PushGateway
     storage: StorageGateway
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from vozi.clock import get_now
@@ -18,9 +18,17 @@ from vozi.schemas.announcements import (
     AnnouncementOutput,
     AnnouncementWithdrawn,
 )
+from vozi.schemas.notifications import NotificationCreated, NotificationKind, UserNotificationOutput
 from vozi.services.access import get_event_record
+from vozi.services.notifications.delivery import push_notification
 from vozi.services.publishing.batches import Batch, Delivery
-from vozi.services.publishing.rooms import ACTIVE_MEMBER_IDS, get_membership_room
+from vozi.services.publishing.recipients import (
+    Recipient,
+    list_membership_rooms,
+    list_recipients,
+    list_user_rooms,
+)
+from vozi.services.tasks import enqueue_task
 
 IS_SAME_EVENT = Membership.event_id == Announcement.event_id
 IS_GROUP_MEMBER = exists().where(
@@ -32,14 +40,12 @@ IS_IN_AUDIENCE = and_(
 )
 # Dispatchers read every announcement, so that any of them can withdraw it.
 IS_READER = or_(IS_IN_AUDIENCE, Membership.role.in_(DISPATCH_ROLES))
+IS_NOTIFIED = and_(IS_IN_AUDIENCE, Membership.id != Announcement.author_membership_id)
 
 ANNOUNCEMENT_OUTPUTS = (
     select(*Announcement.__table__.columns, Group.name.label("group_name"))
     .select_from(Announcement)
     .outerjoin(Group, Group.id == Announcement.group_id)
-)
-READER_IDS = ACTIVE_MEMBER_IDS.join(Announcement, IS_SAME_EVENT).where(
-    Announcement.id == bindparam("announcement_id"), IS_READER
 )
 
 
@@ -71,6 +77,7 @@ def send_announcement(dispatcher: Membership, details: AnnouncementInput) -> Ann
     )
     if inserted_id is not None:
         announcement_changes.add(dispatcher.event_id, inserted_id)
+        enqueue_task("push_announcement", inserted_id)
     statement = ANNOUNCEMENT_OUTPUTS.where(
         Announcement.author_membership_id == dispatcher.id,
         Announcement.client_id == details.client_id,
@@ -84,14 +91,38 @@ def withdraw_announcement(dispatcher: Membership, announcement_id: UUID) -> None
     announcement_changes.add(announcement.event_id, announcement.id)
 
 
+def push_announcement(announcement_id: UUID) -> None:
+    row = db.session.execute(ANNOUNCEMENT_OUTPUTS.where(Announcement.id == announcement_id)).first()
+    if row is not None and row.expires_at > get_now():
+        notification = build_notification(AnnouncementOutput.model_validate(row))
+        push_notification(notification, list_announcement_recipients(row.id, IS_NOTIFIED))
+
+
 def build_announcement_deliveries(event_id: UUID, changed_ids: list[UUID]) -> Iterator[Delivery]:
     for row in db.session.execute(ANNOUNCEMENT_OUTPUTS.where(Announcement.id.in_(changed_ids))):
-        reader_ids = db.session.scalars(READER_IDS, {"announcement_id": row.id})
-        rooms = [get_membership_room(reader_id) for reader_id in reader_ids]
-        if row.expires_at <= get_now():
-            yield AnnouncementWithdrawn(event_id=event_id, id=row.id), rooms
+        announcement = AnnouncementOutput.model_validate(row)
+        reader_rooms = list_membership_rooms(list_announcement_recipients(row.id, IS_READER))
+        if announcement.expires_at <= get_now():
+            yield AnnouncementWithdrawn(event_id=event_id, id=row.id), reader_rooms
         else:
-            yield AnnouncementCreated(announcement=row), rooms
+            yield AnnouncementCreated(announcement=announcement), reader_rooms
+            user_rooms = list_user_rooms(list_announcement_recipients(row.id, IS_NOTIFIED))
+            yield NotificationCreated(notification=build_notification(announcement)), user_rooms
+
+
+def list_announcement_recipients(
+    announcement_id: UUID, condition: ColumnElement[bool]
+) -> list[Recipient]:
+    return list_recipients(Announcement.id == announcement_id, IS_SAME_EVENT, condition)
+
+
+def build_notification(announcement: AnnouncementOutput) -> UserNotificationOutput:
+    return UserNotificationOutput(
+        kind=NotificationKind.ANNOUNCEMENT,
+        event_id=announcement.event_id,
+        subject_id=announcement.id,
+        body=announcement.body,
+    )
 
 
 announcement_changes = Batch(build_announcement_deliveries, interval_seconds=1)

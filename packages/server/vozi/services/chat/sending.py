@@ -14,8 +14,9 @@ from vozi.models.messages import Message
 from vozi.models.rides import OPEN_STATUSES, Ride
 from vozi.schemas.messages import MessageCreated, MessageInput, MessageOutput
 from vozi.services.chat.reading import MESSAGE_OUTPUTS, get_last_sequence
+from vozi.services.notifications.messages import notify_conversation
 from vozi.services.publishing.emitter import publish_event
-from vozi.services.publishing.rooms import list_ride_rooms
+from vozi.services.publishing.recipients import list_membership_rooms, list_ride_recipients
 from vozi.services.rides.lookup import get_actor_ride
 
 # How long the chat of a finished ride stays writable, for example to ask about a lost bag.
@@ -42,7 +43,9 @@ def send_message(sender: Membership, ride_id: UUID, details: MessageInput) -> Me
     insert_message(sender, ride, details)
     row = db.session.execute(MESSAGE_BY_CLIENT_ID, parameters).one()
     message = MessageOutput.model_validate(row)
-    publish_event(MessageCreated(message=message), list_ride_rooms(ride))
+    readers = list_ride_recipients(ride)
+    publish_event(MessageCreated(message=message), list_membership_rooms(readers))
+    notify_conversation(ride.event_id, message, readers)
     return message
 
 

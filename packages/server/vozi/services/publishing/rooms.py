@@ -2,20 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union
+from sqlalchemy import bindparam, select
 
 from vozi.database import db
 from vozi.models.memberships import DISPATCH_ROLES, Membership
-from vozi.models.rides import Ride
 from vozi.models.vehicles import DutySession
 
 ACTIVE_MEMBER_IDS = select(Membership.id).where(Membership.active, Membership.user_id.is_not(None))
 DISPATCHER_IDS = ACTIVE_MEMBER_IDS.where(
     Membership.event_id == bindparam("event_id"), Membership.role.in_(DISPATCH_ROLES)
-)
-RIDE_RECIPIENT_IDS = union(
-    DISPATCHER_IDS,
-    ACTIVE_MEMBER_IDS.where(Membership.id.in_([bindparam("rider_id"), bindparam("driver_id")])),
 )
 ON_DUTY_DRIVER_IDS = select(DutySession.membership_id).where(
     DutySession.event_id == bindparam("event_id"), DutySession.ended_at.is_(None)
@@ -37,15 +32,4 @@ def list_dispatcher_rooms(event_id: UUID) -> list[str]:
 
 def list_on_duty_driver_rooms(event_id: UUID) -> list[str]:
     membership_ids = db.session.scalars(ON_DUTY_DRIVER_IDS, {"event_id": event_id})
-    return [get_membership_room(membership_id) for membership_id in membership_ids]
-
-
-def list_ride_rooms(ride: Ride) -> list[str]:
-    """List the rooms of the ride's rider and driver, and of the event's dispatchers."""
-    parameters = {
-        "event_id": ride.event_id,
-        "rider_id": ride.rider_membership_id,
-        "driver_id": ride.driver_membership_id,
-    }
-    membership_ids = db.session.scalars(RIDE_RECIPIENT_IDS, parameters)
     return [get_membership_room(membership_id) for membership_id in membership_ids]

@@ -12,10 +12,16 @@ from vozi.database import db
 from vozi.errors.rides import ClientIdReusedError
 from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideAction, RideAuditEntry, RideStatus
+from vozi.schemas.notifications import NotificationKind
 from vozi.schemas.rides import RideActionInput, RideOutput, RideRevoked, RideUpdated
 from vozi.services.fleet import vehicle_changes
+from vozi.services.notifications.rides import notify_ride_member, notify_ride_members
 from vozi.services.publishing.emitter import publish_event
-from vozi.services.publishing.rooms import get_membership_room, list_ride_rooms
+from vozi.services.publishing.recipients import (
+    list_membership_rooms,
+    list_recipients,
+    list_ride_recipients,
+)
 from vozi.services.rides.available import available_ride_changes
 from vozi.services.rides.reading import has_full_access, read_ride, redact_ride
 
@@ -89,8 +95,10 @@ def record_change(ride: Ride, previous: RideSnapshot, change: RideChange) -> Rid
     db.session.flush()
     output = read_ride(ride.event_id, ride.id)
     update = RideUpdated(ride=output, action=change.action, actor_membership_id=change.actor_id)
-    publish_event(update, list_ride_rooms(ride))
-    publish_revocation(ride, previous)
+    recipients = list_ride_recipients(ride)
+    publish_event(update, list_membership_rooms(recipients))
+    notify_ride_members(update, recipients, previous.driver_membership_id)
+    publish_revocation(ride, previous, update)
     if RideStatus.REQUESTED in (previous.status, ride.status):
         available_ride_changes.add(ride.event_id, ride.id)
     for vehicle_id in filter(None, {previous.vehicle_id, ride.vehicle_id}):
@@ -98,10 +106,10 @@ def record_change(ride: Ride, previous: RideSnapshot, change: RideChange) -> Rid
     return output
 
 
-def publish_revocation(ride: Ride, previous: RideSnapshot) -> None:
+def publish_revocation(ride: Ride, previous: RideSnapshot, update: RideUpdated) -> None:
     """Tell a driver who lost the ride, so that it leaves their list."""
     if previous.driver_membership_id in (None, ride.driver_membership_id):
         return
-    previous_driver = db.session.get_one(Membership, previous.driver_membership_id)
-    if previous_driver.active:
-        publish_event(RideRevoked(ride=ride), [get_membership_room(previous_driver.id)])
+    for driver in list_recipients(Membership.id == previous.driver_membership_id):
+        publish_event(RideRevoked(ride=ride), list_membership_rooms([driver]))
+        notify_ride_member(update, driver, NotificationKind.RIDE_REVOKED)

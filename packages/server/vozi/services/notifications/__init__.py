@@ -1,0 +1,1 @@
+"""Who is notified of a change, and the delivery of notifications."""
