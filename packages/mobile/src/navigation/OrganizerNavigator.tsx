@@ -13,6 +13,15 @@ import { StopFormScreen } from '../screens/organizer/StopFormScreen';
 import { StopsScreen } from '../screens/organizer/StopsScreen';
 import { VehicleFormScreen } from '../screens/organizer/VehicleFormScreen';
 import { VehiclesScreen } from '../screens/organizer/VehiclesScreen';
+import { EditParticipantScreen } from '../screens/participants/EditParticipantScreen';
+import { GroupFormScreen } from '../screens/participants/GroupFormScreen';
+import { GroupMemberPickerScreen } from '../screens/participants/GroupMemberPickerScreen';
+import { GroupScreen } from '../screens/participants/GroupScreen';
+import { GroupsScreen } from '../screens/participants/GroupsScreen';
+import { InviteParticipantScreen } from '../screens/participants/InviteParticipantScreen';
+import { ParticipantScreen } from '../screens/participants/ParticipantScreen';
+import { ParticipantsScreen } from '../screens/participants/ParticipantsScreen';
+import type { Role } from '../services/api/types';
 import {
   DispatchNavigator,
   type DispatchStackParams,
@@ -22,6 +31,14 @@ import { STACK_OPTIONS } from './stackOptions';
 export type OrganizerStackParams = {
   OrganizerMenu: undefined;
   Dispatch: NavigatorScreenParams<DispatchStackParams> | undefined;
+  Participants: undefined;
+  Participant: { participantId: string };
+  InviteParticipant: { role: Role } | undefined;
+  EditParticipant: { participantId: string };
+  Groups: undefined;
+  Group: { groupId: string };
+  GroupForm: { groupId: string } | undefined;
+  GroupMemberPicker: { groupId: string };
   Stops: undefined;
   StopForm: { stopId: string } | undefined;
   Vehicles: undefined;
@@ -41,6 +58,20 @@ export function OrganizerNavigator(): ReactNode {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="OrganizerMenu" component={OrganizerMenuScreen} />
       <Stack.Screen name="Dispatch" component={DispatchNavigator} />
+      <Stack.Screen name="Participants" component={ParticipantsScreen} />
+      <Stack.Screen name="Participant" component={ParticipantScreen} />
+      <Stack.Screen
+        name="InviteParticipant"
+        component={InviteParticipantScreen}
+      />
+      <Stack.Screen name="EditParticipant" component={EditParticipantScreen} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="Group" component={GroupScreen} />
+      <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+      <Stack.Screen
+        name="GroupMemberPicker"
+        component={GroupMemberPickerScreen}
+      />
       <Stack.Screen name="Stops" component={StopsScreen} />
       <Stack.Screen name="StopForm" component={StopFormScreen} />
       <Stack.Screen name="Vehicles" component={VehiclesScreen} />

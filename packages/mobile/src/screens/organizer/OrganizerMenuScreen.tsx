@@ -3,7 +3,9 @@ import Bus from 'lucide-react-native/icons/bus-front';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Shield from 'lucide-react-native/icons/shield';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
@@ -62,6 +64,12 @@ export function OrganizerMenuScreen({
       )}
       <RowGroup>
         <ListRow
+          icon={Users}
+          title={t('participants.title')}
+          value={summary?.participantCount.toString()}
+          onPress={() => navigation.navigate('Participants')}
+        />
+        <ListRow
           icon={MapPin}
           title={t('organizer.stops.title')}
           value={summary?.stopCount.toString()}
@@ -78,6 +86,12 @@ export function OrganizerMenuScreen({
           title={t('organizer.serviceHours.title')}
           value={summary && describeServiceDates(summary.serviceDates)}
           onPress={() => navigation.navigate('ServiceHours')}
+        />
+        <ListRow
+          icon={Shield}
+          title={t('participants.groups.title')}
+          value={summary?.groupCount.toString()}
+          onPress={() => navigation.navigate('Groups')}
         />
         <ListRow
           icon={Trophy}

@@ -1,8 +1,6 @@
 // A ListScreen that gains a search field once its list is long.
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
+import { NoSearchResults } from '../../components/common/NoSearchResults';
 import { SearchField } from '../../components/common/SearchField';
 import { matchesQuery } from '../../helpers/textSearch';
 import { ListScreen } from '../shared/ListScreen';
@@ -22,25 +20,16 @@ export function SearchableListScreen<Item>({
   getSearchText,
   ...listProps
 }: SearchableListScreenProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
   const data = isSearching
     ? items?.filter(item => matchesQuery(getSearchText(item), searchText))
     : items;
-  const noResults = (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noResults')}
-      body={t('common.noResultsHint')}
-    />
-  );
 
   return (
     <ListScreen
       query={{ data, error, fetchStatus, refetch }}
-      emptyState={isSearching ? noResults : emptyState}
+      emptyState={isSearching ? <NoSearchResults /> : emptyState}
       {...listProps}
     >
       {(isSearching || (items?.length ?? 0) >= MIN_SEARCHABLE_ROW_COUNT) && (

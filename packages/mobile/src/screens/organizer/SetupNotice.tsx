@@ -25,6 +25,7 @@ export function SetupNotice({ summary }: { summary: EventSummary }): ReactNode {
       case 'vehicles':
         return navigation.navigate('VehicleForm');
       case 'drivers':
+        return navigation.navigate('InviteParticipant', { role: 'driver' });
       case 'riders':
         return navigation.navigate('EventForm', { eventId: event.id });
       case 'serviceHours':

@@ -1,0 +1,70 @@
+// Narrows the participant list by role, status and group.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { FilterChip } from '../../components/organizer/FilterChip';
+import type { ParticipantFilters } from '../../hooks/useParticipants';
+import type { ParticipantStatus } from '../../services/api/types';
+import { createStyles } from '../../theme/createStyles';
+import { useGroupOptions, useRoleOptions } from './participantOptions';
+
+const STATUSES: ParticipantStatus[] = [
+  'invited',
+  'joined',
+  'deactivated',
+  'deletion_requested',
+];
+
+interface ParticipantFilterBarProps {
+  filters: ParticipantFilters;
+  onChange: (filters: ParticipantFilters) => void;
+}
+
+export function ParticipantFilterBar({
+  filters,
+  onChange,
+}: ParticipantFilterBarProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const roleOptions = useRoleOptions();
+  const groupOptions = useGroupOptions();
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <FilterChip
+        label={t('participants.fields.role')}
+        options={roleOptions}
+        value={filters.role ?? null}
+        onChange={role => onChange({ ...filters, role })}
+      />
+      <FilterChip
+        label={t('participants.fields.status')}
+        options={STATUSES.map(status => ({
+          value: status,
+          label: t(`participants.statuses.${status}`),
+        }))}
+        value={filters.status ?? null}
+        onChange={status => onChange({ ...filters, status })}
+      />
+      {groupOptions.length > 0 && (
+        <FilterChip
+          label={t('participants.fields.group')}
+          options={groupOptions}
+          value={filters.groupId ?? null}
+          onChange={groupId => onChange({ ...filters, groupId })}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

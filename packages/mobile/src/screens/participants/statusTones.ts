@@ -1,0 +1,10 @@
+// The colour of each participant status.
+import type { ParticipantStatus } from '../../services/api/types';
+import type { Tone } from '../../theme/tones';
+
+export const STATUS_TONES: Record<ParticipantStatus, Tone> = {
+  invited: 'warning',
+  joined: 'success',
+  deactivated: 'danger',
+  deletion_requested: 'danger',
+};
