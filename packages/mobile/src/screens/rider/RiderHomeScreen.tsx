@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { useEventServices } from '../../hooks/useEventServices';
 import { useOpenRides } from '../../hooks/useRides';
 import { getEventKey } from '../../services/api/queryKeys';
+import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
 import { EventHomeHeader } from '../shared/EventHomeHeader';
 import { QueryContent } from '../shared/QueryContent';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
@@ -37,6 +38,7 @@ export function RiderHomeScreen(): ReactNode {
         {([ride]) => (
           <>
             {ride ? <ActiveRideCard ride={ride} /> : <RequestCard />}
+            <AnnouncementNotice />
             <UpcomingMatches hasOpenRide={ride !== undefined} />
             <RecentRides />
           </>

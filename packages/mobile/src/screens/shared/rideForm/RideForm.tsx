@@ -38,6 +38,8 @@ export interface RideFormProps {
   onOpenRideExists?: (rideId: string) => void;
   /** Further fields, shown above the stops. */
   children?: ReactNode;
+  /** Whether `children` hold input that leaving would lose. */
+  areChildrenDirty?: boolean;
   /** Called at each submit; false prevents it. `children` show their own error. */
   validateChildren?: () => boolean;
 }
@@ -60,6 +62,7 @@ export function RideForm({
   onSaved,
   onOpenRideExists,
   children,
+  areChildrenDirty = false,
   validateChildren = () => true,
 }: RideFormProps): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +72,8 @@ export function RideForm({
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const values = { ...initialValues, ...useWatch({ control }) };
-  const guard = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const isDirty = Object.keys(formState.dirtyFields).length > 0;
+  const guard = useDiscardGuard(isDirty || areChildrenDirty);
   const submission = useRideSubmission(submitRide);
   // A prefilled stop that was archived since counts as not chosen.
   const fromStop = stops.find(stop => stop.id === values.fromStopId);
