@@ -1,3 +1,6 @@
+// Far from the events' Europe/Zagreb, so that a time in the device's zone fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
