@@ -86,10 +86,9 @@ export interface Geolocation {
   watchPosition: (options: PositionWatchOptions) => () => void;
 }
 
-export interface NotificationTarget {
-  eventId: string;
-  rideId: string;
-}
+export type NotificationTarget =
+  | { screen: 'ride' | 'chat'; eventId: string; rideId: string }
+  | { screen: 'announcements' | 'driverHome'; eventId: string };
 
 export interface LocalNotification {
   /** A notification replaces an earlier one that has the same id. */

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useMembership } from '../context/ActiveEventContext';
 import { useAnnouncementSync } from '../hooks/useAnnouncements';
 import { useEventChanges } from '../hooks/useEventChanges';
+import { useNotificationPermissionPrompt } from '../hooks/useNotificationPermissionPrompt';
 import { useEventSubscription } from '../hooks/useSocket';
 import { useUnreadCountSync } from '../hooks/useUnreadCounts';
 import type { Role } from '../services/api/types';
@@ -23,6 +24,7 @@ export function EventNavigator(): ReactNode {
   useEventSubscription(event.id);
   useUnreadCountSync();
   useAnnouncementSync();
+  useNotificationPermissionPrompt();
   useEventChanges();
   const RoleNavigator = ROLE_NAVIGATORS[role];
   return <RoleNavigator />;

@@ -12,6 +12,7 @@ import { useDesignTokens } from '../context/AppearanceContext';
 import { useInviteLink } from '../context/InviteLinkContext';
 import { useLocaleSync } from '../hooks/useAccount';
 import { useLocationTracking } from '../hooks/useDeviceLocation';
+import { usePickupReminders } from '../hooks/usePickupReminders';
 import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
 import { ComposeAnnouncementScreen } from '../screens/announcements/ComposeAnnouncementScreen';
 import { EventPickerScreen } from '../screens/auth/EventPickerScreen';
@@ -23,6 +24,7 @@ import { EventNavigator } from './EventNavigator';
 import { SettingsNavigator } from './SettingsNavigator';
 import { STACK_OPTIONS } from './stackOptions';
 import type { RootStackParams } from './types';
+import { useNotificationRouting } from './useNotificationRouting';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -34,6 +36,8 @@ export function SignedInNavigator(): ReactNode {
   const hasAccess =
     membership?.active ?? account.memberships.some(({ active }) => active);
   useLocaleSync(account.user.locale);
+  useNotificationRouting(navigation);
+  usePickupReminders();
   useLocationTracking(account.memberships);
 
   useEffect(() => {

@@ -9,7 +9,7 @@ jest.mock('@notifee/react-native', () =>
 const onForegroundEvent = jest.spyOn(notifee, 'onForegroundEvent');
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 const getInitialNotification = jest.spyOn(notifee, 'getInitialNotification');
-const target = { eventId: 'event-1', rideId: 'ride-1' };
+const target = { screen: 'ride', eventId: 'event-1', rideId: 'ride-1' };
 const detail = {
   notification: { data: target },
   pressAction: { id: 'default' },
@@ -69,7 +69,7 @@ test('reports the launching press to the first subscription only', async () => {
 
 test.each([
   ['a dismissal', { type: EventType.DISMISSED, detail }],
-  ['a press without a ride', { ...pressEvent, detail: { notification: {} } }],
+  ['a press without a target', { ...pressEvent, detail: { notification: {} } }],
 ])('ignores %s', async (_description, event) => {
   await subscribe();
 

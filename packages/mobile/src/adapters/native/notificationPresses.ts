@@ -14,11 +14,10 @@ const listeners = new Set<PressListener>();
 let pendingTarget: NotificationTarget | null = null;
 let shouldReadInitialNotification = false;
 
-/** Returns null for the location service's notification, which opens no ride. */
+/** Returns null for the location service's notification, which has no target. */
 function getTarget(notification?: Notification): NotificationTarget | null {
-  const { eventId, rideId } = notification?.data ?? {};
-  return typeof eventId === 'string' && typeof rideId === 'string'
-    ? { eventId, rideId }
+  return notification?.data?.screen
+    ? (notification.data as NotificationTarget)
     : null;
 }
 

@@ -17,7 +17,7 @@ const notification = {
   id: 'ride-1',
   title: 'Marko Babić',
   body: 'Gate <B> & 2',
-  target: { eventId: 'event-1', rideId: 'ride-1' },
+  target: { screen: 'ride' as const, eventId: 'event-1', rideId: 'ride-1' },
 };
 
 test.each([

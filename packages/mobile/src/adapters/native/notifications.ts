@@ -45,7 +45,10 @@ async function buildNotification({
     body: escapeText(body),
     data: { ...target },
     android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId },
-    ios: { sound: 'default', threadId: target.rideId },
+    ios: {
+      sound: 'default',
+      threadId: 'rideId' in target ? target.rideId : target.eventId,
+    },
   };
 }
 

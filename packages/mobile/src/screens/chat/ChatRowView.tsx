@@ -9,7 +9,7 @@ import { useMembership } from '../../context/ActiveEventContext';
 import { useUserServices } from '../../context/SessionContext';
 import { formatEventTime, getEventDate } from '../../helpers/eventTime';
 import { isDispatchRole } from '../../helpers/roles';
-import { formatFirstName, formatRelativeDay } from '../../i18n/formats';
+import { formatDayAndTime, formatFirstName } from '../../i18n/formats';
 import { formatMessageText } from '../../i18n/messageText';
 import { describeErrorBody } from '../../services/api/errorMessages';
 import type { Message } from '../../services/api/types';
@@ -35,12 +35,10 @@ export function ChatRowView({
 }: ChatRowViewProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const date = getEventDate(row.time, timezone);
-  const clockTime = formatEventTime(row.time, timezone);
   const time =
-    date === today
-      ? clockTime
-      : `${formatRelativeDay(date, today)}, ${clockTime}`;
+    getEventDate(row.time, timezone) === today
+      ? formatEventTime(row.time, timezone)
+      : formatDayAndTime(row.time, { timezone, today });
 
   switch (row.type) {
     case 'status':

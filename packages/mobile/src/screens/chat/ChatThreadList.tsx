@@ -7,6 +7,7 @@ import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/common/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
+import { useDependencies } from '../../context/DependenciesContext';
 import {
   getLastContiguousSequence,
   hasOlderMessages,
@@ -21,6 +22,7 @@ import { useMoveReadMarker } from '../../hooks/useUnreadCounts';
 import { describeError } from '../../services/api/errorMessages';
 import type { Ride, Role } from '../../services/api/types';
 import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
+import { getChatNotificationId } from '../../services/notifications/presentation';
 import { createStyles } from '../../theme/createStyles';
 import { ChatRowView } from './ChatRowView';
 
@@ -102,13 +104,15 @@ export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
 
 function useMarkAsRead(rideId: string, lastSequence: number): void {
   const moveReadMarker = useMoveReadMarker(rideId);
+  const { notifications } = useDependencies();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   useEffect(() => {
     if (isVisible && lastSequence > 0) {
       moveReadMarker(lastSequence);
+      void notifications.cancelNotification(getChatNotificationId(rideId));
     }
-  }, [isVisible, lastSequence, moveReadMarker]);
+  }, [isVisible, lastSequence, moveReadMarker, notifications, rideId]);
 }
 
 function getReadersKey(ride: Ride, role: Role) {
