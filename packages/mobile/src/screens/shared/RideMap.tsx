@@ -16,6 +16,9 @@ import { useServerNow } from '../../hooks/useServerNow';
 import type { Position, Ride } from '../../services/api/types';
 import { convertDevicePosition } from '../../services/location/LocationTracker';
 
+// About 200 m.
+const GRID_CELL_DEGREES = 0.002;
+
 interface RideMapProps {
   ride: Ride;
   padding: MapViewProps['padding'];
@@ -43,14 +46,19 @@ export function RideMap({ ride, padding }: RideMapProps): ReactNode {
     rider && buildRiderMarker(rider, serverNow),
     vehicle && buildVehicleMarker(vehicle, isLive),
   ].filter(marker => marker !== null);
+  // Framing the destination too would shrink the approach to a few points on screen.
+  const isApproaching = isLive && ride.status === 'assigned';
+  const fitPoints = markers
+    .map(marker => marker.coordinates)
+    .filter(point => !isApproaching || point !== ride.toStop);
 
   return (
     <EventMap
       padding={padding}
       markers={markers}
       path={path}
-      fitPoints={markers.map(marker => marker.coordinates)}
-      fitKey={markers.map(marker => getGridCell(marker.coordinates)).join()}
+      fitPoints={fitPoints}
+      fitKey={fitPoints.map(getGridCell).join()}
       notice={
         isActive &&
         !isLoading && (
@@ -78,7 +86,7 @@ function useRidePositions(ride: Ride, isActive: boolean): RidePositions {
   };
 }
 
-/** Cells are about 1 km wide, so the camera follows the vehicle without undoing each pan of the user. */
+/** The camera moves only when a point enters another cell, so that not every ping undoes the user's pan. */
 function getGridCell({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(2)}/${lng.toFixed(2)}`;
+  return [lat, lng].map(value => Math.round(value / GRID_CELL_DEGREES)).join();
 }
