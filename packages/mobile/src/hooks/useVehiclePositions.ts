@@ -1,16 +1,9 @@
 // The live positions of the event's vehicles, for dispatchers.
 import { useQuery } from '@tanstack/react-query';
-import {
-  getPositionFreshness,
-  type PositionFreshness,
-} from '../helpers/positionAge';
 import { getEventKey } from '../services/api/queryKeys';
 import type { VehiclePosition } from '../services/api/types';
 import type { VehiclePositions } from '../services/location/PositionStore';
-import {
-  getServerTime,
-  syncServerClock,
-} from '../services/location/serverClock';
+import { syncServerClock } from '../services/location/serverClock';
 import { useEventServices } from './useEventServices';
 import { usePositionSelector } from './usePositionSelector';
 
@@ -24,14 +17,6 @@ export function useVehiclePosition(vehicleId: string): VehiclePosition | null {
   useVehiclePositionsQuery();
   return usePositionSelector(
     ({ vehicles$ }) => vehicles$.value.get(vehicleId) ?? null,
-  );
-}
-
-/** Does not render again for a ping that leaves the freshness unchanged. */
-export function useVehicleFreshness(vehicleId: string): PositionFreshness {
-  useVehiclePositionsQuery();
-  return usePositionSelector(({ vehicles$ }) =>
-    getPositionFreshness(vehicles$.value.get(vehicleId), getServerTime()),
   );
 }
 
