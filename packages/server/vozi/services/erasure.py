@@ -24,7 +24,7 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     for statement in (
         delete(Invitation).filter_by(membership_id=membership.id),
         delete(LocationPing).filter_by(membership_id=membership.id),
-        update(Message).filter_by(sender_membership_id=membership.id).values(body=""),
+        update(Message).filter_by(sender_membership_id=membership.id).values(body="", quick_reply=None),
         update(Ride).filter_by(rider_membership_id=membership.id).values(note=""),
     ):
         db.session.execute(statement)
