@@ -11,7 +11,9 @@ function readDeviceStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
 }
 
-test('the chosen language and appearance persist across a restart', async ({ openApp }) => {
+test('the chosen language and appearance persist across a restart', async ({
+  openApp,
+}) => {
   const rider = await createMember(await createEvent(), 'rider');
   const page = await openApp(rider);
   await tapButton(page, 'Settings');
@@ -28,10 +30,15 @@ test('the chosen language and appearance persist across a restart', async ({ ope
   await page.reload();
   await tapButton(page, 'Einstellungen');
 
-  await expect(getText(page, 'Darstellung')).toHaveCSS('color', 'rgb(245, 246, 249)');
+  await expect(getText(page, 'Darstellung')).toHaveCSS(
+    'color',
+    'rgb(245, 246, 249)',
+  );
 });
 
-test('a profile with a photo is saved after a non-image was refused', async ({ openApp }) => {
+test('a profile with a photo is saved after a non-image was refused', async ({
+  openApp,
+}) => {
   const rider = await createMember(await createEvent(), 'rider');
   const page = await openApp(rider);
   await tapButton(page, 'Settings');
@@ -47,11 +54,16 @@ test('a profile with a photo is saved after a non-image was refused', async ({ o
   await captureScreen(page, 'settings-profile');
   await tapButton(page, 'Save');
 
-  await expect(getButton(page, /Ana Đurić/).locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
+  await expect(getButton(page, /Ana Đurić/).locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg/,
+  );
   expect((await rider.api.get('/me', {})).user.phone).toBe('+385 98 123 456');
 });
 
-test('a deletion is requested from No access and withdrawn', async ({ openApp }) => {
+test('a deletion is requested from No access and withdrawn', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await signInAsNewUser(page);
   await tapButton(page, 'Settings');
@@ -70,7 +82,9 @@ test('a deletion is requested from No access and withdrawn', async ({ openApp })
   await expect(getButton(page, 'Request data deletion')).toBeVisible();
 });
 
-test('sign-out removes the user’s data from the device', async ({ openApp }) => {
+test('sign-out removes the user’s data from the device', async ({
+  openApp,
+}) => {
   const rider = await createMember(await createEvent(), 'rider');
   const page = await openApp(rider);
   await tapButton(page, 'Settings');
@@ -79,5 +93,7 @@ test('sign-out removes the user’s data from the device', async ({ openApp }) =
   await tapButton(page, 'Sign out');
 
   await expect(getButton(page, 'Continue with Test ID')).toBeVisible();
-  expect(await readDeviceStorage(page)).not.toMatch(new RegExp(`Ana Kovač|${rider.session.userId}`));
+  expect(await readDeviceStorage(page)).not.toMatch(
+    new RegExp(`Ana Kovač|${rider.session.userId}`),
+  );
 });

@@ -5,7 +5,9 @@ import { pickPhoto } from '../support/photos';
 import { createEvent, createMember, requestRide } from '../support/scenario';
 import { captureScreen } from '../support/screenshots';
 
-test('settings with a long name, a deletion request and no network', async ({ openApp }) => {
+test('settings with a long name, a deletion request and no network', async ({
+  openApp,
+}) => {
   const organizer = await createMember(await createEvent(), 'organizer', {
     name: 'Maximiliane Freifrau von Hohenberg-Šimunović',
   });
@@ -48,7 +50,9 @@ test('a meeting point with a photo', async ({ openApp }) => {
   const rider = await createMember(event, 'rider');
   const page = await openApp(rider);
   await expect(getText(page, 'Hi, Ana')).toBeVisible();
-  const image = await page.screenshot({ clip: { x: 0, y: 0, width: 390, height: 290 } });
+  const image = await page.screenshot({
+    clip: { x: 0, y: 0, width: 390, height: 290 },
+  });
   const body = new FormData();
   body.append('file', new Blob([new Uint8Array(image)]));
   await organizer.api.put('/events/{event_id}/stops/{stop_id}/photo', {

@@ -7,5 +7,7 @@ export async function pickPhoto(page: Page, content?: Buffer): Promise<void> {
   const buffer = content ?? (await page.screenshot());
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, /^(Choose|Replace) photo$/);
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
 }

@@ -52,9 +52,16 @@ def list_user_ids():
 
 def find_stored_values(values):
     """Return those of `values` that occur in any column of any table."""
-    rows = [row for table in Base.metadata.sorted_tables for row in db.session.execute(select(table))]
+    rows = [
+        row for table in Base.metadata.sorted_tables for row in db.session.execute(select(table))
+    ]
     stored_text = "\n".join(str(value) for row in rows for value in row)
     return [value for value in values if value in stored_text]
+
+
+def post_announcement(dispatcher, body):
+    fields = {"clientId": uuid4(), "body": body, "durationHours": 1}
+    sign_in(dispatcher).post(f"/events/{dispatcher.event_id}/announcements", json=fields)
 
 
 def create_personal_data(user, event, coordinator):
@@ -67,11 +74,14 @@ def create_personal_data(user, event, coordinator):
     ride = create_ride(event, rider, note="Knee brace", share_location=True)
     client.post(f"/rides/{ride.id}/messages", json={"clientId": uuid4(), "body": "Red jacket"})
     post_ping(rider, lat=45.123456)
-    create_member(create_event(organizer_id=user.id), Role.ORGANIZER, "Second entry", user=user)
+    own_event = create_event(organizer_id=user.id)
+    post_announcement(create_member(own_event, Role.ORGANIZER, user=user), "Ask me at gate C")
     upload_photo(user)
     client.put("/me/deletion-request")
-    texts = ["Room 412", "Knee brace", "Red jacket", "45.123456", "Second entry", "ride_cancelled"]
-    return [*PROFILE.values(), *ROSTER_ENTRY.values(), *texts, invitation.code, str(user.id)]
+    texts = ["Room 412", "Knee brace", "Red jacket", "45.123456", "Ask me at gate C"]
+    mail_templates = ["ride_cancelled", "deletion_requested"]
+    identifiers = [invitation.code, str(user.id)]
+    return [*PROFILE.values(), *ROSTER_ENTRY.values(), *texts, *mail_templates, *identifiers]
 
 
 def test_deletion_leaves_no_personal_data_in_any_table_or_file(event, coordinator, gateways):
@@ -122,6 +132,16 @@ def test_drivers_duty_ends_and_their_ride_is_released(event, driver):
 
     assert find_driver_duty_session(driver.id) is None
     assert reload_row(ride).status is RideStatus.REQUESTED
+
+
+def test_current_announcement_is_withdrawn_from_open_apps(rider, coordinator):
+    post_announcement(coordinator, "Ask me at gate C")
+    deliver_events()
+    socket = connect_member(rider)
+
+    complete_deletion(coordinator.user)
+
+    assert len(receive_events(socket, "announcement.withdrawn")) == 1
 
 
 def test_deletion_completes_for_the_last_organizer(organizer):

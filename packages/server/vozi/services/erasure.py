@@ -1,13 +1,16 @@
 """Erases a participant's personal data from an event. The membership and its rides stay."""
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
+from vozi.clock import get_now
 from vozi.database import db
+from vozi.models.announcements import Announcement
 from vozi.models.memberships import Invitation, Membership
 from vozi.models.messages import Message
 from vozi.models.pings import LocationPing
 from vozi.models.rides import Ride
 from vozi.schemas.event_changes import EventResource
+from vozi.services.announcements import withdraw_announcement
 from vozi.services.event_changes import publish_event_change
 from vozi.services.mail import delete_unsent_mail
 from vozi.services.memberships import revoke_access
@@ -21,10 +24,14 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     membership.name = membership.email = membership.phone = None
     membership.groups = []
     membership.user = None
+    withdraw_announcements(membership)
     for statement in (
         delete(Invitation).filter_by(membership_id=membership.id),
         delete(LocationPing).filter_by(membership_id=membership.id),
-        update(Message).filter_by(sender_membership_id=membership.id).values(body="", quick_reply=None),
+        update(Announcement).filter_by(author_membership_id=membership.id).values(body=""),
+        update(Message)
+        .filter_by(sender_membership_id=membership.id)
+        .values(body="", quick_reply=None),
         update(Ride).filter_by(rider_membership_id=membership.id).values(note=""),
     ):
         db.session.execute(statement)
@@ -32,3 +39,11 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
     # This comes last, so that the socket events that it publishes carry no personal data.
     revoke_access(actor, membership)
+
+
+def withdraw_announcements(author: Membership) -> None:
+    statement = select(Announcement.id).where(
+        Announcement.author_membership_id == author.id, Announcement.expires_at > get_now()
+    )
+    for announcement_id in db.session.scalars(statement).all():
+        withdraw_announcement(author, announcement_id)

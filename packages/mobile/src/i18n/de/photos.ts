@@ -9,7 +9,7 @@ export const photos = {
 
 export const photosErrors = {
   file_too_large:
-    'Diese Datei ist zu groß. Wählen Sie eine mit höchstens {{maxMegabytes}} MB.',
+    'Diese Datei ist zu groß. Wählen Sie eine mit höchstens {{maxMegabytes}}\u00a0MB.',
   invalid_image:
     'Diese Datei lässt sich nicht als Foto öffnen. Wählen Sie ein JPEG-, PNG- oder WebP-Bild.',
   too_many_pixels:

@@ -29,6 +29,7 @@ export const settings = {
     photoHint: 'So erkennen sich Fahrgast und Fahrer leichter.',
     name: 'Name',
     phone: 'Telefon (optional)',
+    phoneInvalid: 'Geben Sie eine Telefonnummer ein, z. B. +49 151 5550100.',
     phoneHint:
       'Mit Ländervorwahl, z. B. +49. Sichtbar für Disposition und Veranstalter, während einer Fahrt auch für Ihren Fahrer oder Fahrgast.',
   },

@@ -9,7 +9,7 @@ export const photos = {
 
 export const photosErrors = {
   file_too_large:
-    'This file is too large. Choose one of up to {{maxMegabytes}} MB.',
+    'This file is too large. Choose one of up to {{maxMegabytes}}\u00a0MB.',
   invalid_image:
     'This file can’t be read as a photo. Choose a JPEG, PNG or WebP image.',
   too_many_pixels:

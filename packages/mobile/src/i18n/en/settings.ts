@@ -29,6 +29,7 @@ export const settings = {
     photoHint: 'Helps riders and drivers recognise each other.',
     name: 'Name',
     phone: 'Phone (optional)',
+    phoneInvalid: 'Enter a phone number such as +385 91 555 0100.',
     phoneHint:
       'With country code, such as +385. Dispatch and organizers see it, and so does your driver or rider during a ride.',
   },

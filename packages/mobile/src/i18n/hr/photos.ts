@@ -9,7 +9,7 @@ export const photos = {
 
 export const photosErrors = {
   file_too_large:
-    'Datoteka je prevelika. Odaberite datoteku do {{maxMegabytes}} MB.',
+    'Datoteka je prevelika. Odaberite datoteku do {{maxMegabytes}}\u00a0MB.',
   invalid_image:
     'Ovu datoteku nije moguće otvoriti kao sliku. Odaberite JPEG, PNG ili WebP.',
   too_many_pixels:

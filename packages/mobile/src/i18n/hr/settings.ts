@@ -31,6 +31,7 @@ export const settings = {
     photoHint: 'Pomaže putnicima i vozačima da se prepoznaju.',
     name: 'Ime i prezime',
     phone: 'Telefon (neobavezno)',
+    phoneInvalid: 'Unesite broj telefona, npr. +385 91 555 0100.',
     phoneHint:
       'S pozivnim brojem države, npr. +385. Vide ga dispečeri i organizatori, a tijekom vožnje i Vaš vozač ili putnik.',
   },

@@ -47,7 +47,10 @@ export function ProfileScreen(): ReactNode {
       { displayName, phone: phone.trim() || null },
       {
         onSuccess: () => void savePhotoAndLeave(),
-        onError: error => showFieldViolations(form, error),
+        onError: error =>
+          showFieldViolations(form, error, {
+            phone: t('settings.profile.phoneInvalid'),
+          }),
       },
     );
   }

@@ -30,10 +30,11 @@ export function buildTextRules({
   };
 }
 
-/** Marks each form field that the server reported as invalid. */
+/** Marks each form field that the server reported as invalid, with its text in `messages` or a general one. */
 export function showFieldViolations<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
+  messages: Record<string, string> = {},
 ): void {
   if (!hasErrorCode(error, 'invalid_input')) {
     return;
@@ -41,7 +42,7 @@ export function showFieldViolations<Values extends FieldValues>(
   for (const { field } of error.details.violations) {
     if (field in form.getValues()) {
       form.setError(field as Path<Values>, {
-        message: i18next.t('validation.invalid'),
+        message: messages[field] ?? i18next.t('validation.invalid'),
       });
     }
   }
