@@ -21,8 +21,12 @@ export function isAwaitingPickup(ride: RideReference): boolean {
   return ride.status === 'requested' || ride.status === 'assigned';
 }
 
+/** Ties go by id, as on the server, so that an update does not reorder a list. */
 export function compareByRequestedTime(first: Ride, second: Ride): number {
-  return Date.parse(first.requestedFor) - Date.parse(second.requestedFor);
+  return (
+    Date.parse(first.requestedFor) - Date.parse(second.requestedFor) ||
+    Number(first.id > second.id) - Number(first.id < second.id)
+  );
 }
 
 export function formatRoute(ride: Ride): string {

@@ -22,12 +22,12 @@ export const driver = {
     explanation:
       'Ihre Fahrgäste und die Disposition sehen, wo das Fahrzeug ist, auch bei gesperrtem Telefon. Die Freigabe endet mit dem Dienst. Sie können auch ohne sie fahren.',
     locating: 'Standort wird gesucht',
-    sharing: 'Standort wird geteilt',
+    sharing: 'Standort geteilt',
     notSharing: 'kein Standort',
     continue: 'Weiter',
   },
   ride: {
-    toPickup: '{{distance}} km bis zur Abholung',
+    toPickup: '{{distance}} km entfernt',
     toDestination: '{{distance}} km bis zum Ziel',
     now: 'Jetzt',
     waiting: 'Wartet',

@@ -4,8 +4,9 @@ export const offline = {
   waitingToSync: 'Noch nicht gesendet',
   blocked:
     'Das Senden schlägt immer wieder fehl und hält Ihre späteren Änderungen auf.',
+  dismiss: 'Ausblenden',
   discard: 'Verwerfen',
-  failedMessage: 'Eine Chatnachricht wurde nicht gesendet.',
+  failedMessage: 'Nachricht nicht gesendet: „{{text}}“',
   failedActions: {
     claim: 'Übernahme fehlgeschlagen: {{route}}',
     'pick-up': 'Abholung nicht gespeichert: {{route}}',

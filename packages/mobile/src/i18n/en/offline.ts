@@ -3,8 +3,9 @@ export const offline = {
   lastKnownData: 'Offline — showing saved data',
   waitingToSync: 'Waiting to sync',
   blocked: 'This keeps failing and holds up your later changes.',
+  dismiss: 'Dismiss',
   discard: 'Discard',
-  failedMessage: 'A chat message wasn’t sent.',
+  failedMessage: 'Message not sent: “{{text}}”',
   failedActions: {
     claim: 'Claim failed: {{route}}',
     'pick-up': 'Pickup not saved: {{route}}',

@@ -3,8 +3,9 @@ export const offline = {
   lastKnownData: 'Izvan mreže — spremljeni podaci',
   waitingToSync: 'Čeka slanje',
   blocked: 'Slanje stalno ne uspijeva i zadržava Vaše kasnije promjene.',
+  dismiss: 'Ukloni',
   discard: 'Odbaci',
-  failedMessage: 'Poruka iz razgovora nije poslana.',
+  failedMessage: 'Poruka nije poslana: „{{text}}”',
   failedActions: {
     claim: 'Prihvaćanje nije uspjelo: {{route}}',
     'pick-up': 'Preuzimanje putnika nije spremljeno: {{route}}',

@@ -10,6 +10,7 @@ import { useDuty } from '../../hooks/useDuty';
 import type { DutyFlow } from '../../hooks/useDutyFlow';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
+import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
 import { EventHomeHeader } from '../shared/EventHomeHeader';
 import { QueryContent, type QueryState } from '../shared/QueryContent';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
@@ -51,6 +52,7 @@ export function DriverHomeTab({
             <DutyPanel flow={dutyFlow} />
             {/* A notice on a hidden screen would be announced a second time. */}
             {isFocused && <QueueFailureNotices />}
+            <AnnouncementNotice />
           </View>
         }
         ListEmptyComponent={

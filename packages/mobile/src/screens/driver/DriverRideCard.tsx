@@ -1,5 +1,6 @@
 // A ride in the Assigned or Available list.
 import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +8,12 @@ import { AppPressable } from '../../components/common/AppPressable';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
 import { PassengerPill } from '../../components/ride/PassengerPill';
 import { RouteSummary } from '../../components/ride/RouteSummary';
 import { formatEventTime } from '../../helpers/eventTime';
 import { useEventClock } from '../../hooks/useEventClock';
+import { useUnreadCount } from '../../hooks/useUnreadCounts';
 import { formatName } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
@@ -24,6 +27,7 @@ export function DriverRideCard({ ride }: { ride: Ride }): ReactNode {
   const navigation = useNavigation();
   const { timezone } = useEventClock();
   const { isLocked, requestAction } = useRideActions();
+  const unreadCount = useUnreadCount(ride.id);
   const handleOpen = () =>
     navigation.navigate('RideDetail', { rideId: ride.id });
 
@@ -57,6 +61,15 @@ export function DriverRideCard({ ride }: { ride: Ride }): ReactNode {
           )}
           <StopDistance ride={ride} />
         </View>
+        {unreadCount > 0 && ride.rider && (
+          <IconButton
+            icon={MessageCircle}
+            label={t('ride.openChat')}
+            variant="tinted"
+            badgeCount={unreadCount}
+            onPress={() => navigation.navigate('Chat', { rideId: ride.id })}
+          />
+        )}
         {ride.status === 'requested' ? (
           <Button
             label={t('driver.actions.claim')}
@@ -82,7 +95,7 @@ export function DriverRideCard({ ride }: { ride: Ride }): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.xs, marginBottom: spacing.md },
+  card: { gap: spacing.sm, marginBottom: spacing.md },
   // The touch target extends to the card's edges.
   summary: {
     gap: spacing.xs,

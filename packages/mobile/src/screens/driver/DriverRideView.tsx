@@ -22,12 +22,12 @@ import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { MeetingPoint } from '../shared/MeetingPoint';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
-import { ContactRow } from '../../components/ride/ContactRow';
-import { formatName } from '../../i18n/formats';
+import { RideContactRow } from '../shared/RideContactRow';
 import { RideMap } from '../shared/RideMap';
 import { NavigateButton } from './NavigateButton';
 import { RideActionButtons } from './RideActionButtons';
 import { RideStatePills } from './RideStatePills';
+import { StopDistance } from './StopDistance';
 
 const SNAP_POINTS = [0.2, 0.54, 1];
 
@@ -86,6 +86,7 @@ export function DriverRideView({
             />
           )}
           {ride.rider === null && <PassengerPill count={ride.passengers} />}
+          {isAwaitingPickup(ride) && <StopDistance ride={ride} />}
         </View>
         <View style={styles.route}>
           <AppText role="heading" variant="title">
@@ -99,8 +100,9 @@ export function DriverRideView({
         {ride.rider && (
           <>
             <Divider />
-            <ContactRow
-              name={formatName(ride.rider.name)}
+            <RideContactRow
+              ride={ride}
+              contact={ride.rider}
               subtitle={[passengers, ...ride.riderGroupNames].join(' · ')}
             />
           </>
@@ -115,6 +117,11 @@ export function DriverRideView({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   route: { gap: spacing.sm },
 }));

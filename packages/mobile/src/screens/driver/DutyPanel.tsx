@@ -14,6 +14,7 @@ import { useDriverVehicle } from '../../hooks/useRides';
 import { useIsOffline } from '../../hooks/useSocket';
 import { describeError } from '../../services/api/errorMessages';
 import { hasErrorCode } from '../../services/api/errors';
+import { LocationFailureNotice } from '../shared/LocationFailureNotice';
 
 const CARD_HEIGHT = 134;
 
@@ -73,10 +74,11 @@ export function DutyPanel({ flow }: { flow: DutyFlow }): ReactNode {
                   label: t('driver.vehicle.chooseAnother'),
                   onPress: flow.openVehiclePicker,
                 }
-              : { label: t('common.dismiss'), onPress: flow.cancelStep }
+              : { label: t('common.close'), onPress: flow.cancelStep }
           }
         />
       )}
+      {duty.startedAt !== null && <LocationFailureNotice />}
     </>
   );
 }

@@ -2,10 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountBadge } from '../../components/common/CountBadge';
 import { ListRow } from '../../components/common/ListRow';
 import { StatusPill } from '../../components/ride/StatusPill';
 import { formatEventTime } from '../../helpers/eventTime';
 import { formatRoute } from '../../helpers/rides';
+import { useUnreadCount } from '../../hooks/useUnreadCounts';
 import { formatName } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 
@@ -20,12 +22,14 @@ export function FinishedRideRow({
 }: FinishedRideRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unreadCount = useUnreadCount(ride.id);
   const passengers = t('ride.passengerCount', { count: ride.passengers });
 
   return (
     <ListRow
       title={formatRoute(ride)}
       subtitle={`${formatName(ride.rider?.name ?? null)} · ${passengers}`}
+      trailing={<CountBadge count={unreadCount} />}
       onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
     >
       <StatusPill

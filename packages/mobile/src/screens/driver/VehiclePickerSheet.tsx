@@ -42,8 +42,8 @@ export function VehiclePickerSheet({
         : t('driver.vehicle.seatCount', { count: vehicle.capacity });
     return {
       value: vehicle.id,
-      label: `${vehicle.label} · ${vehicle.plate}`,
-      subtitle: `${seats} · ${describeUse(vehicle)}`,
+      label: vehicle.label,
+      subtitle: `${vehicle.plate} · ${seats}\n${describeUse(vehicle)}`,
       icon: BusFront,
     };
   }

@@ -1,16 +1,16 @@
-// Ride actions that the server refused, and the item that blocks the queue, until the user removes them.
+// Taps and messages that the server refused, and the item that blocks the queue, until the user removes them.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common/Notice';
 import { formatRoute } from '../../helpers/rides';
 import { useQueueItems, useRemoveQueueItem } from '../../hooks/useQueue';
+import { formatMessageText } from '../../i18n/messageText';
 import { describeErrorBody } from '../../services/api/errorMessages';
 import {
   isDiscardableItem,
-  isRideItem,
   type QueueItem,
 } from '../../services/offline/queueItems';
-import { listRefusedRideItems } from '../../services/offline/queuedRides';
+import { listRefusedItems } from '../../services/offline/queuedRides';
 
 interface QueueFailureNoticesProps {
   /** Limits the refusals to one ride. A blocking item delays every ride, so it always shows. */
@@ -24,17 +24,17 @@ export function QueueFailureNotices({
   const items = useQueueItems();
   const removeItem = useRemoveQueueItem();
 
-  function describeItem(item: QueueItem): string {
-    return isRideItem(item)
-      ? t(`offline.failedActions.${item.operation.action}`, {
-          route: formatRoute(item.operation.ride),
+  function describeItem({ operation }: QueueItem): string {
+    return operation.type === 'ride'
+      ? t(`offline.failedActions.${operation.action}`, {
+          route: formatRoute(operation.ride),
         })
-      : t('offline.failedMessage');
+      : t('offline.failedMessage', { text: formatMessageText(operation) });
   }
 
   return [
     ...items.filter(isDiscardableItem),
-    ...listRefusedRideItems(items, rideId),
+    ...listRefusedItems(items, rideId),
   ].map(item => (
     <Notice
       key={item.clientId}
@@ -45,7 +45,7 @@ export function QueueFailureNotices({
       message={describeItem(item)}
       actionPlacement="beneath"
       action={{
-        label: t(item.refusal ? 'common.dismiss' : 'offline.discard'),
+        label: t(item.refusal ? 'offline.dismiss' : 'offline.discard'),
         onPress: () => removeItem(item.clientId),
       }}
     />

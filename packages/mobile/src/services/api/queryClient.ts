@@ -18,13 +18,15 @@ const RETRY_COUNT = 2;
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
+  const refetchPeriodMs = (3 + 2 * Math.random()) * MINUTE_MS;
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: MINUTE_MS / 2,
         gcTime: CACHE_LIFETIME_MS,
         // Socket events keep the data current. This repairs a lost one, at a rate that differs by phone.
-        refetchInterval: (3 + 2 * Math.random()) * MINUTE_MS,
+        // Each cache write restarts the timer, so it counts to a fixed time or busy data would never refetch.
+        refetchInterval: () => refetchPeriodMs - (Date.now() % refetchPeriodMs),
         retry: (failureCount, error) =>
           failureCount < RETRY_COUNT && !isDefinitiveRefusal(error),
       },

@@ -14,8 +14,10 @@ export class OfflineQueue {
   readonly items$ = new BehaviorSubject<QueueItem[]>([]);
   private readonly storageKey: string;
   private isSending = false;
+  private hasWaitingCall = false;
   private isStopped = false;
   private failureCount = 0;
+  private lastWrite = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -36,38 +38,36 @@ export class OfflineQueue {
       serverErrorCount: 0,
       refusal: null,
     };
-    await this.saveItems([...this.items$.value, item]);
-    void this.sendPendingItems();
+    await this.saveAndSend([...this.items$.value, item]);
   }
 
   /** Dismisses a refused item, or discards one that blocks the queue. */
-  async removeItem(clientId: string): Promise<void> {
-    await this.saveItems(
-      this.items$.value.filter(item => item.clientId !== clientId),
-    );
-    void this.sendPendingItems();
+  removeItem(clientId: string): Promise<void> {
+    return this.saveAndSend(omitItem(this.items$.value, clientId));
   }
 
-  async retryItem(clientId: string): Promise<void> {
-    await this.updateItem(clientId, { refusal: null });
-    void this.sendPendingItems();
+  retryItem(clientId: string): Promise<void> {
+    return this.saveAndSend(
+      changeItem(this.items$.value, clientId, { refusal: null }),
+    );
   }
 
   /** Sends until the queue is empty or an item must be retried; later items wait behind that one. */
   async sendPendingItems(): Promise<void> {
+    this.hasWaitingCall = this.isSending;
     const item = this.items$.value.find(isPendingItem);
     if (item === undefined || this.isSending || this.isStopped) {
       return;
     }
     clearTimeout(this.retryTimer);
     this.isSending = true;
-    const isSettled = await this.attemptItem(item).finally(() => {
-      this.isSending = false;
-    });
+    const isSettled = await this.attemptItem(item);
+    this.isSending = false;
     this.failureCount = isSettled ? 0 : this.failureCount + 1;
-    if (isSettled) {
+    // A reconnection during a request that then fails must not wait for the backoff.
+    if (isSettled || this.hasWaitingCall) {
       await this.sendPendingItems();
-    } else {
+    } else if (!this.isStopped) {
       this.retryTimer = setTimeout(
         () => void this.sendPendingItems(),
         getBackoffDelay(this.failureCount),
@@ -85,37 +85,58 @@ export class OfflineQueue {
   private async attemptItem(item: QueueItem): Promise<boolean> {
     try {
       await this.sendItem(item);
-      await this.removeItem(item.clientId);
+      void this.saveItems(omitItem(this.items$.value, item.clientId));
       return true;
     } catch (error) {
-      if (isDefinitiveRefusal(error)) {
-        await this.updateItem(item.clientId, { refusal: error.body });
-        return true;
+      const changes = getFailureChanges(item, error);
+      if (changes !== null) {
+        void this.saveItems(
+          changeItem(this.items$.value, item.clientId, changes),
+        );
       }
-      if (hasErrorCode(error, 'internal_error')) {
-        await this.updateItem(item.clientId, {
-          serverErrorCount: item.serverErrorCount + 1,
-        });
-      }
-      return false;
+      return isDefinitiveRefusal(error);
     }
   }
 
-  private updateItem(
-    clientId: string,
-    changes: Partial<QueueItem>,
-  ): Promise<void> {
-    return this.saveItems(
-      this.items$.value.map(item =>
-        item.clientId === clientId ? { ...item, ...changes } : item,
-      ),
-    );
+  /** A full disk must not keep a tap from reaching the server. */
+  private saveAndSend(items: QueueItem[]): Promise<void> {
+    return this.saveItems(items).finally(() => void this.sendPendingItems());
   }
 
-  private async saveItems(items: QueueItem[]): Promise<void> {
+  private saveItems(items: QueueItem[]): Promise<void> {
     this.items$.next(items);
-    if (!this.isStopped) {
-      await writeJson(this.storageKey, items);
+    if (this.isStopped) {
+      return Promise.resolve();
     }
+    const writeItems = () => writeJson(this.storageKey, items);
+    // Overlapping writes could finish out of order and store the older queue.
+    this.lastWrite = this.lastWrite.then(writeItems, writeItems);
+    return this.lastWrite;
   }
+}
+
+function getFailureChanges(
+  item: QueueItem,
+  error: unknown,
+): Partial<QueueItem> | null {
+  if (isDefinitiveRefusal(error)) {
+    return { refusal: error.body };
+  }
+  return hasErrorCode(error, 'internal_error')
+    ? { serverErrorCount: item.serverErrorCount + 1 }
+    : null;
+}
+
+function omitItem(items: QueueItem[], clientId: string): QueueItem[] {
+  return items.filter(item => item.clientId !== clientId);
+}
+
+function changeItem(
+  items: QueueItem[],
+  clientId: string,
+  changes: Partial<QueueItem>,
+): QueueItem[] {
+  return items.map(item =>
+    item.clientId === clientId ? { ...item, ...changes } : item,
+  );
 }

@@ -17,13 +17,12 @@ function listPendingRideItems(items: QueueItem[]): QueueItem<RideOperation>[] {
   return items.filter(isPendingItem).filter(isRideItem);
 }
 
-/** Without `rideId`, lists the refused actions of every ride. */
-export function listRefusedRideItems(
+/** Without `rideId`, lists the refused items of every ride. */
+export function listRefusedItems(
   items: QueueItem[],
   rideId?: string,
-): QueueItem<RideOperation>[] {
+): QueueItem[] {
   return items
-    .filter(isRideItem)
     .filter(item => !isPendingItem(item))
     .filter(item => rideId === undefined || item.operation.ride.id === rideId);
 }
@@ -122,7 +121,8 @@ function findLostClaimStatus(
   ride: KnownRide,
   items: QueueItem[],
 ): RideStatus | undefined {
-  return listRefusedRideItems(items, ride.id)
+  return listRefusedItems(items, ride.id)
+    .filter(isRideItem)
     .filter(
       ({ operation }) =>
         operation.action === 'claim' && operation.ride.version === ride.version,

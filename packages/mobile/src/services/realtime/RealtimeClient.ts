@@ -2,11 +2,13 @@
 import {
   BehaviorSubject,
   defer,
+  distinctUntilChanged,
   filter,
   map,
   Observable,
   race,
   retry,
+  skip,
   Subject,
   switchMap,
   timer,
@@ -23,7 +25,7 @@ import type {
   ErrorBody,
   ServerEvents,
 } from '../api/types';
-import { retrySignal$ } from '../deviceState';
+import { hasNetwork$, retrySignal$ } from '../deviceState';
 
 /** `unreachable` means that several attempts in a row have failed. */
 export type ConnectionStatus = 'connecting' | 'connected' | 'unreachable';
@@ -37,6 +39,12 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 10 * SECOND_MS;
 // A server that shuts down disconnects every phone at once; they return spread over this time.
 const SHUTDOWN_SPREAD_MS = 30 * SECOND_MS;
 const UNREACHABLE_FAILURE_COUNT = 2;
+
+const networkLoss$ = hasNetwork$.pipe(
+  distinctUntilChanged(),
+  skip(1),
+  filter(hasNetwork => !hasNetwork),
+);
 
 class ServerDisconnectError extends Error {}
 
@@ -132,6 +140,12 @@ export class RealtimeClient {
         this.events$.next({ name, payload }),
       );
       this.socket = socket;
+      // Without a network, the socket would look open until its heartbeat times out.
+      subscriber.add(
+        networkLoss$.subscribe(() =>
+          subscriber.error(new NetworkError('The device lost its network.')),
+        ),
+      );
       return () => socket.disconnect();
     });
   }

@@ -114,6 +114,10 @@ export class RideCache {
       }
       const reference = buildRideReference(knownRide);
       this.storeRide(reference, knownRide);
+      // A reference does not displace a listed ride of the same version.
+      this.updateLists(eventId, rides =>
+        rides.filter(({ id }) => id !== rideId),
+      );
       return reference;
     }
   }
@@ -141,7 +145,9 @@ export class RideCache {
     if (this.getDetail(ride.id) !== undefined) {
       this.queryClient.setQueryData(getRideKey(ride.id, 'detail'), ride);
     }
-    LIST_NAMES.forEach(listName => this.updateList(ride, listName));
+    this.updateLists(ride.eventId, (rides, listName) =>
+      mergeIntoList(rides, ride, listName),
+    );
     if (isReadableRide(ride) && !isOpenRide(ride)) {
       void this.queryClient.invalidateQueries(
         { queryKey: getRideListKey(ride.eventId, 'finished') },
@@ -150,15 +156,20 @@ export class RideCache {
     }
   }
 
-  private updateList(ride: KnownRide, listName: ListName): void {
-    const rides = this.getList(ride.eventId, listName);
-    const mergedRides = rides && mergeIntoList(rides, ride, listName);
-    // Writing an unchanged list would mark it fresh and store it again.
-    if (mergedRides !== rides) {
-      this.queryClient.setQueryData(
-        getRideListKey(ride.eventId, listName),
-        mergedRides,
-      );
+  private updateLists(
+    eventId: string,
+    updateRides: (rides: Ride[], listName: ListName) => Ride[],
+  ): void {
+    for (const listName of LIST_NAMES) {
+      const rides = this.getList(eventId, listName);
+      const updatedRides = rides && updateRides(rides, listName);
+      // Writing an unchanged list would mark it fresh and store it again.
+      if (updatedRides !== rides) {
+        this.queryClient.setQueryData(
+          getRideListKey(eventId, listName),
+          updatedRides,
+        );
+      }
     }
   }
 
