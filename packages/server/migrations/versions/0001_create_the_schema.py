@@ -197,6 +197,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_announcements_event_id"), "announcements", ["event_id"], unique=False)
     op.create_table(
+        "file_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("participants", "vehicles", "stops", "matches", name="importkind"),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("reading", "previewed", "refused", "applying", "applied", name="importstatus"),
+            nullable=False,
+        ),
+        sa.Column("answers", sa.JSON(), nullable=False),
+        sa.Column("sends_invitations", sa.Boolean(), nullable=False),
+        sa.Column("outcome", sa.JSON(), nullable=False),
+        sa.Column("has_file", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_file_imports_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"],
+            ["memberships.id"],
+            name=op.f("fk_file_imports_organizer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_imports")),
+    )
+    op.create_index(op.f("ix_file_imports_event_id"), "file_imports", ["event_id"], unique=False)
+    op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -700,6 +734,8 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_index(op.f("ix_group_members_membership_id"), table_name="group_members")
     op.drop_table("group_members")
+    op.drop_index(op.f("ix_file_imports_event_id"), table_name="file_imports")
+    op.drop_table("file_imports")
     op.drop_index(op.f("ix_announcements_event_id"), table_name="announcements")
     op.drop_table("announcements")
     op.drop_index(op.f("ix_stops_event_id"), table_name="stops")
@@ -717,6 +753,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_nonces_expires_at"), table_name="sign_in_nonces")
     op.drop_table("sign_in_nonces")
+    op.execute("DROP TYPE importkind")
+    op.execute("DROP TYPE importstatus")
     op.execute("DROP TYPE locale")
     op.execute("DROP TYPE quickreply")
     op.execute("DROP TYPE rideaction")

@@ -1,0 +1,1 @@
+"""Imports of participants, vehicles, stops and matches from files."""
