@@ -11,6 +11,7 @@ from dev.factories import (
     create_member,
     create_ride,
     create_user,
+    save_row,
 )
 from tests.support.clients import get_error, post_action, reload_row, sign_in
 from tests.support.periodic_tasks import run_periodic_task
@@ -21,6 +22,7 @@ from tests.support.times import NOW
 from vozi.database import db
 from vozi.gateways.mail import MailServerError
 from vozi.models.base import Base
+from vozi.models.imports import FileImport, ImportKind, ImportStatus
 from vozi.models.memberships import Role
 from vozi.models.rides import RideStatus
 from vozi.models.users import DELETION_DELAY, User
@@ -103,6 +105,23 @@ def test_deletion_keeps_the_data_of_other_users(event, coordinator, rider, gatew
         complete_deletion(rider.user)
 
     assert find_stored_values(personal_values) == personal_values
+
+
+def test_import_preview_that_names_the_user_is_discarded(event, rider):
+    file_import = FileImport(
+        event_id=event.id,
+        kind=ImportKind.PARTICIPANTS,
+        status=ImportStatus.PREVIEWED,
+        outcome={"preview": ["Ana Kovač"]},
+        enqueued_at=NOW,
+        attempt_count=1,
+    )
+    save_row(file_import)
+
+    complete_deletion(rider.user)
+
+    assert find_stored_values(["Ana Kovač"]) == []
+    assert reload_row(file_import).event_id is None
 
 
 def test_finished_ride_stays_without_a_name(event, rider, driver, coordinator):

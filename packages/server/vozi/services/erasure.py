@@ -1,10 +1,13 @@
 """Erases a participant's personal data from an event. The membership and its rides stay."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, select, update
 
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.announcements import Announcement
+from vozi.models.imports import FileImport
 from vozi.models.memberships import Invitation, Membership
 from vozi.models.messages import Message
 from vozi.models.pings import LocationPing
@@ -36,6 +39,7 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     ):
         db.session.execute(statement)
     delete_unsent_mail(membership.id)
+    discard_event_imports(membership.event_id)
     publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
     # This comes last, so that the socket events that it publishes carry no personal data.
     revoke_access(actor, membership)
@@ -47,3 +51,9 @@ def withdraw_announcements(author: Membership) -> None:
     )
     for announcement_id in db.session.scalars(statement).all():
         withdraw_announcement(author, announcement_id)
+
+
+def discard_event_imports(event_id: UUID) -> None:
+    """Any uploaded file or its preview can name the participant."""
+    statement = update(FileImport).filter_by(event_id=event_id)
+    db.session.execute(statement.values(event_id=None, answers={}, outcome={}))
