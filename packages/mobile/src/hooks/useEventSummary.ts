@@ -15,6 +15,7 @@ export function useEventSummary(): UseQueryResult<EventSummary> {
   const query = useQuery({
     queryKey: getEventKey(eventId, 'summary'),
     queryFn: () => api.get('/events/{event_id}/summary', { path }),
+    meta: { isPersisted: true },
   });
   const { refetch } = query;
 

@@ -58,11 +58,12 @@ export function useEventCode(eventId: string): UseQueryResult<EventCode> {
 
 export function useChangeEventCode(
   eventId: string,
-): UseMutationResult<EventCode, Error, EventCodeAction> {
+  action: EventCodeAction,
+): UseMutationResult<EventCode, Error, void> {
   const { api, queryClient } = useUserServices();
   const path = { event_id: eventId };
   return useMutation({
-    mutationFn: action =>
+    mutationFn: () =>
       action === 'rotate'
         ? api.post('/events/{event_id}/code', { path })
         : api.delete('/events/{event_id}/code', { path }),

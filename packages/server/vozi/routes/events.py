@@ -66,7 +66,7 @@ def get_event_summary(actor: Membership) -> EventSummaryOutput:
 @define_operation()
 def get_event_code(actor: Membership) -> EventCodeOutput:
     """Get the reusable code with which riders join."""
-    return EventCodeOutput.model_validate(actor.event)
+    return events.read_event_code(actor.event)
 
 
 @blueprint.post("/events/<uuid:event_id>/code")
@@ -74,7 +74,7 @@ def get_event_code(actor: Membership) -> EventCodeOutput:
 @define_operation()
 def rotate_event_code(actor: Membership) -> EventCodeOutput:
     """Replace the event code, or enable a new one."""
-    return EventCodeOutput.model_validate(events.rotate_event_code(actor))
+    return events.rotate_event_code(actor)
 
 
 @blueprint.delete("/events/<uuid:event_id>/code")
@@ -82,4 +82,4 @@ def rotate_event_code(actor: Membership) -> EventCodeOutput:
 @define_operation()
 def disable_event_code(actor: Membership) -> EventCodeOutput:
     """Disable the event code."""
-    return EventCodeOutput.model_validate(events.set_event_code(actor, None))
+    return events.set_event_code(actor, None)

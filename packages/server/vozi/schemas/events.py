@@ -52,9 +52,10 @@ class EventOutput(Schema):
 
 
 class EventCodeOutput(Schema):
-    """`inviteCode` is null while it is disabled."""
+    """Both fields are null while the code is disabled."""
 
     invite_code: str | None
+    join_url: str | None
 
 
 class EventSummaryOutput(Schema):

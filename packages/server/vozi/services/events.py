@@ -8,11 +8,11 @@ from vozi.models.events import Event
 from vozi.models.memberships import Invitation, Membership, Role
 from vozi.models.rides import Ride
 from vozi.schemas.event_changes import EventResource
-from vozi.schemas.events import EventInput
+from vozi.schemas.events import EventCodeOutput, EventInput
 from vozi.services.access import lock_actor_event
 from vozi.services.accounts import publish_account
 from vozi.services.event_changes import publish_event_change, publish_event_deletion
-from vozi.services.invite_codes import create_invitation, generate_code
+from vozi.services.invite_codes import build_join_url, create_invitation, generate_code
 from vozi.services.usage import has_row
 
 
@@ -60,13 +60,18 @@ def delete_event(organizer: Membership) -> None:
     db.session.delete(event)
 
 
-def rotate_event_code(organizer: Membership) -> Event:
+def read_event_code(event: Event) -> EventCodeOutput:
+    code = event.invite_code
+    return EventCodeOutput(invite_code=code, join_url=build_join_url(code) if code else None)
+
+
+def rotate_event_code(organizer: Membership) -> EventCodeOutput:
     return set_event_code(organizer, generate_code())
 
 
-def set_event_code(organizer: Membership, code: str | None) -> Event:
+def set_event_code(organizer: Membership, code: str | None) -> EventCodeOutput:
     """A null `code` disables joining by event code. Existing members keep their access."""
     event = lock_actor_event(organizer)
     event.invite_code = code
     publish_event_change(event.id, EventResource.EVENT_CODE)
-    return event
+    return read_event_code(event)

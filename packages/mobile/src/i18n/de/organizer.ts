@@ -13,7 +13,7 @@ export const organizer = {
     serviceDays_other: '{{serviceDayCount}} von {{count}} Tagen',
   },
   nextStep: {
-    add: 'Hinzufügen',
+    add: 'Anlegen',
     invite: 'Einladen',
     stops: 'Fahrten brauchen mindestens zwei Haltestellen',
     vehicles: 'Es gibt noch keine Fahrzeuge',
@@ -149,7 +149,7 @@ export const organizer = {
     hint: 'Mit diesem Code kann jeder als Fahrgast beitreten.',
     share: 'Code teilen',
     message:
-      'Fragen Sie Ihre Fahrten für „{{eventName}}“ in der App Vozi an. Ihr Einladungscode: {{code}}',
+      'Fragen Sie Ihre Fahrten für „{{eventName}}“ in der App Vozi an. Ihr Einladungscode: {{code}}\n{{url}}',
     consequence:
       'Der bisherige Code wird ungültig. Wer bereits beigetreten ist, behält den Zugang.',
     disabled: 'Deaktiviert',

@@ -143,7 +143,7 @@ export const organizer = {
     hint: 'Anyone with this code can join as a rider.',
     share: 'Share code',
     message:
-      'Request your rides at {{eventName}} in the Vozi app. Your invite code: {{code}}',
+      'Request your rides at {{eventName}} in the Vozi app. Your invite code: {{code}}\n{{url}}',
     consequence:
       'The current code stops working. Everyone who has joined keeps their access.',
     disabled: 'Turned off',

@@ -43,8 +43,8 @@ export const organizer = {
     lng: 'Geogr. dužina',
     meetingNote: 'Gdje čekati (neobavezno)',
     meetingNoteExample: 'npr. glavni ulaz, kod zastava',
-    photo: 'Fotografija',
-    photoHint: 'Putnik i vozač vide napomenu i fotografiju uz svoju vožnju.',
+    photo: 'Slika',
+    photoHint: 'Putnik i vozač vide napomenu i sliku uz svoju vožnju.',
     delete: 'Izbriši stajalište',
     deleteBody:
       'Putnici ga više neće moći odabrati. U prošlim vožnjama ostaje vidljivo.',
@@ -149,7 +149,7 @@ export const organizer = {
     hint: 'S ovim se kodom svatko može pridružiti kao putnik.',
     share: 'Podijeli kod',
     message:
-      'Vožnje na događaju „{{eventName}}” zatražite u aplikaciji Vozi. Vaš pozivni kod: {{code}}',
+      'Vožnje na događaju „{{eventName}}” zatražite u aplikaciji Vozi. Vaš pozivni kod: {{code}}\n{{url}}',
     consequence:
       'Trenutačni kod prestaje vrijediti. Svi koji su se već pridružili zadržavaju pristup.',
     disabled: 'Isključen',

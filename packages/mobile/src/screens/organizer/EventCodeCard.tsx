@@ -1,7 +1,7 @@
 // The reusable code with which riders join: shared, replaced or turned off.
 import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -13,6 +13,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { TextButton } from '../../components/common/TextButton';
 import { useDependencies } from '../../context/DependenciesContext';
 import { formatInviteCode } from '../../helpers/inviteCodes';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import {
   useChangeEventCode,
   useEventCode,
@@ -32,7 +33,7 @@ export function EventCodeCard({ event }: { event: Event }): ReactNode {
       isCompact
       skeleton={<Skeleton height={220} />}
     >
-      {({ inviteCode }) => (
+      {({ inviteCode, joinUrl }) => (
         <Card style={styles.card}>
           <AppText
             variant="caption"
@@ -41,10 +42,10 @@ export function EventCodeCard({ event }: { event: Event }): ReactNode {
           >
             {t('organizer.code.title')}
           </AppText>
-          {inviteCode === null ? (
+          {inviteCode === null || joinUrl === null ? (
             <DisabledCode eventId={event.id} />
           ) : (
-            <EnabledCode event={event} code={inviteCode} />
+            <EnabledCode event={event} code={inviteCode} url={joinUrl} />
           )}
         </Card>
       )}
@@ -55,9 +56,11 @@ export function EventCodeCard({ event }: { event: Event }): ReactNode {
 function EnabledCode({
   event,
   code,
+  url,
 }: {
   event: Event;
   code: string;
+  url: string;
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -66,6 +69,7 @@ function EnabledCode({
   const message = t('organizer.code.message', {
     eventName: event.name,
     code: formattedCode,
+    url,
   });
 
   return (
@@ -103,7 +107,7 @@ function EnabledCode({
 function DisabledCode({ eventId }: { eventId: string }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const changeCode = useChangeEventCode(eventId);
+  const changeCode = useChangeEventCode(eventId, 'rotate');
   return (
     <>
       <AppText variant="title" style={styles.centered}>
@@ -123,7 +127,7 @@ function DisabledCode({ eventId }: { eventId: string }): ReactNode {
         icon={Ticket}
         label={t('organizer.code.enable')}
         isLoading={changeCode.isPending}
-        onPress={() => changeCode.mutate('rotate')}
+        onPress={() => changeCode.mutate()}
       />
     </>
   );
@@ -137,13 +141,9 @@ function CodeActionButton({
   action: EventCodeAction;
 }): ReactNode {
   const { t } = useTranslation();
-  const changeCode = useChangeEventCode(eventId);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleClose(): void {
-    setIsConfirming(false);
-    changeCode.reset();
-  }
+  const { askForConfirmation, sheetProps } = useConfirmedMutation(
+    useChangeEventCode(eventId, action),
+  );
 
   return (
     <>
@@ -151,19 +151,15 @@ function CodeActionButton({
         size="small"
         color={action === 'disable' ? 'danger' : 'primary'}
         label={t(`organizer.code.${action}.label`)}
-        onPress={() => setIsConfirming(true)}
+        onPress={askForConfirmation}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive={action === 'disable'}
         icon={Ticket}
         title={t(`organizer.code.${action}.title`)}
         body={t('organizer.code.consequence')}
         confirmLabel={t(`organizer.code.${action}.label`)}
-        isLoading={changeCode.isPending}
-        error={describeError(changeCode.error)}
-        onConfirm={() => changeCode.mutate(action, { onSuccess: handleClose })}
-        onCancel={handleClose}
       />
     </>
   );

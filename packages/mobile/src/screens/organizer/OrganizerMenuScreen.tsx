@@ -59,6 +59,7 @@ export function OrganizerMenuScreen({
         <Notice
           tone="danger"
           message={describeError(error)}
+          actionPlacement="beneath"
           action={{ label: t('common.retry'), onPress: () => void refetch() }}
         />
       )}

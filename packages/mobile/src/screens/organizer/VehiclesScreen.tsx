@@ -44,6 +44,7 @@ export function VehiclesScreen({
           title={vehicle.label}
           subtitle={describeVehicle(vehicle)}
           trailing={<PlateBadge plate={vehicle.plate} />}
+          hasChevron={false}
           onPress={() =>
             navigation.navigate('VehicleForm', { vehicleId: vehicle.id })
           }

@@ -1,11 +1,11 @@
 // Deletes a record after a confirmation that names it, and shows a refusal in that confirmation.
 import type { UseMutationResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { describeError } from '../../services/api/errorMessages';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 
 interface DeleteButtonProps {
   label: string;
@@ -24,17 +24,10 @@ export function DeleteButton({
   onDeleted,
 }: DeleteButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleOpen(): void {
-    deletion.reset();
-    setIsConfirming(true);
-  }
-
-  function handleDeleted(): void {
-    setIsConfirming(false);
-    onDeleted();
-  }
+  const { askForConfirmation, sheetProps } = useConfirmedMutation(
+    deletion,
+    onDeleted,
+  );
 
   return (
     <>
@@ -42,21 +35,15 @@ export function DeleteButton({
         variant="danger"
         icon={Trash}
         label={label}
-        onPress={handleOpen}
+        onPress={askForConfirmation}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         icon={Trash}
         title={t('forms.deleteTitle', { name: recordName })}
         body={consequence}
         confirmLabel={t('forms.delete')}
-        isLoading={deletion.isPending}
-        error={describeError(deletion.error)}
-        onConfirm={() =>
-          deletion.mutate(undefined, { onSuccess: handleDeleted })
-        }
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

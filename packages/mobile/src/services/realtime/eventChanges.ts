@@ -5,7 +5,7 @@ import type { EventResource } from '../api/types';
 
 // The queries that embed a resource's data, besides those that are named after it.
 const DEPENDENT_QUERY_NAMES: Record<EventResource, string[]> = {
-  event: ['serviceHours', 'matches'],
+  event: ['serviceHours'],
   eventCode: [],
   stops: ['matches', 'rides'],
   vehicles: ['drivers', 'duty', 'rides'],
