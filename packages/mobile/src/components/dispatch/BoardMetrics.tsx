@@ -8,6 +8,8 @@ import { MetricRow } from '../common/MetricRow';
 import { MetricTile } from '../common/MetricTile';
 
 const NO_VALUE = '–';
+// A longer total does not fit in the tile.
+const MAX_DISPLAYED_TOTAL = 99;
 
 interface BoardMetricsProps {
   /** Oldest first. */
@@ -24,12 +26,13 @@ export function BoardMetrics({
   const { t } = useTranslation();
   const oldestRide = pendingRides?.[0];
   const waitMinutes = oldestRide ? getWaitMinutes(oldestRide, now) : 0;
-  const onDutyText =
-    vehicles &&
-    t('dispatch.metrics.share', {
-      part: vehicles.filter(vehicle => vehicle.dutyDriver !== null).length,
-      total: vehicles.length,
-    });
+
+  function formatOnDutyCount(fleet: Vehicle[]): string {
+    const part = fleet.filter(vehicle => vehicle.dutyDriver !== null).length;
+    return fleet.length > MAX_DISPLAYED_TOTAL
+      ? String(part)
+      : t('dispatch.metrics.share', { part, total: fleet.length });
+  }
 
   return (
     <MetricRow>
@@ -42,7 +45,10 @@ export function BoardMetrics({
         value={oldestRide ? formatMinutes(waitMinutes) : NO_VALUE}
         tone={getWaitTone(waitMinutes)}
       />
-      <MetricTile label={t('dispatch.onDuty')} value={onDutyText ?? NO_VALUE} />
+      <MetricTile
+        label={t('dispatch.onDuty')}
+        value={vehicles ? formatOnDutyCount(vehicles) : NO_VALUE}
+      />
     </MetricRow>
   );
 }

@@ -1,9 +1,13 @@
 // Several vehicles that are too close to draw separately.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { AppText } from '../common/AppText';
 import { RoundMarker } from './RoundMarker';
 
-export function ClusterMarker({ count }: { count: number }): ReactNode {
+export const ClusterMarker = memo(function ClusterMarker({
+  count,
+}: {
+  count: number;
+}): ReactNode {
   return (
     <RoundMarker color="markerCluster">
       <AppText
@@ -15,4 +19,4 @@ export function ClusterMarker({ count }: { count: number }): ReactNode {
       </AppText>
     </RoundMarker>
   );
-}
+});

@@ -1,5 +1,5 @@
 // A stop's name on the map.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { createStyles } from '../../theme/createStyles';
@@ -11,7 +11,10 @@ interface StopMarkerProps {
   kind: StopKind;
 }
 
-export function StopMarker({ name, kind }: StopMarkerProps): ReactNode {
+export const StopMarker = memo(function StopMarker({
+  name,
+  kind,
+}: StopMarkerProps): ReactNode {
   const styles = useStyles();
   const { colors } = useDesignTokens();
   const Icon = STOP_ICONS[kind];
@@ -30,7 +33,7 @@ export function StopMarker({ name, kind }: StopMarkerProps): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   // The native map crops a marker whose root has no fixed size.

@@ -1,6 +1,6 @@
 // A vehicle on the map.
 import BusFront from 'lucide-react-native/icons/bus-front';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { RoundMarker } from './RoundMarker';
 
@@ -12,7 +12,7 @@ const STATE_COLORS = {
 
 export type VehicleMarkerState = keyof typeof STATE_COLORS;
 
-export function VehicleMarker({
+export const VehicleMarker = memo(function VehicleMarker({
   state,
 }: {
   state: VehicleMarkerState;
@@ -23,4 +23,4 @@ export function VehicleMarker({
       <BusFront size={18} color={colors.onBrand} />
     </RoundMarker>
   );
-}
+});

@@ -5,13 +5,13 @@ export const dispatch = {
     vehicles: 'Fahrzeuge',
   },
   metrics: {
-    longestWait: 'Max. Wartezeit',
+    longestWait: 'Wartezeit',
     share: '{{part}} von {{total}}',
   },
   onDuty: 'Im Dienst',
   offDuty: 'Nicht im Dienst',
   noDriver: 'Kein Fahrer',
-  search: 'Name, Ort, Kennz.',
+  search: 'Name, Ort, Kfz',
   waiting: 'Wartet {{duration}}',
   needsAttention: 'Bitte prüfen',
   flaggedRides_one: '{{count}} aktive Fahrt prüfen',
@@ -72,7 +72,7 @@ export const dispatch = {
     details: 'Details',
     driver: 'Fahrer: {{name}}',
     driverMissing: 'Fahrer: offen',
-    search: 'Fahrzeug, Kennzeichen, Fahrer',
+    search: 'Fahrzeug oder Fahrer',
     truncated:
       'Die besten {{shownCount}} von {{totalCount}}. Alle anderen Fahrzeuge finden Sie über die Suche.',
     noneFits:
@@ -188,7 +188,7 @@ export const dispatch = {
     forSomeone: 'Für jemanden buchen',
     submit: 'Fahrt buchen',
     pickerTitle: 'Wer fährt mit?',
-    search: 'Fahrgäste nach Namen suchen',
+    search: 'Fahrgast suchen',
     riderRequired: 'Wählen Sie einen Fahrgast oder fügen Sie einen Gast hinzu.',
     hasOpenRide: 'Hat bereits eine offene Fahrt',
     guest: 'Neuer Gast',

@@ -11,7 +11,11 @@ import { RideNote } from '../../../components/dispatch/RideNote';
 import { formatRoute } from '../../../helpers/rides';
 import { useEventClock } from '../../../hooks/useEventClock';
 import { useVehicles } from '../../../hooks/useVehicles';
-import { formatDayAndTime, formatFirstName } from '../../../i18n/formats';
+import {
+  formatDayAndTime,
+  formatFirstName,
+  formatName,
+} from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
 import { AssignFooter } from './AssignFooter';
 import { DriverPickerSheet } from './DriverPickerSheet';
@@ -40,6 +44,7 @@ export function AssignSheet({
   const isSearchable =
     (useVehicles().data?.length ?? 0) >= MIN_SEARCHABLE_VEHICLE_COUNT;
   const [isPickingDriver, setIsPickingDriver] = useState(false);
+  const riderName = formatName(ride.rider?.name ?? null);
 
   function handleOpenRide(): void {
     onClose();
@@ -61,7 +66,7 @@ export function AssignSheet({
           : 'dispatch.assign.reassignTitle',
         { count: ride.passengers },
       )}
-      subtitle={`${formatDayAndTime(ride.requestedFor, clock)} · ${formatRoute(ride)}`}
+      subtitle={`${formatDayAndTime(ride.requestedFor, clock)} · ${riderName}\n${formatRoute(ride)}`}
       onClose={onClose}
       footer={
         <AssignFooter

@@ -16,11 +16,14 @@ import { SettingsButton } from '../../shared/SettingsButton';
 import { BoardMap } from './BoardMap';
 import { BoardSheet } from './BoardSheet';
 
+const SNAP_POINTS = [0.25, 0.68, 1];
+
 export function DispatchBoardScreen(): ReactNode {
   const sheetRef = useRef<MapSheetHandle>(null);
   return (
     <MapSheetLayout
       ref={sheetRef}
+      snapPoints={SNAP_POINTS}
       renderMap={padding => <BoardMap padding={padding} />}
       topLeading={<LeaveBoardButton />}
       topTrailing={

@@ -61,6 +61,7 @@ export function RideList({
   return (
     <SheetList
       data={items}
+      keyboardDismissMode="on-drag"
       keyExtractor={({ ride }) => ride.id}
       ListHeaderComponent={
         children ? <View style={styles.header}>{children}</View> : null

@@ -17,6 +17,7 @@ export function VehicleList({ search }: { search: string }): ReactNode {
         ...vehicles.filter(vehicle => vehicle.dutyDriver !== null),
         ...vehicles.filter(vehicle => vehicle.dutyDriver === null),
       ]}
+      keyboardDismissMode="on-drag"
       keyExtractor={vehicle => vehicle.id}
       ListEmptyComponent={
         <QueryContent
