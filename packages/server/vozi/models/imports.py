@@ -48,6 +48,8 @@ class FileImport(Base):
     outcome: Mapped[dict[str, Any]] = mapped_column(JSON, default=dict)
     has_file: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreationTime]
+    # Rises with each answer and with the confirmation, so that an outdated task stores nothing.
+    revision: Mapped[int] = mapped_column(default=0)
     enqueued_at: Mapped[datetime]
     attempt_count: Mapped[int]
 

@@ -14,7 +14,7 @@ MAX_IMPORT_BYTES = 10 * BYTES_PER_MEGABYTE
 
 
 class ImportColumn(StrEnum):
-    """A column that a form also has is named after the form's field."""
+    """A column that a form also has has the name of the form's field as its value."""
 
     NAME = auto()
     FIRST_NAME = auto()
@@ -29,7 +29,7 @@ class ImportColumn(StrEnum):
     PLATE = auto()
     LABEL = auto()
     SEATS = auto()
-    DRIVER = auto()
+    DRIVER = "driver_membership_id"
     LAT = auto()
     LNG = auto()
     KIND = auto()
@@ -40,7 +40,7 @@ class ImportColumn(StrEnum):
     STARTS_AT = auto()
     DATE = auto()
     TIME = auto()
-    STOP = auto()
+    STOP = "stop_id"
     CALENDAR_UID = auto()
 
 

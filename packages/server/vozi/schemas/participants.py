@@ -11,6 +11,8 @@ from vozi.models.users import Locale
 from vozi.schemas.base import Email, InputSchema, Name, Phone, Schema, Text
 from vozi.schemas.groups import GroupReferenceOutput
 
+MAX_PARTICIPANT_GROUP_COUNT = 200
+
 
 class ParticipantStatus(StrEnum):
     INVITED = auto()
@@ -25,7 +27,7 @@ class ParticipantInput(InputSchema):
     phone: Phone | None = None
     locale: Locale
     role: Role
-    group_ids: list[UUID] = Field(default_factory=list, max_length=200)
+    group_ids: list[UUID] = Field(default_factory=list, max_length=MAX_PARTICIPANT_GROUP_COUNT)
 
 
 class NewParticipantInput(ParticipantInput):

@@ -1,7 +1,5 @@
 """Erases a participant's personal data from an event. The membership and its rides stay."""
 
-from uuid import UUID
-
 from sqlalchemy import delete, select, update
 
 from vozi.clock import get_now
@@ -15,6 +13,7 @@ from vozi.models.rides import Ride
 from vozi.schemas.event_changes import EventResource
 from vozi.services.announcements import withdraw_announcement
 from vozi.services.event_changes import publish_event_change
+from vozi.services.imports.lifecycle import discard_imports
 from vozi.services.mail import delete_unsent_mail
 from vozi.services.memberships import revoke_access
 
@@ -39,7 +38,8 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     ):
         db.session.execute(statement)
     delete_unsent_mail(membership.id)
-    discard_event_imports(membership.event_id)
+    # Any uploaded file or preview of the event may name the participant.
+    discard_imports(FileImport.event_id == membership.event_id, FileImport.has_file.is_(True))
     publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
     # This comes last, so that the socket events that it publishes carry no personal data.
     revoke_access(actor, membership)
@@ -51,9 +51,3 @@ def withdraw_announcements(author: Membership) -> None:
     )
     for announcement_id in db.session.scalars(statement).all():
         withdraw_announcement(author, announcement_id)
-
-
-def discard_event_imports(event_id: UUID) -> None:
-    """Any uploaded file or its preview can name the participant."""
-    statement = update(FileImport).filter_by(event_id=event_id)
-    db.session.execute(statement.values(event_id=None, answers={}, outcome={}))

@@ -5,6 +5,7 @@ from uuid import UUID
 from vozi.database import db
 from vozi.errors.setup import EventHasRidesError, OrganizerRequiredError
 from vozi.models.events import Event
+from vozi.models.imports import FileImport
 from vozi.models.memberships import Invitation, Membership, Role
 from vozi.models.rides import Ride
 from vozi.schemas.event_changes import EventResource
@@ -12,6 +13,7 @@ from vozi.schemas.events import EventCodeOutput, EventInput
 from vozi.services.access import lock_actor_event
 from vozi.services.accounts import publish_account
 from vozi.services.event_changes import publish_event_change, publish_event_deletion
+from vozi.services.imports.lifecycle import discard_imports
 from vozi.services.invite_codes import build_join_url, create_invitation, generate_code
 from vozi.services.usage import has_row
 
@@ -57,6 +59,7 @@ def delete_event(organizer: Membership) -> None:
     if has_row(Ride.event_id == event.id):
         raise EventHasRidesError
     publish_event_deletion(event.id)
+    discard_imports(FileImport.event_id == event.id)
     db.session.delete(event)
 
 

@@ -1,12 +1,22 @@
 """Role changes and deactivation. Callers hold the event lock."""
 
-from sqlalchemy import exists, select, update
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import exists, select, union, update
 
 from vozi.database import db
 from vozi.errors.access import LastOrganizerError, RoleInUseError
 from vozi.models.memberships import Membership, Role
-from vozi.models.rides import RideAction, RideStatus
-from vozi.models.vehicles import Vehicle
+from vozi.models.rides import (
+    ACTIVE_STATUSES,
+    OPEN_STATUSES,
+    Ride,
+    RideAction,
+    RideStatus,
+    has_status,
+)
+from vozi.models.vehicles import DutySession, Vehicle
 from vozi.services.accounts import publish_account
 from vozi.services.duty import close_duty_session
 from vozi.services.fleet import find_driver_duty_session, vehicle_changes
@@ -19,15 +29,34 @@ def change_role(membership: Membership, role: Role) -> None:
     if membership.role is role:
         return
     check_not_last_organizer(membership)
-    if (
-        find_open_ride(membership)
-        or list_driver_rides(membership)
-        or find_driver_duty_session(membership.id)
-    ):
+    if membership.id in list_role_in_use_ids(membership.event_id):
         raise RoleInUseError(membership_id=membership.id)
-    clear_default_driver(membership)
     membership.role = role
-    publish_account(membership.user_id)
+    complete_role_changes(membership.event_id, [membership.id])
+
+
+def list_role_in_use_ids(event_id: UUID) -> set[UUID]:
+    """List the members who cannot change role: those with an open ride or duty session."""
+    statement = union(
+        select(Ride.rider_membership_id)
+        .filter_by(event_id=event_id)
+        .where(has_status(*OPEN_STATUSES)),
+        select(Membership.id)
+        .join(Ride, Ride.driver_membership_id == Membership.id)
+        .where(Ride.event_id == event_id, has_status(*ACTIVE_STATUSES)),
+        select(DutySession.membership_id).filter_by(event_id=event_id, ended_at=None),
+    )
+    return set(db.session.scalars(statement))
+
+
+def complete_role_changes(event_id: UUID, membership_ids: Collection[UUID]) -> None:
+    """Clear the members' default vehicles, and send their new roles to their devices."""
+    clear_default_drivers(event_id, membership_ids)
+    user_ids = db.session.scalars(
+        select(Membership.user_id).where(Membership.id.in_(membership_ids))
+    )
+    for user_id in user_ids.all():
+        publish_account(user_id)
 
 
 def deactivate_membership(actor: Membership, membership: Membership) -> None:
@@ -69,12 +98,12 @@ def check_not_last_organizer(membership: Membership) -> None:
         raise LastOrganizerError(membership_id=membership.id)
 
 
-def clear_default_driver(membership: Membership) -> None:
+def clear_default_drivers(event_id: UUID, membership_ids: Collection[UUID]) -> None:
     vehicle_ids = db.session.scalars(
         update(Vehicle)
-        .where(Vehicle.driver_membership_id == membership.id)
+        .where(Vehicle.driver_membership_id.in_(membership_ids))
         .values(driver_membership_id=None)
         .returning(Vehicle.id)
     )
     for vehicle_id in vehicle_ids:
-        vehicle_changes.add(membership.event_id, vehicle_id)
+        vehicle_changes.add(event_id, vehicle_id)

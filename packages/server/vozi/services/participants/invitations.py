@@ -13,7 +13,7 @@ from vozi.errors.participants import (
 )
 from vozi.models.events import Event
 from vozi.models.mail import OutgoingMail
-from vozi.models.memberships import Invitation, Membership
+from vozi.models.memberships import Invitation, Membership, Role
 from vozi.schemas.event_changes import EventResource
 from vozi.services.access import lock_actor_event
 from vozi.services.event_changes import publish_event_change
@@ -25,6 +25,8 @@ from vozi.services.invite_codes import (
 )
 from vozi.services.mail import delete_unsent_mail, queue_mails
 from vozi.services.participants.reading import get_participant
+
+INVITATION_TEMPLATE = "invitation"
 
 
 def issue_invitation(organizer: Membership, membership_id: UUID) -> None:
@@ -87,15 +89,21 @@ def build_invitation_mail(event: Event, invitation: Invitation) -> OutgoingMail:
         membership_id=membership.id,
         recipient=membership.email,
         locale=membership.locale,
-        template="invitation",
-        context={
-            "event_name": event.name,
-            "name": membership.name,
-            "role": membership.role,
-            "code": format_code(invitation.code),
-            "join_url": build_join_url(invitation.code),
-        },
+        template=INVITATION_TEMPLATE,
+        context=build_invitation_context(event, membership.name, membership.role, invitation.code),
     )
+
+
+def build_invitation_context(
+    event: Event, name: str | None, role: Role, code: str
+) -> dict[str, str | None]:
+    return {
+        "event_name": event.name,
+        "name": name,
+        "role": role,
+        "code": format_code(code),
+        "join_url": build_join_url(code),
+    }
 
 
 def delete_invitation(membership: Membership) -> None:

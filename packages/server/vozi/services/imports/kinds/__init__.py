@@ -1,0 +1,1 @@
+"""How each kind of import reads, compares and writes its rows."""
