@@ -9,24 +9,25 @@ import { useMembership } from '../context/ActiveEventContext';
 import { useUserServices } from '../context/SessionContext';
 import type { ChatThread } from '../helpers/chatThread';
 import { DAY_MS } from '../helpers/durations';
+import { isOpenRide } from '../helpers/rides';
 import { isDispatchRole } from '../helpers/roles';
-import type { MessagePage } from '../services/api/types';
+import type { MessagePage, Ride } from '../services/api/types';
 import {
   applyMessages,
   fetchThread,
   getThreadKey,
 } from '../services/chat/threadCache';
 
-export function useChatThread(rideId: string): UseQueryResult<ChatThread> {
+export function useChatThread(ride: Ride): UseQueryResult<ChatThread> {
   const { api, queryClient } = useUserServices();
   const { role } = useMembership();
-  const queryKey = getThreadKey(rideId);
+  const queryKey = getThreadKey(ride.id);
   return useQuery({
     queryKey,
-    queryFn: () => fetchThread(api, rideId, queryClient.getQueryData(queryKey)),
+    queryFn: () => fetchThread(api, ride.id, queryClient.getQueryData(queryKey)),
     gcTime: DAY_MS,
     // A dispatcher opens too many threads to keep them in storage.
-    meta: { isPersisted: !isDispatchRole(role) },
+    meta: { isPersisted: isOpenRide(ride) && !isDispatchRole(role) },
   });
 }
 

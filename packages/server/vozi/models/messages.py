@@ -39,7 +39,7 @@ class Message(Base):
     sequence: Mapped[int]
     sender_membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     # The role at the time of sending; the membership's role can change.
-    sender_role: Mapped[Role] = mapped_column(default=Role.RIDER)
+    sender_role: Mapped[Role]
     client_id: Mapped[UUID]
     body: Mapped[str]
     quick_reply: Mapped[QuickReply | None]

@@ -36,7 +36,7 @@ export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
   const { role } = useMembership();
   const clock = useEventClock();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const threadQuery = useChatThread(ride.id);
+  const threadQuery = useChatThread(ride);
   const olderPage = useLoadOlderMessages(ride.id);
   const thread = threadQuery.data ?? EMPTY_THREAD;
   const rows = buildChatRows(ride, thread, useQueueItems()).reverse();

@@ -10,7 +10,7 @@ export function updateQueryData<Data>(
   const applyUpdate = () =>
     queryClient.setQueryData<Data>(queryKey, data => data && update(data), {
       // One change does not make the rest of the data fresh.
-      updatedAt: 0,
+      updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
     });
   applyUpdate();
   if (queryClient.isFetching({ queryKey }) > 0) {
