@@ -1,10 +1,24 @@
 import { expect, test } from './support/fixtures';
 import { getButton, getText, tapButton } from './support/locators';
-import { createClaimedRide, getMessageField, postMessage, sendMessage, watchSocket } from './support/messages';
-import { createDriver, createEvent, createMember, requestRide, sendRideActions } from './support/scenario';
+import {
+  createClaimedRide,
+  getMessageField,
+  postMessage,
+  sendMessage,
+  watchSocket,
+} from './support/messages';
+import {
+  createDriver,
+  createEvent,
+  createMember,
+  requestRide,
+  sendRideActions,
+} from './support/scenario';
 import { captureScreen } from './support/screenshots';
 
-test('two phones chat, and each reads a quick reply in its own language', async ({ openApp }) => {
+test('two phones chat, and each reads a quick reply in its own language', async ({
+  openApp,
+}) => {
   const { rider, driver } = await createClaimedRide();
   const { prepare, connected } = watchSocket();
   const driverPage = await openApp(driver, { locale: 'hr-HR', prepare });
@@ -20,7 +34,9 @@ test('two phones chat, and each reads a quick reply in its own language', async 
   await expect(getButton(riderPage, 'Dismiss notification')).toBeHidden();
 });
 
-test('messages from both sides of a disconnect arrive once, in order', async ({ openApp }) => {
+test('messages from both sides of a disconnect arrive once, in order', async ({
+  openApp,
+}) => {
   const { rider, driver, ride } = await createClaimedRide();
   const page = await openApp(rider);
   await tapButton(page, 'Open chat');
@@ -35,11 +51,15 @@ test('messages from both sides of a disconnect arrive once, in order', async ({ 
 
   await expect(getText(page, 'Sending…')).toHaveCount(0);
   await expect(getText(page, /^Text \d$/)).toHaveCount(3);
-  const { items } = await driver.api.get('/rides/{ride_id}/messages', { path: { ride_id: ride.id } });
+  const { items } = await driver.api.get('/rides/{ride_id}/messages', {
+    path: { ride_id: ride.id },
+  });
   expect(items.map(({ body }) => body)).toEqual(['Text 1', 'Text 2', 'Text 3']);
 });
 
-test('a draft survives leaving the chat, and is sent without a socket', async ({ openApp }) => {
+test('a draft survives leaving the chat, and is sent without a socket', async ({
+  openApp,
+}) => {
   const { rider } = await createClaimedRide();
   const page = await openApp(rider, {
     prepare: page => page.route('**/auth/socket-token', route => route.abort()),
@@ -56,7 +76,9 @@ test('a draft survives leaving the chat, and is sent without a socket', async ({
   await expect(getText(page, 'Two large bags')).toBeVisible();
 });
 
-test('the unread count rises live, and clears when the chat is read', async ({ openApp }) => {
+test('the unread count rises live, and clears when the chat is read', async ({
+  openApp,
+}) => {
   const { rider, driver, ride } = await createClaimedRide();
   await postMessage(driver, ride, 'On my way.');
   const page = await openApp(rider);
@@ -70,10 +92,38 @@ test('the unread count rises live, and clears when the chat is read', async ({ o
   await expect(getButton(page, 'Open chat')).toBeVisible();
 });
 
-test('an assignment banner opens the ride, also from another event', async ({ openApp }) => {
+test('a long chat follows new messages, and pages back to its first one', async ({
+  openApp,
+}) => {
+  const { rider, driver, ride } = await createClaimedRide();
+  const coordinator = await createMember(rider.event, 'coordinator');
+  for (let index = 1; index <= 18; index++) {
+    await postMessage(rider, ride, `Question ${index}`);
+    await postMessage(driver, ride, `Answer ${index}`);
+    await postMessage(coordinator, ride, `Note ${index}`);
+  }
+  const page = await openApp(rider);
+  await tapButton(page, /^Open chat/);
+  await getText(page, 'Note 18').hover();
+
+  await postMessage(driver, ride, 'I see you.');
+
+  await expect(getText(page, 'I see you.')).toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(getText(page, 'Question 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});
+
+test('an assignment banner opens the ride, also from another event', async ({
+  openApp,
+}) => {
   const event = await createEvent();
   const driver = await createDriver(event);
-  const rider = await createMember(await createEvent({ name: 'Adriatic Open' }), 'rider');
+  const rider = await createMember(
+    await createEvent({ name: 'Adriatic Open' }),
+    'rider',
+  );
   await rider.api.post('/invites/redeem', { body: { code: event.inviteCode } });
   const ride = await requestRide({ ...rider, event });
   const { prepare, connected } = watchSocket();
@@ -88,7 +138,9 @@ test('an assignment banner opens the ride, also from another event', async ({ op
   await expect(getButton(page, 'Switch event: Zagreb Cup')).toBeVisible();
 });
 
-test('an announcement reaches the home screen live, and leaves it when withdrawn', async ({ openApp }) => {
+test('an announcement reaches the home screen live, and leaves it when withdrawn', async ({
+  openApp,
+}) => {
   const event = await createEvent();
   const riderPage = await openApp(await createMember(event, 'rider'));
   const page = await openApp(await createMember(event, 'coordinator'));

@@ -1,11 +1,27 @@
 // Arranges chats and announcements, and operates the chat screen.
 import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import type { Announcement, AnnouncementInput, Message, Ride } from '../../src/services/api/types';
+import type {
+  Announcement,
+  AnnouncementInput,
+  Message,
+  Ride,
+} from '../../src/services/api/types';
 import { tapButton } from './locators';
-import { createDriver, createEvent, createMember, requestRide, sendRideActions, type TestMember } from './scenario';
+import {
+  createDriver,
+  createEvent,
+  createMember,
+  requestRide,
+  sendRideActions,
+  type TestMember,
+} from './scenario';
 
-export async function createClaimedRide(): Promise<{ rider: TestMember; driver: TestMember; ride: Ride }> {
+export async function createClaimedRide(): Promise<{
+  rider: TestMember;
+  driver: TestMember;
+  ride: Ride;
+}> {
   const event = await createEvent();
   const rider = await createMember(event, 'rider');
   const driver = await createDriver(event);
@@ -13,11 +29,22 @@ export async function createClaimedRide(): Promise<{ rider: TestMember; driver: 
   return { rider, driver, ride };
 }
 
-export function postMessage({ api }: TestMember, ride: Ride, body: string): Promise<Message> {
-  return api.post('/rides/{ride_id}/messages', { path: { ride_id: ride.id }, body: { clientId: randomUUID(), body } });
+export function postMessage(
+  { api }: TestMember,
+  ride: Ride,
+  body: string,
+): Promise<Message> {
+  return api.post('/rides/{ride_id}/messages', {
+    path: { ride_id: ride.id },
+    body: { clientId: randomUUID(), body },
+  });
 }
 
-export function postAnnouncement({ api, event }: TestMember, body: string, options: Partial<AnnouncementInput> = {}): Promise<Announcement> {
+export function postAnnouncement(
+  { api, event }: TestMember,
+  body: string,
+  options: Partial<AnnouncementInput> = {},
+): Promise<Announcement> {
   return api.post('/events/{event_id}/announcements', {
     path: { event_id: event.id },
     body: { clientId: randomUUID(), body, durationHours: 4, ...options },
@@ -25,7 +52,10 @@ export function postAnnouncement({ api, event }: TestMember, body: string, optio
 }
 
 /** Pass `prepare` to openApp; `connected` resolves once the server has acknowledged a socket event. */
-export function watchSocket(): { prepare: (page: Page) => Promise<void>; connected: Promise<void> } {
+export function watchSocket(): {
+  prepare: (page: Page) => Promise<void>;
+  connected: Promise<void>;
+} {
   let onConnected: () => void;
   const connected = new Promise<void>(resolve => (onConnected = resolve));
   return {

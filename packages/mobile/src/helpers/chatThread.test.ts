@@ -1,6 +1,12 @@
 import { buildMessage, buildThread } from '../../testing/buildMessage';
 import { buildRide } from '../../testing/buildRide';
-import { getLastContiguousSequence, hasOlderMessages, isChatWritable, listQuickReplies, mergeMessages } from './chatThread';
+import {
+  getLastContiguousSequence,
+  hasOlderMessages,
+  isChatWritable,
+  listQuickReplies,
+  mergeMessages,
+} from './chatThread';
 import { HOUR_MS } from './durations';
 
 test('merging orders late messages and ignores repeated ones', () => {
@@ -27,19 +33,24 @@ test('a thread has older messages until its first one is loaded', () => {
   const thread = buildThread(2, 3);
 
   expect(hasOlderMessages(thread)).toBe(true);
-  expect(hasOlderMessages(mergeMessages(thread, [buildMessage(1)]))).toBe(false);
+  expect(hasOlderMessages(mergeMessages(thread, [buildMessage(1)]))).toBe(
+    false,
+  );
 });
 
 test.each([
   ['arrived', 23, true],
   ['arrived', 24, false],
   ['assigned', 48, true],
-] as const)('a chat %s for %i hours is writable: %s', (status, hours, expected) => {
-  const ride = buildRide({ status });
-  const now = Date.parse(ride.statusChangedAt) + hours * HOUR_MS;
+] as const)(
+  'a chat %s for %i hours is writable: %s',
+  (status, hours, expected) => {
+    const ride = buildRide({ status });
+    const now = Date.parse(ride.statusChangedAt) + hours * HOUR_MS;
 
-  expect(isChatWritable(ride, now)).toBe(expected);
-});
+    expect(isChatWritable(ride, now)).toBe(expected);
+  },
+);
 
 test.each([
   ['rider', 'assigned', 'at_stop'],
@@ -47,6 +58,9 @@ test.each([
   ['coordinator', 'requested', 'finding_driver'],
   ['organizer', 'assigned', 'driver_delayed'],
   ['rider', 'picked_up', undefined],
-] as const)('the first quick reply of a %s while %s is %s', (role, status, expected) => {
-  expect(listQuickReplies(buildRide({ status }), role)[0]).toBe(expected);
-});
+] as const)(
+  'the first quick reply of a %s while %s is %s',
+  (role, status, expected) => {
+    expect(listQuickReplies(buildRide({ status }), role)[0]).toBe(expected);
+  },
+);

@@ -24,7 +24,8 @@ export function useChatThread(ride: Ride): UseQueryResult<ChatThread> {
   const queryKey = getThreadKey(ride.id);
   return useQuery({
     queryKey,
-    queryFn: () => fetchThread(api, ride.id, queryClient.getQueryData(queryKey)),
+    queryFn: () =>
+      fetchThread(api, ride.id, queryClient.getQueryData(queryKey)),
     gcTime: DAY_MS,
     // A dispatcher opens too many threads to keep them in storage.
     meta: { isPersisted: isOpenRide(ride) && !isDispatchRole(role) },

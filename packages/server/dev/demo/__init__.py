@@ -2,6 +2,7 @@
 
 from sqlalchemy import select, update
 
+from dev.demo.messages import create_messages
 from dev.demo.people import create_people
 from dev.demo.rides import create_rides
 from dev.demo.tournament import create_tournament
@@ -17,6 +18,7 @@ def seed_demo_data() -> None:
     if db.session.scalar(select(Event.id)) is None:
         tournament = create_tournament()
         create_rides(tournament, create_people(tournament))
+        create_messages(tournament)
     # The development issuer contains the API port, which may have changed since the last run.
     issuer = get_settings().oidc_issuers[0]
     db.session.execute(

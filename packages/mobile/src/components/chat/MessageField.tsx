@@ -38,6 +38,7 @@ export function MessageField({
       <View style={styles.row}>
         <TextInput
           multiline
+          numberOfLines={value === '' ? 1 : undefined}
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           placeholderTextColor={colors.textSecondary}

@@ -1,8 +1,8 @@
 // The thread, newest at the bottom. It loads older pages, and marks what is shown as read.
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/common/Notice';
@@ -27,27 +27,23 @@ import { createStyles } from '../../theme/createStyles';
 import { ChatRowView } from './ChatRowView';
 
 const EMPTY_THREAD: ChatThread = { firstSequence: 1, messages: [] };
-// Within this distance of the newest message, the list follows new ones.
-const AUTOSCROLL_DISTANCE = 120;
 
 export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { role } = useMembership();
   const clock = useEventClock();
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<FlatList<ChatRow>>(null);
   const threadQuery = useChatThread(ride);
   const olderPage = useLoadOlderMessages(ride.id);
   const thread = threadQuery.data ?? EMPTY_THREAD;
   const rows = buildChatRows(ride, thread, useQueueItems()).reverse();
-  const queuedKey = rows[0]?.type === 'queued' ? rows[0].key : null;
+  const newestKey = rows[0]?.key;
   useMarkAsRead(ride.id, getLastContiguousSequence(thread));
 
   useEffect(() => {
-    if (queuedKey !== null) {
-      listRef.current?.scrollToOffset({ offset: 0 });
-    }
-  }, [queuedKey]);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestKey]);
 
   function loadOlderPage(): void {
     if (hasOlderMessages(thread) && !olderPage.isPending) {
@@ -83,18 +79,14 @@ export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       inverted
       data={rows}
       keyExtractor={row => row.key}
-      getItemType={row => row.type}
       renderItem={({ item }) => <ChatRowView row={item} {...clock} />}
       ListFooterComponent={<>{renderThreadStart()}</>}
       onEndReached={loadOlderPage}
-      maintainVisibleContentPosition={{
-        autoscrollToTopThreshold: AUTOSCROLL_DISTANCE,
-      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -59,7 +59,10 @@ export async function persistQueries(
     maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
+        query.meta?.isPersisted === true &&
+        query.state.data !== undefined &&
+        // Each launch restarts garbage collection, so an unused query would otherwise stay forever.
+        Date.now() - query.state.dataUpdatedAt < CACHE_LIFETIME_MS,
     },
   });
   // The library discards a copy that it cannot read; the app then starts with an empty cache.

@@ -7,7 +7,12 @@ function buildQueuedMessage(clientId: string, rideId = 'ride'): QueueItem {
   return {
     clientId,
     occurredAt: '2027-07-13T11:00:00Z',
-    operation: { type: 'message', body: 'Hello', quickReply: null, ride: buildRide({ id: rideId }) },
+    operation: {
+      type: 'message',
+      body: 'Hello',
+      quickReply: null,
+      ride: buildRide({ id: rideId }),
+    },
     serverErrorCount: 0,
     refusal: null,
   };
@@ -18,9 +23,19 @@ function listRowKeys(...parameters: Parameters<typeof buildChatRows>) {
 }
 
 test('status rows stand between the messages by time', () => {
-  const ride = buildRide({ status: 'cancelled', assignedAt: '2027-07-13T12:01:30Z', statusChangedAt: '2027-07-13T12:05:00Z' });
+  const ride = buildRide({
+    status: 'cancelled',
+    assignedAt: '2027-07-13T12:01:30Z',
+    statusChangedAt: '2027-07-13T12:05:00Z',
+  });
 
-  expect(listRowKeys(ride, buildThread(1, 2), [])).toEqual(['requested', 'message-1', 'assigned', 'message-2', 'cancelled']);
+  expect(listRowKeys(ride, buildThread(1, 2), [])).toEqual([
+    'requested',
+    'message-1',
+    'assigned',
+    'message-2',
+    'cancelled',
+  ]);
 });
 
 test('status rows before the loaded page are omitted', () => {
@@ -28,13 +43,23 @@ test('status rows before the loaded page are omitted', () => {
 });
 
 test('the ride’s queued messages come last, whatever the device’s clock', () => {
-  const items = [buildQueuedMessage('own'), buildQueuedMessage('other', 'other-ride')];
+  const items = [
+    buildQueuedMessage('own'),
+    buildQueuedMessage('other', 'other-ride'),
+  ];
 
-  expect(listRowKeys(buildRide(), buildThread(1), items)).toEqual(['requested', 'message-1', 'own']);
+  expect(listRowKeys(buildRide(), buildThread(1), items)).toEqual([
+    'requested',
+    'message-1',
+    'own',
+  ]);
 });
 
 test('a stored message whose acknowledgement was lost shows once', () => {
   const items = [buildQueuedMessage('message-1')];
 
-  expect(listRowKeys(buildRide(), buildThread(1), items)).toEqual(['requested', 'message-1']);
+  expect(listRowKeys(buildRide(), buildThread(1), items)).toEqual([
+    'requested',
+    'message-1',
+  ]);
 });

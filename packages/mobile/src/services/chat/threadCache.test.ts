@@ -37,7 +37,10 @@ test.each([
 });
 
 test('a message that arrives during a fetch survives the older response', async () => {
-  const request = queryClient.fetchQuery({ queryKey, queryFn: () => Promise.resolve(buildThread(1)) });
+  const request = queryClient.fetchQuery({
+    queryKey,
+    queryFn: () => Promise.resolve(buildThread(1)),
+  });
 
   applyMessages(queryClient, 'ride', [buildMessage(2)]);
   await request;
