@@ -1,3 +1,4 @@
+import { createClientAction } from '../src/services/api/clientAction';
 import { getRideRow, openBoardTab } from './support/dispatch';
 import { expect, test } from './support/fixtures';
 import { getButton, getText, tapButton } from './support/locators';
@@ -7,6 +8,7 @@ import {
   createEvent,
   createMember,
   createRide,
+  requestRide,
   sendRideActions,
 } from './support/scenario';
 import { captureScreen } from './support/screenshots';
@@ -55,7 +57,7 @@ test('acceptance 10: an override below the load keeps the ride and refuses new o
   await tapButton(page, 'Save');
 
   await expect(getText(page, '3 / 2 · Over')).toBeVisible();
-  await expect(getRideRow(page)).toContainText('Driver assigned');
+  await expect(getRideRow(page)).toContainText('Ana Kovač · Van 4');
   await captureScreen(page, 'dispatch-vehicle');
   await tapButton(page, 'Back');
   await openBoardTab(page, 'Pending');
@@ -213,4 +215,33 @@ test('without a map, a ride can be found, unassigned and cancelled', async ({
 
   await expect(getRideRow(page)).toContainText('Cancelled');
   await captureScreen(page, 'dispatch-finished');
+});
+
+test('an organizer resolves the flag of a group that fits no vehicle', async ({
+  openApp,
+}) => {
+  const event = await createEvent();
+  const rider = await createMember(event, 'rider');
+  const ride = await requestRide(rider, { passengers: 5 });
+  await createDriver(event, { seats: 4 });
+  await rider.api.post('/rides/{ride_id}/messages', {
+    path: { ride_id: ride.id },
+    body: { ...createClientAction(), body: 'One of us will walk.' },
+  });
+  const page = await openApp(await createMember(event, 'organizer'));
+
+  await tapButton(page, /^Dispatch board/);
+  await expect(getRideRow(page).getByLabel('1 unread message')).toBeVisible();
+  await captureScreen(page, 'dispatch-organizer');
+  await getRideRow(page).tap();
+  await tapButton(page, 'Ride details');
+  await tapButton(page, 'Change passengers');
+  await tapButton(page, 'Decrease: Passengers');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Back');
+
+  await expect(getRideRow(page).getByLabel('4 passengers')).toBeVisible();
+  await expect(getText(page, 'No vehicle large enough')).toBeHidden();
+  await tapButton(page, 'Back');
+  await expect(getButton(page, /^Dispatch board/)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 // A vehicle in the assign sheet, with the reason for its rank and the seats that the ride would take.
 import type { TFunction } from 'i18next';
 import Ban from 'lucide-react-native/icons/ban';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -19,15 +19,15 @@ interface RankedVehicleCardProps {
   ride: Ride;
   isBest: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (vehicleId: string) => void;
 }
 
-export function RankedVehicleCard({
+export const RankedVehicleCard = memo(function RankedVehicleCard({
   ranked,
   ride,
   isBest,
   isSelected,
-  onPress,
+  onSelect,
 }: RankedVehicleCardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useDesignTokens();
@@ -39,7 +39,7 @@ export function RankedVehicleCard({
       variant={hasEnoughSeats ? 'outlined' : 'filled'}
       isSelected={isSelected}
       isDisabled={!hasEnoughSeats}
-      onPress={onPress}
+      onPress={() => onSelect(vehicle.id)}
       style={styles.card}
     >
       <View style={styles.row}>
@@ -70,7 +70,7 @@ export function RankedVehicleCard({
       )}
     </Card>
   );
-}
+});
 
 function describeFit(ranked: RankedVehicle, ride: Ride, t: TFunction): string {
   const count = ranked.freeSeatCount - ride.passengers;

@@ -41,6 +41,8 @@ export function RideRow({
   const { colors } = useDesignTokens();
   const { t } = useTranslation();
   const riderName = formatName(ride.rider?.name ?? null);
+  const isStatusImplied =
+    ride.status === 'requested' || (ride.status === 'assigned' && !!flag);
 
   return (
     <AppPressable onPress={onPress} style={styles.row}>
@@ -60,7 +62,7 @@ export function RideRow({
             {ride.vehicle ? `${riderName} · ${ride.vehicle.label}` : riderName}
           </AppText>
           <PassengerPill count={ride.passengers} />
-          {ride.status !== 'requested' && <StatusPill status={ride.status} />}
+          {!isStatusImplied && <StatusPill status={ride.status} />}
           {waitMinutes > 0 && (
             <Pill
               tone={getWaitTone(waitMinutes)}

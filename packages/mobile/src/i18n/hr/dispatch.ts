@@ -5,7 +5,7 @@ export const dispatch = {
     vehicles: 'Vozila',
   },
   metrics: {
-    longestWait: 'Čekanje',
+    longestWait: 'Najdulje čeka',
     share: '{{part}} od {{total}}',
   },
   onDuty: 'Na dužnosti',

@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { ModalSheet } from '../../../components/common/ModalSheet';
 import { OptionSheet } from '../../../components/common/OptionSheet';
 import { useDrivers } from '../../../hooks/useDrivers';
 import { formatName } from '../../../i18n/formats';

@@ -67,7 +67,7 @@ export function RankedVehicleList({
                   RECOMMENDED_REASONS.includes(ranked.reason)
                 }
                 isSelected={ranked === draft.selected}
-                onPress={() => draft.selectVehicle(ranked.vehicle.id)}
+                onSelect={draft.selectVehicle}
               />
             ))}
             {totalCount > items.length && (
