@@ -1,0 +1,22 @@
+"""Export tasks. The periodic ones complete what a broker or storage outage interrupted."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from vozi.jobs import define_task
+from vozi.services.exports import building, lifecycle
+
+
+@define_task()
+def build_export(export_id: str) -> None:
+    building.build_export(UUID(export_id))
+
+
+@define_task(interval=timedelta(seconds=30))
+def enqueue_waiting_exports() -> None:
+    lifecycle.enqueue_waiting_exports()
+
+
+@define_task(interval=timedelta(minutes=5))
+def delete_export_files() -> None:
+    lifecycle.delete_export_files()

@@ -1,0 +1,1 @@
+"""XLSX exports of rides and participants."""
