@@ -21,6 +21,8 @@ import { GroupsScreen } from '../screens/participants/GroupsScreen';
 import { InviteParticipantScreen } from '../screens/participants/InviteParticipantScreen';
 import { ParticipantScreen } from '../screens/participants/ParticipantScreen';
 import { ParticipantsScreen } from '../screens/participants/ParticipantsScreen';
+import { ReportDriversScreen } from '../screens/report/ReportDriversScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
 import type { Role } from '../services/api/types';
 import {
   DispatchNavigator,
@@ -49,6 +51,8 @@ export type OrganizerStackParams = {
   MatchForm: { matchId: string } | undefined;
   Events: undefined;
   EventForm: { eventId: string } | undefined;
+  Report: undefined;
+  ReportDrivers: { date: string | null };
 };
 
 const Stack = createNativeStackNavigator<OrganizerStackParams>();
@@ -82,6 +86,8 @@ export function OrganizerNavigator(): ReactNode {
       <Stack.Screen name="MatchForm" component={MatchFormScreen} />
       <Stack.Screen name="Events" component={EventsScreen} />
       <Stack.Screen name="EventForm" component={EventFormScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="ReportDrivers" component={ReportDriversScreen} />
     </Stack.Navigator>
   );
 }

@@ -76,6 +76,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "file_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("rides", "participants", name="exportkind"), nullable=False),
+        sa.Column("locale", sa.Enum("en", "hr", "de", name="locale"), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "building", "ready", "failed", name="exportstatus"),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_file_exports_event_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_exports")),
+    )
+    op.create_index(op.f("ix_file_exports_event_id"), "file_exports", ["event_id"], unique=False)
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -748,12 +767,16 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_groups_event_id"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_file_exports_event_id"), table_name="file_exports")
+    op.drop_table("file_exports")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("events")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_nonces_expires_at"), table_name="sign_in_nonces")
     op.drop_table("sign_in_nonces")
+    op.execute("DROP TYPE exportkind")
+    op.execute("DROP TYPE exportstatus")
     op.execute("DROP TYPE importkind")
     op.execute("DROP TYPE importstatus")
     op.execute("DROP TYPE locale")

@@ -1,1 +1,56 @@
-export const report = {};
+export const report = {
+  title: 'Report',
+  period: 'Period',
+  byDay: 'By day',
+  wholeEvent: 'Whole event',
+  rides: 'Rides',
+  passengers: 'Passengers',
+  medianWait: 'Median wait',
+  p90Wait: '90% within',
+  noShows: 'No-shows',
+  cancelled: 'Cancelled',
+  rideCount_one: '{{count}} ride',
+  rideCount_other: '{{count}} rides',
+  emptyDayTitle: 'No rides on this day',
+  emptyEventTitle: 'No rides yet',
+  emptyBody: 'A ride appears here once its passengers have been picked up.',
+  showWholeEvent: 'Show whole event',
+  chart: {
+    title: 'Rides by hour',
+    peak: 'Peak {{rideCount}} at {{time}}',
+    hour: '{{start}}–{{end}}: {{rides}}',
+  },
+  routes: {
+    title: 'Busiest routes',
+    medianWait: 'Median wait {{duration}}',
+  },
+  drivers: {
+    title: 'Rides by driver',
+    onDuty: '{{duration}} on duty',
+    noDuty: 'No duty recorded',
+    showAll: 'All drivers',
+  },
+  definitions: {
+    title: 'How this is counted',
+    rides:
+      'A ride counts once its passengers are picked up, on the day and in the hour for which it was requested (time zone: {{city}}). No-shows and cancellations are counted separately.',
+    wait: 'The wait runs from the requested time to the pickup; an early pickup is no wait. Half of the rides waited no longer than the median, and nine in ten no longer than the 90% figure.',
+    duty: 'Duty that hasn’t ended counts until now.',
+  },
+  exports: {
+    title: 'Export to Excel',
+    subtitle: 'The files cover the whole event and contain personal data.',
+    rides: {
+      title: 'Rides',
+      description: 'Every ride with its times, driver and note',
+    },
+    participants: {
+      title: 'Participants',
+      description: 'With unused personal codes, for badges',
+    },
+    queued: 'Waiting for the server…',
+    building: 'Creating the file…',
+    ready: 'Downloading the file…',
+    failed: 'The export failed',
+  },
+};

@@ -1,1 +1,57 @@
-export const report = {};
+export const report = {
+  title: 'Izvještaj',
+  period: 'Razdoblje',
+  byDay: 'Po danu',
+  wholeEvent: 'Cijeli događaj',
+  rides: 'Vožnje',
+  passengers: 'Putnici',
+  medianWait: 'Medijan čekanja',
+  p90Wait: '90\u00a0% unutar',
+  noShows: 'Nedolasci',
+  cancelled: 'Otkazano',
+  rideCount_one: '{{count}} vožnja',
+  rideCount_few: '{{count}} vožnje',
+  rideCount_other: '{{count}} vožnji',
+  emptyDayTitle: 'Ovog dana nema vožnji',
+  emptyEventTitle: 'Još nema vožnji',
+  emptyBody: 'Vožnja se ovdje pojavljuje čim vozač preuzme putnike.',
+  showWholeEvent: 'Prikaži cijeli događaj',
+  chart: {
+    title: 'Vožnje po satu',
+    peak: 'Najviše u {{time}} ({{rideCount}})',
+    hour: '{{start}}–{{end}}: {{rides}}',
+  },
+  routes: {
+    title: 'Najprometnije relacije',
+    medianWait: 'Medijan čekanja {{duration}}',
+  },
+  drivers: {
+    title: 'Vožnje po vozaču',
+    onDuty: '{{duration}} na dužnosti',
+    noDuty: 'Dužnost nije zabilježena',
+    showAll: 'Svi vozači',
+  },
+  definitions: {
+    title: 'Kako se računa',
+    rides:
+      'Vožnja se broji čim su putnici preuzeti, i to u danu i satu za koji je zatražena (vremenska zona: {{city}}). Nedolasci i otkazivanja broje se zasebno.',
+    wait: 'Čekanje traje od traženog vremena do preuzimanja; kod ranijeg preuzimanja čekanja nema. Na polovicu vožnji nije se čekalo dulje od medijana, a na devet od deset dulje od vrijednosti za 90\u00a0%.',
+    duty: 'Dužnost koja još traje računa se do ovog trenutka.',
+  },
+  exports: {
+    title: 'Izvoz u Excel',
+    subtitle: 'Datoteke obuhvaćaju cijeli događaj i sadrže osobne podatke.',
+    rides: {
+      title: 'Vožnje',
+      description: 'Sve vožnje s vremenima, vozačem i napomenom',
+    },
+    participants: {
+      title: 'Sudionici',
+      description: 'S neiskorištenim osobnim kodovima, za akreditacije',
+    },
+    queued: 'Čekanje na poslužitelj…',
+    building: 'Izrada datoteke…',
+    ready: 'Preuzimanje datoteke…',
+    failed: 'Izvoz nije uspio',
+  },
+};

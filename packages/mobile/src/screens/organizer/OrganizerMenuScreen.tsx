@@ -1,6 +1,7 @@
 // The organizer's home: the dispatch board, the next step of the set-up, and each part of the event.
 import Bus from 'lucide-react-native/icons/bus-front';
 import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
@@ -107,6 +108,11 @@ export function OrganizerMenuScreen({
           title={t('organizer.events.title')}
           value={eventCount.toString()}
           onPress={() => navigation.navigate('Events')}
+        />
+        <ListRow
+          icon={ChartColumn}
+          title={t('report.title')}
+          onPress={() => navigation.navigate('Report')}
         />
       </RowGroup>
     </Screen>
