@@ -15,7 +15,7 @@
     "hint": "Ništa se ne događa? Instalirajte Vozi na telefon, prijavite se i unesite ovaj kod.",
   },
   "de": {
-    "title": "Treten Sie Ihrer Veranstaltung bei",
+    "title": "Veranstaltung beitreten",
     "body": "Öffnen Sie Vozi auf diesem Telefon und melden Sie sich an. Ihr Code ist dann schon eingetragen.",
     "button": "In Vozi öffnen",
     "code_label": "Einladungscode",

@@ -39,6 +39,7 @@ export const participants = {
     optional: 'Optional',
     emailHint:
       'Hierhin geht die Einladung. Ohne Adresse geben Sie den Code selbst weiter.',
+    emailInvalid: 'Geben Sie eine Adresse wie lena.vogt@example.com ein.',
     emailChangeHint:
       'Eine geänderte Adresse erhält einen neuen Code. Der alte wird ungültig.',
     send: 'Einladung senden',
@@ -95,7 +96,7 @@ export const participants = {
     name: 'Gruppenname',
     delete: 'Gruppe löschen',
     deleteBody:
-      'Die Mitglieder bleiben in der Veranstaltung, sehen aber die Spiele dieser Gruppe nicht mehr.',
+      'Die Mitglieder bleiben in der Veranstaltung, sehen aber die Spiele dieser Gruppe nicht mehr. Die Durchsagen der Gruppe werden gelöscht.',
     memberCount_one: '{{count}} Mitglied',
     memberCount_other: '{{count}} Mitglieder',
     noMembersTitle: 'Noch keine Mitglieder',

@@ -39,6 +39,7 @@ export const participants = {
     optional: 'Optional',
     emailHint:
       'The invitation goes here. Without an address, you pass the code on yourself.',
+    emailInvalid: 'Enter an address such as ana.kovac@example.com.',
     emailChangeHint:
       'A changed address gets a new code, and the old code stops working.',
     send: 'Send invitation',
@@ -93,7 +94,7 @@ export const participants = {
     name: 'Group name',
     delete: 'Delete group',
     deleteBody:
-      'Its members stay in the event, but no longer see this group’s matches.',
+      'Its members stay in the event, but no longer see this group’s matches. Its announcements are deleted.',
     memberCount_one: '{{count}} member',
     memberCount_other: '{{count}} members',
     noMembersTitle: 'No members yet',

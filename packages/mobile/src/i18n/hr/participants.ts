@@ -40,6 +40,7 @@ export const participants = {
     optional: 'Neobavezno',
     emailHint:
       'Na ovu adresu stiže pozivnica. Bez adrese kod prosljeđujete sami.',
+    emailInvalid: 'Unesite adresu u obliku ana.kovac@example.com.',
     emailChangeHint:
       'Na promijenjenu adresu stiže novi kod, a stari prestaje vrijediti.',
     send: 'Pošalji pozivnicu',
@@ -96,7 +97,7 @@ export const participants = {
     name: 'Naziv grupe',
     delete: 'Izbriši grupu',
     deleteBody:
-      'Članovi ostaju na događaju, ali više ne vide utakmice ove grupe.',
+      'Članovi ostaju na događaju, ali više ne vide utakmice ove grupe. Njezine se objave brišu.',
     memberCount_one: '{{count}} član',
     memberCount_few: '{{count}} člana',
     memberCount_other: '{{count}} članova',

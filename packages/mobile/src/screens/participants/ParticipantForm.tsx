@@ -62,7 +62,11 @@ export function ParticipantForm({
       { ...values, email: email.trim() || null, phone: phone.trim() || null },
       {
         onSuccess: ({ id }) => guard.leaveForm(() => onSaved(id)),
-        onError: error => showFieldViolations(form, error),
+        onError: error =>
+          showFieldViolations(form, error, {
+            email: t('participants.form.emailInvalid'),
+            phone: t('settings.profile.phoneInvalid'),
+          }),
       },
     );
   }
