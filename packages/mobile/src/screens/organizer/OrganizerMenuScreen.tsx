@@ -21,6 +21,7 @@ import { useOrganizedEvents } from '../../hooks/useEvents';
 import { useEventSummary } from '../../hooks/useEventSummary';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../services/api/errorMessages';
+import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
 import { EventHomeHeader } from '../shared/EventHomeHeader';
 import { SetupNotice } from './SetupNotice';
 
@@ -55,6 +56,7 @@ export function OrganizerMenuScreen({
         summary={summary}
         onPress={() => navigation.navigate('Dispatch')}
       />
+      <AnnouncementNotice />
       {summary && <SetupNotice summary={summary} />}
       {!summary && error && (
         <Notice
