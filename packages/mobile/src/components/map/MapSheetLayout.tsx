@@ -1,6 +1,6 @@
 // A full-bleed map under floating controls and a persistent sheet.
 import { useState, type ReactNode, type Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapViewProps } from '../../adapters/dependencies';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -42,12 +42,14 @@ export function MapSheetLayout({
   const { sizes, spacing } = useDesignTokens();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const { height: windowHeight } = useWindowDimensions();
-  const [mapHeight, setMapHeight] = useState(windowHeight);
+  const [mapHeight, setMapHeight] = useState(0);
   const controlsHeight = top + sizes.touchTarget + 2 * spacing.md;
   const snapHeights = snapPoints.map(fraction =>
     Math.round(fraction * (mapHeight - controlsHeight)),
   );
+
+  // The sheet can miss a change of its snap points while it mounts, so it waits for the layout.
+  const isMeasured = mapHeight > controlsHeight;
 
   const handleMapHeightChange = (height: number) => {
     // The sheet throws on a snap point that is not positive.
@@ -64,21 +66,24 @@ export function MapSheetLayout({
         }
         style={styles.container}
       >
-        {renderMap({
-          top: controlsHeight,
-          bottom: snapHeights[initialSnapIndex] ?? 0,
-        })}
+        {isMeasured &&
+          renderMap({
+            top: controlsHeight,
+            bottom: snapHeights[initialSnapIndex] ?? 0,
+          })}
         <View style={[styles.controls, { top }]}>
           {topLeading}
           <View style={styles.trailingControls}>{topTrailing}</View>
         </View>
-        <PersistentSheet
-          ref={ref}
-          snapHeights={snapHeights}
-          initialSnapIndex={initialSnapIndex}
-        >
-          {children}
-        </PersistentSheet>
+        {isMeasured && (
+          <PersistentSheet
+            ref={ref}
+            snapHeights={snapHeights}
+            initialSnapIndex={initialSnapIndex}
+          >
+            {children}
+          </PersistentSheet>
+        )}
       </View>
       {!!footer && (
         <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
