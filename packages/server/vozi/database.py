@@ -15,6 +15,9 @@ db = SQLAlchemy(
     engine_options={
         "pool_size": 10,
         "max_overflow": 0,
+        "pool_timeout": 10,
+        # Replaces the connections that a PostgreSQL restart closed, before a request uses one.
+        "pool_pre_ping": True,
         # Parameters hold codes, coordinates and message text, which logs must not contain.
         "hide_parameters": True,
         "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},

@@ -19,7 +19,11 @@ def get_request_identifier() -> str:
 limiter = Limiter(
     get_user_rate_limit_key,
     request_identifier=get_request_identifier,
+    # While Redis is unavailable, each process counts in its own memory.
+    storage_options={"socket_timeout": 1, "socket_connect_timeout": 1},
     in_memory_fallback_enabled=True,
+    # Only the first failed check switches to memory; concurrent ones would raise their error.
+    swallow_errors=True,
 )
 # The window is short, because a limited message delays the status taps queued behind it.
 limit_message_rate = limiter.shared_limit("20 per 20 seconds", scope="messages")

@@ -51,11 +51,20 @@ def register_jobs(app: Flask, settings: Settings) -> None:
             "socket_timeout": 1,
             "socket_connect_timeout": 1,
         },
+        # The worker and beat outlast a Redis outage of any length.
+        broker_connection_max_retries=None,
+        worker_concurrency=1,
+        # In KiB. A process does not return the memory of a large image or spreadsheet.
+        worker_max_memory_per_child=250_000,
+        # The default scheduler needs a writable file.
+        beat_scheduler="celery.beat:Scheduler",
     )
     for name, definition in task_definitions.items():
         task = celery.task(name=name, shared=False)(wrap_in_transaction(app, definition.function))
         if definition.interval is not None:
-            celery.add_periodic_task(definition.interval.total_seconds(), task.s(), name=name)
+            seconds = definition.interval.total_seconds()
+            # Expiry keeps the runs that a stopped worker missed from accumulating.
+            celery.add_periodic_task(seconds, task.s(), name=name, expires=seconds)
     app.extensions["celery"] = celery
 
 

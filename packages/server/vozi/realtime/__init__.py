@@ -1,11 +1,14 @@
 """The Socket.IO endpoint at /ws."""
 
 import pkgutil
+from collections.abc import Iterable
 from importlib import import_module
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 
 from vozi.extensions import socketio
+from vozi.realtime.relay import RedisRelay
 from vozi.settings import Settings
 
 MAX_FRAME_BYTES = 64 * 1024
@@ -19,7 +22,7 @@ def register_socket(app: Flask, settings: Settings) -> None:
         app,
         path="/ws",
         async_mode=settings.socket_async_mode,
-        message_queue=settings.redis_url,
+        client_manager=RedisRelay(settings.redis_url) if settings.redis_url else None,
         # Without polling, workers need no sticky sessions.
         transports=["websocket"],
         # One client's events are handled in order.
@@ -28,3 +31,14 @@ def register_socket(app: Flask, settings: Settings) -> None:
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_FRAME_BYTES,
     )
+    app.wsgi_app = disable_compression(app.wsgi_app)  # type: ignore[assignment, method-assign]
+
+
+def disable_compression(application: WSGIApplication) -> WSGIApplication:
+    """WebSocket compression raises a socket's memory from 73 to 167 KiB, and has no setting."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request

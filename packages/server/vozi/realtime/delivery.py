@@ -1,5 +1,6 @@
 """Background loops that send a web process's queued and batched socket events."""
 
+import atexit
 import logging
 import time
 from collections.abc import Callable
@@ -8,10 +9,13 @@ from typing import Any
 
 from flask import Flask
 
-from vozi.services.publishing.batches import Batch, registered_batches
-from vozi.services.publishing.emitter import socket_operations
+from vozi.realtime.relay import RedisRelay
+from vozi.services.publishing.batches import Batch, flush_socket_events, registered_batches
+from vozi.services.publishing.emitter import disconnect_local_sockets, get_server, socket_operations
 
 logger = logging.getLogger(__name__)
+
+SHUTDOWN_POLL_SECONDS = 0.2
 
 
 def start_delivery_loops(app: Flask) -> None:
@@ -19,6 +23,28 @@ def start_delivery_loops(app: Flask) -> None:
     Thread(target=run_operation_loop, args=[app], daemon=True).start()
     for batch in registered_batches:
         Thread(target=run_batch_loop, args=[app, batch], daemon=True).start()
+
+
+def start_worker_delivery(
+    app: Flask, *, is_stopping: Callable[[], bool], is_replacement: bool
+) -> None:
+    """Deliver events for the lifetime of a gunicorn worker."""
+    relay: RedisRelay = get_server().manager
+    relay.initialize()
+    start_delivery_loops(app)
+    Thread(target=run_shutdown_loop, args=[app, is_stopping], daemon=True).start()
+    atexit.register(run_operation, app, flush_socket_events)
+    if is_replacement:
+        # The previous worker may have died between a commit and its socket events.
+        relay.report_event_loss()
+
+
+def run_shutdown_loop(app: Flask, is_stopping: Callable[[], bool]) -> None:
+    """gunicorn waits for open sockets, and accepts new ones for up to a second after SIGTERM."""
+    while True:
+        time.sleep(SHUTDOWN_POLL_SECONDS)
+        if is_stopping():
+            run_operation(app, disconnect_local_sockets)
 
 
 def run_operation_loop(app: Flask) -> None:

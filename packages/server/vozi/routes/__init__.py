@@ -8,6 +8,7 @@ from werkzeug.exceptions import MethodNotAllowed
 
 from vozi.errors.requests import convert_exception
 from vozi.routes.authorization import authenticate_request
+from vozi.routes.request_log import assign_request_id, log_response
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -16,7 +17,9 @@ def register_routes(app: Flask) -> None:
     """Register the `blueprint` of each module in this package."""
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.url_map.merge_slashes = False
+    app.before_request(assign_request_id)
     app.before_request(authenticate_request)
+    app.after_request(log_response)
     app.register_error_handler(Exception, build_error_response)
     for module_info in pkgutil.iter_modules(__path__, prefix=f"{__name__}."):
         module = import_module(module_info.name)

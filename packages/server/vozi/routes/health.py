@@ -1,7 +1,10 @@
 """Probes for load balancers and for the app's connectivity check."""
 
 from flask import Blueprint
+from sqlalchemy import select
 
+from vozi.database import db
+from vozi.models.events import Event
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous
 
@@ -13,3 +16,11 @@ blueprint = Blueprint("health", __name__)
 @allow_anonymous
 def check_health() -> None:
     """Answer 204 while the process serves requests."""
+
+
+@blueprint.get("/ready")
+@define_operation()
+@allow_anonymous
+def check_readiness() -> None:
+    """Answer 204 while the database does. Rides work without Redis, SMTP and S3."""
+    db.session.execute(select(Event.id).limit(1))

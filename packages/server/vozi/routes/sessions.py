@@ -3,7 +3,9 @@
 from http import HTTPStatus
 
 from flask import Blueprint
+from flask_limiter.util import get_remote_address
 
+from vozi.extensions import limiter
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous, get_principal
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
@@ -11,8 +13,14 @@ from vozi.services import sessions
 
 blueprint = Blueprint("sessions", __name__)
 
+# A whole hotel shares one IP address, so the count is high and the window is short.
+limit_sign_in_rate = limiter.shared_limit(
+    "300 per 30 seconds", scope="sign-in", key_func=get_remote_address
+)
+
 
 @blueprint.post("/auth/nonce")
+@limit_sign_in_rate
 @define_operation(HTTPStatus.CREATED)
 @allow_anonymous
 def create_nonce() -> NonceOutput:
@@ -21,6 +29,7 @@ def create_nonce() -> NonceOutput:
 
 
 @blueprint.post("/auth/session")
+@limit_sign_in_rate
 @define_operation(HTTPStatus.CREATED)
 @allow_anonymous
 def create_session(json: SignInInput) -> SessionOutput:

@@ -1,4 +1,4 @@
-"""The size limit of a multipart route."""
+"""The size and rate limits of a multipart route."""
 
 from collections.abc import Callable
 from functools import wraps
@@ -11,17 +11,21 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from vozi.database import release_connection
 from vozi.errors.uploads import FileTooLargeError
+from vozi.extensions import limiter
 from vozi.routes.api import View
 from vozi.schemas.uploads import BYTES_PER_MEGABYTE
 
 # Covers boundaries, part headers and text fields.
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
+limit_upload_rate = limiter.shared_limit("20 per minute", scope="uploads")
+
 
 def limit_file_size(max_file_bytes: int) -> Callable[[View], View]:
     """Replace the default body size limit. Apply it directly above `define_operation`."""
 
     def decorate_view(view: View) -> View:
+        @limit_upload_rate
         @wraps(view)
         def run_view(**arguments: Any) -> Any:
             release_connection()

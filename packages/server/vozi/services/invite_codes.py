@@ -4,7 +4,7 @@ import re
 import secrets
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import func, select, union_all
 
 from vozi.database import db
 from vozi.models.events import Event
@@ -38,6 +38,11 @@ def find_unredeemed_invitation(membership: Membership) -> Invitation | None:
     return db.session.scalar(
         select(Invitation).filter_by(membership_id=membership.id, redeemed_at=None)
     )
+
+
+def lock_code_attempts(user_id: UUID) -> None:
+    """Serialize the user's attempts, so that each failure is counted before the next one starts."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(user_id)))))
 
 
 def find_code_event_id(code: str) -> UUID | None:

@@ -43,5 +43,14 @@ def disconnect_socket(socket_id: str) -> None:
     enqueue_after_commit(partial(get_server().disconnect, socket_id))
 
 
+def disconnect_local_sockets() -> None:
+    """Disconnect this process's sockets. Their apps reconnect within 30 s, and then refetch."""
+    server = get_server()
+    for socket_id, _ in list(server.manager.get_participants("/", room=None)):
+        server.disconnect(socket_id, ignore_queue=True)
+        # A disconnect scans every room, so thousands in a row would block requests for seconds.
+        time.sleep(0)
+
+
 def enqueue_after_commit(operation: Callable[[], object]) -> None:
     run_after_commit(partial(socket_operations.put, operation))

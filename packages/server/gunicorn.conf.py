@@ -1,0 +1,42 @@
+"""gunicorn reads this file from its working directory. Command-line options override it.
+
+The application is imported in the workers only, after gevent has patched the standard library.
+"""
+
+import gc
+import resource
+
+from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
+
+from vozi.log_config import LOG_CONFIG
+
+wsgi_app = "vozi.wsgi:app"
+worker_class = "gevent"
+workers = 2
+# Each open socket is a connection. At the default of 1,000, HTTP requests hang without a log entry.
+worker_connections = 10_000
+keepalive = 5
+graceful_timeout = 10
+control_socket_disable = True
+logconfig_dict = LOG_CONFIG
+
+
+def on_starting(_arbiter: Arbiter) -> None:
+    """Raise the open-file limit, whose usual default of 1,024 is below `worker_connections`."""
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (hard_limit, hard_limit))
+
+
+def post_worker_init(worker: Worker) -> None:
+    from vozi.realtime.delivery import start_worker_delivery
+
+    start_worker_delivery(
+        worker.wsgi,
+        is_stopping=lambda: not worker.alive,
+        is_replacement=worker.age > worker.cfg.workers,
+    )
+    # With thousands of sockets, a full garbage collection pauses the worker for up to 340 ms.
+    gc.freeze()
+    gc.set_threshold(700, 10, 100)
+    worker.log.info("The worker is ready.")
