@@ -1,11 +1,15 @@
 """An OpenID Connect provider that signs a real ID token for any subject, without a password."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
+from threading import Thread
 from typing import Any
 
-from flask import Blueprint, request
+from flask import Blueprint, Flask, request
 from joserfc import jwt
 from joserfc.jwk import ECKey
+from werkzeug.serving import make_server
 
 from dev.accounts import TEST_ACCOUNTS
 from vozi.clock import get_now
@@ -68,3 +72,17 @@ def create_identity_blueprint(provider: DevIdentityProvider) -> Blueprint:
         return {"idToken": id_token}
 
     return blueprint
+
+
+@contextmanager
+def serve_identity_provider() -> Iterator[DevIdentityProvider]:
+    """Serve a provider on a free loopback port, so that its keys are really fetched."""
+    app = Flask("identity")
+    server = make_server("127.0.0.1", 0, app)
+    provider = DevIdentityProvider(f"http://127.0.0.1:{server.port}")
+    app.register_blueprint(create_identity_blueprint(provider))
+    Thread(target=server.serve_forever, daemon=True).start()
+    try:
+        yield provider
+    finally:
+        server.shutdown()

@@ -1,16 +1,12 @@
 """Fixtures: one application on a migrated database, emptied before each test."""
 
-from threading import Thread
-
 import pytest
-from flask import Flask
 from sqlalchemy import text
-from werkzeug.serving import make_server
 
 from dev.app import build_dev_gateways, build_dev_settings
 from dev.databases import create_database, drop_database, get_database_url
 from dev.factories import create_event, create_member, create_on_duty_driver
-from dev.identity_provider import DevIdentityProvider, create_identity_blueprint
+from dev.identity_provider import serve_identity_provider
 from tests.support.clients import IsolatedClient
 from tests.support.times import NOW
 from vozi.app import create_app
@@ -23,14 +19,8 @@ from vozi.services.publishing.batches import flush_socket_events
 
 @pytest.fixture(scope="session")
 def identity_provider():
-    """The development provider, served over HTTP so that keys are really fetched."""
-    provider_app = Flask("identity")
-    server = make_server("127.0.0.1", 0, provider_app)
-    provider = DevIdentityProvider(f"http://127.0.0.1:{server.port}")
-    provider_app.register_blueprint(create_identity_blueprint(provider))
-    Thread(target=server.serve_forever, daemon=True).start()
-    yield provider
-    server.shutdown()
+    with serve_identity_provider() as provider:
+        yield provider
 
 
 @pytest.fixture(scope="session")
