@@ -25,6 +25,6 @@ function pickFile(acceptedTypes: string): Promise<PickedImage | null> {
 }
 
 export const browserFilePicker: FilePicker = {
-  pickDocument: () => pickFile('.csv,.xlsx'),
+  pickDocument: () => pickFile('.csv,.xlsx,.ics'),
   pickImage: () => pickFile('image/*'),
 };

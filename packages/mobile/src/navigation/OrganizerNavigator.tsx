@@ -2,6 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ImportScreen } from '../screens/imports/ImportScreen';
 import { EventFormScreen } from '../screens/organizer/EventFormScreen';
 import { EventsScreen } from '../screens/organizer/EventsScreen';
 import { MatchFormScreen } from '../screens/organizer/MatchFormScreen';
@@ -23,7 +24,7 @@ import { ParticipantScreen } from '../screens/participants/ParticipantScreen';
 import { ParticipantsScreen } from '../screens/participants/ParticipantsScreen';
 import { ReportDriversScreen } from '../screens/report/ReportDriversScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
-import type { Role } from '../services/api/types';
+import type { ImportKind, Role } from '../services/api/types';
 import {
   DispatchNavigator,
   type DispatchStackParams,
@@ -49,6 +50,7 @@ export type OrganizerStackParams = {
   ServiceDayForm: { date: string } | undefined;
   Matches: undefined;
   MatchForm: { matchId: string } | undefined;
+  Import: { kind: ImportKind };
   Events: undefined;
   EventForm: { eventId: string } | undefined;
   Report: undefined;
@@ -84,6 +86,7 @@ export function OrganizerNavigator(): ReactNode {
       <Stack.Screen name="ServiceDayForm" component={ServiceDayFormScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="MatchForm" component={MatchFormScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Events" component={EventsScreen} />
       <Stack.Screen name="EventForm" component={EventFormScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />

@@ -14,6 +14,8 @@ interface EmptyStateProps {
   body?: string;
   tone?: Tone;
   action?: ButtonProps;
+  /** Shown beneath `action`. */
+  secondaryAction?: ButtonProps;
   /** A smaller form for sheets and sections. */
   isCompact?: boolean;
 }
@@ -24,9 +26,11 @@ export function EmptyState({
   body,
   tone = 'primary',
   action,
+  secondaryAction,
   isCompact = false,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const buttonSize = isCompact ? 'small' : 'regular';
   return (
     <View style={[styles.container, !isCompact && styles.fullSize]}>
       <IconTile
@@ -54,11 +58,10 @@ export function EmptyState({
         )}
       </View>
       {action && (
-        <Button
-          size={isCompact ? 'small' : 'regular'}
-          style={styles.action}
-          {...action}
-        />
+        <View style={styles.actions}>
+          <Button size={buttonSize} {...action} />
+          {secondaryAction && <Button size={buttonSize} {...secondaryAction} />}
+        </View>
       )}
     </View>
   );
@@ -75,5 +78,5 @@ const useStyles = createStyles(({ spacing }) => ({
   fullSize: { flexGrow: 1, gap: 20 },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   centered: { textAlign: 'center' },
-  action: { minWidth: 196, maxWidth: '100%' },
+  actions: { minWidth: 196, maxWidth: '100%', gap: spacing.sm },
 }));

@@ -15,6 +15,7 @@ import { formatDayHeading } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/types';
 import type { Match } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
+import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { SearchableListScreen } from './SearchableListScreen';
 
 export function MatchesScreen({
@@ -27,6 +28,7 @@ export function MatchesScreen({
   const groupNames = new Map(
     useGroups().data?.map(({ id, name }) => [id, name]),
   );
+  const importAction = useImportAction('matches');
   const addAction = {
     icon: Plus,
     label: t('organizer.matches.add'),
@@ -44,6 +46,7 @@ export function MatchesScreen({
   return (
     <SearchableListScreen
       title={t('organizer.matches.title')}
+      headerTrailing={<ImportButton kind="matches" />}
       query={matches}
       getKey={match => match.id}
       getSearchText={match => `${match.title} ${describeMatch(match)}`}
@@ -70,6 +73,7 @@ export function MatchesScreen({
           title={t('organizer.matches.emptyTitle')}
           body={t('organizer.matches.emptyBody')}
           action={addAction}
+          secondaryAction={importAction}
         />
       }
       footer={<Button {...addAction} />}

@@ -9,11 +9,13 @@ import { ListRow } from '../../components/common/ListRow';
 import { STOP_ICONS } from '../../components/ride/stopIcons';
 import { useStops } from '../../hooks/useStops';
 import type { ScreenProps } from '../../navigation/types';
+import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { SearchableListScreen } from './SearchableListScreen';
 
 export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactNode {
   const { t } = useTranslation();
   const stops = useStops();
+  const importAction = useImportAction('stops');
   const addAction = {
     icon: Plus,
     label: t('organizer.stops.add'),
@@ -23,6 +25,7 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactNode {
   return (
     <SearchableListScreen
       title={t('organizer.stops.title')}
+      headerTrailing={<ImportButton kind="stops" />}
       query={stops}
       getKey={stop => stop.id}
       getSearchText={stop => `${stop.name} ${t(`ride.stopKinds.${stop.kind}`)}`}
@@ -40,6 +43,7 @@ export function StopsScreen({ navigation }: ScreenProps<'Stops'>): ReactNode {
           title={t('organizer.stops.emptyTitle')}
           body={t('organizer.stops.emptyBody')}
           action={addAction}
+          secondaryAction={importAction}
         />
       }
       footer={<Button {...addAction} />}

@@ -11,6 +11,7 @@ import { useVehicles } from '../../hooks/useVehicles';
 import { formatName } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/types';
 import type { Vehicle } from '../../services/api/types';
+import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { SearchableListScreen } from './SearchableListScreen';
 
 export function VehiclesScreen({
@@ -18,6 +19,7 @@ export function VehiclesScreen({
 }: ScreenProps<'Vehicles'>): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
+  const importAction = useImportAction('vehicles');
   const addAction = {
     icon: Plus,
     label: t('organizer.vehicles.add'),
@@ -34,6 +36,7 @@ export function VehiclesScreen({
   return (
     <SearchableListScreen
       title={t('organizer.vehicles.title')}
+      headerTrailing={<ImportButton kind="vehicles" />}
       query={vehicles}
       getKey={vehicle => vehicle.id}
       getSearchText={({ label, plate, defaultDriver }) =>
@@ -56,6 +59,7 @@ export function VehiclesScreen({
           title={t('organizer.vehicles.emptyTitle')}
           body={t('organizer.vehicles.emptyBody')}
           action={addAction}
+          secondaryAction={importAction}
         />
       }
       footer={<Button {...addAction} />}

@@ -13,6 +13,7 @@ import {
   type ParticipantFilters,
 } from '../../hooks/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
+import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { ListScreen } from '../shared/ListScreen';
 import { ParticipantFilterBar } from './ParticipantFilterBar';
 import { ParticipantRow } from './ParticipantRow';
@@ -24,6 +25,7 @@ export function ParticipantsScreen({
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<ParticipantFilters>({});
   const participants = useParticipants(search, filters);
+  const importAction = useImportAction('participants');
   const isOrganizerAlone = useParticipants('').totalCount === 1;
 
   function handleReset(): void {
@@ -34,6 +36,7 @@ export function ParticipantsScreen({
   return (
     <ListScreen
       title={t('participants.title')}
+      headerTrailing={<ImportButton kind="participants" />}
       query={participants}
       getKey={participant => participant.id}
       getSectionTitle={() =>
@@ -72,6 +75,7 @@ export function ParticipantsScreen({
               message={t('participants.emptyBody')}
             />
           )}
+          {isOrganizerAlone && <Button {...importAction} />}
           <Button
             icon={UserPlus}
             label={t('participants.invite')}

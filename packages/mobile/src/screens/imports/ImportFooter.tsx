@@ -1,0 +1,63 @@
+// The next step of an import: choose a file, upload it again, or confirm its preview.
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
+import type { ImportControls, ImportUpload } from '../../hooks/useFileImport';
+import { useIsOffline } from '../../hooks/useSocket';
+import { describeError } from '../../services/api/errorMessages';
+import type { ImportKind } from '../../services/api/types';
+
+interface ImportFooterProps {
+  kind: ImportKind;
+  upload: ImportUpload;
+  controls: ImportControls;
+  hasFailed: boolean;
+  onConfirm: () => void;
+}
+
+export function ImportFooter({
+  kind,
+  upload,
+  controls,
+  hasFailed,
+  onConfirm,
+}: ImportFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const error = hasFailed ? null : describeError(controls.error);
+
+  function buildAction(): ButtonProps {
+    if (upload.retryUpload) {
+      return { label: t('common.retry'), onPress: upload.retryUpload };
+    }
+    if (hasFailed || upload.fileName === undefined) {
+      return {
+        icon: FileUp,
+        label: t('imports.chooseFile'),
+        onPress: upload.pickFile,
+      };
+    }
+    const preview = controls.fileImport?.preview;
+    const count = preview ? preview.newCount + preview.updatedCount : 0;
+    return {
+      label: count
+        ? t(`imports.confirm.${kind}`, { count })
+        : t('imports.confirm.none'),
+      isDisabled: count === 0,
+      isLoading: controls.isReading || controls.isApplying,
+      onPress: onConfirm,
+    };
+  }
+
+  return (
+    <>
+      {error !== null && <Notice tone="danger" message={error} />}
+      {error === null && isOffline && (
+        <Notice tone="warning" message={t('imports.needsConnection')} />
+      )}
+      <Button {...buildAction()} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+// Explains the columns that a file needs, and offers the template.
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { useShareImportTemplate } from '../../hooks/useFileImport';
+import { describeError } from '../../services/api/errorMessages';
+import type { ImportKind } from '../../services/api/types';
+
+const COLUMNS = {
+  participants: {
+    required: ['name'],
+    optional: ['email', 'phone', 'role', 'groups', 'locale'],
+  },
+  vehicles: {
+    required: ['plate', 'label', 'seats'],
+    optional: ['driver_membership_id'],
+  },
+  stops: {
+    required: ['stopName', 'lat', 'lng'],
+    optional: ['kind', 'meeting_note'],
+  },
+  matches: {
+    required: ['title', 'starts_at', 'stop_id'],
+    optional: ['groups'],
+  },
+} as const;
+
+export function ImportGuide({ kind }: { kind: ImportKind }): ReactNode {
+  const { t } = useTranslation();
+  const template = useShareImportTemplate(kind);
+
+  function renderColumns(section: 'required' | 'optional'): ReactNode {
+    return (
+      <>
+        <SectionHeading title={t(`imports.guide.${section}`)} />
+        <RowGroup>
+          {COLUMNS[kind][section].map(column => (
+            <ListRow
+              key={column}
+              title={t(`imports.columns.${column}`)}
+              subtitle={t(`imports.hints.${column}`)}
+            />
+          ))}
+        </RowGroup>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <AppText color="textSecondary">
+        {t(
+          kind === 'matches'
+            ? 'imports.guide.introWithCalendar'
+            : 'imports.guide.intro',
+        )}
+      </AppText>
+      <Button
+        variant="tinted"
+        icon={Download}
+        label={t('imports.guide.template')}
+        isLoading={template.isPending}
+        onPress={() => template.mutate()}
+      />
+      {template.error && (
+        <Notice tone="danger" message={describeError(template.error)} />
+      )}
+      {renderColumns('required')}
+      {renderColumns('optional')}
+    </>
+  );
+}
