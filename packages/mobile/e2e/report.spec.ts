@@ -33,7 +33,7 @@ test('the report shows the figures of the chosen day', async ({ openApp }) => {
     'Rides: 3',
     'Passengers: 8',
     'Median wait: 6 min',
-    '90% within: 15 min',
+    'Wait (90%): 15 min',
     'No-shows: 1',
     'Hotel Park → Arena Zagreb: 2 rides, Median wait 5 min',
     'Marko Babić: 3 rides, 9 h 30 min on duty',

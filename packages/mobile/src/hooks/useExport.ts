@@ -11,7 +11,7 @@ type ExportState = Pick<FileExport, 'progress' | 'status'>;
 
 const INITIAL_STATE: ExportState = { status: 'queued', progress: 0 };
 
-/** Unmounting cancels the export, so that no share sheet opens over another screen. */
+/** Unmounting aborts the requests, so that no share sheet opens over another screen. */
 export function useExport(): ExportState & {
   mutation: UseMutationResult<void, Error, ExportKind>;
 } {

@@ -1,6 +1,16 @@
-from dev.factories import create_event, create_group, create_invitation, create_member, save_row
+import pytest
+
+from dev.factories import (
+    create_event,
+    create_group,
+    create_invitation,
+    create_member,
+    create_user,
+    save_row,
+)
 from tests.support.clients import sign_in
-from tests.support.exports import export_records
+from tests.support.exports import download_export, export_records
+from tests.support.imports import get_counts, preview_file
 from tests.support.times import NOW
 from vozi.models.memberships import Invitation, Role
 from vozi.models.users import Locale
@@ -58,3 +68,28 @@ def test_participant_of_another_event_is_omitted(organizer):
     create_invitation(create_event(), name="Luka Perić")
 
     assert export_column(organizer, "Status") == {"Tomislav Marić": "Joined"}
+
+
+@pytest.mark.parametrize("locale", ["en", "hr", "de"])
+def test_export_imports_again_unchanged(event, organizer, driver, coordinator, locale):
+    groups = [create_group(event, name) for name in ("Referees, north", "Österreich", "U19/U21")]
+    create_invitation(event, name="=Đuro Šimić", email="Duro@example.com", groups=groups)
+    create_invitation(event, name="Müller,  Jörg", phone="915550123", locale=Locale.DE)
+    create_invitation(event, name="Luka Perić", active=False)
+    for _ in range(2):
+        create_invitation(event, name="Ivan Horvat")
+    user = create_user(display_name="Ana Kovač", email="ana@example.com", phone="+385 91 555 0101")
+    create_member(event, Role.RIDER, name=None, user=user)
+
+    content = download_export(organizer, "participants", locale)
+
+    assert get_counts(preview_file(organizer, "participants", content)) == {"unchanged": 9}
+
+
+def test_joined_namesakes_without_an_email_address_import_again_unchanged(event, organizer):
+    for role in (Role.RIDER, Role.DRIVER, Role.COORDINATOR) * 2:
+        create_member(event, role, "Ivan Horvat")
+
+    content = download_export(organizer, "participants")
+
+    assert get_counts(preview_file(organizer, "participants", content)) == {"unchanged": 7}

@@ -83,6 +83,16 @@ def test_sheet_is_in_the_requested_language(event, organizer, driver, locale, ex
     assert (sheet.title, sheet["A1"].value, sheet["B2"].value) == expected_texts
 
 
+@pytest.mark.parametrize("locale", ["en", "hr", "de"])
+def test_columns_fit_their_headers_and_dates(organizer, driver, locale):
+    create_arrived_ride(driver)
+
+    sheet = export_sheet(organizer, "rides", locale)
+
+    for cell in (*sheet[1], *sheet[2]):
+        assert len(str(cell.value)) <= sheet.column_dimensions[cell.column_letter].width
+
+
 def test_header_row_is_frozen(organizer):
     assert export_sheet(organizer, "rides").freeze_panes == "A2"
 
@@ -96,7 +106,7 @@ def test_name_and_note_stay_text(event, organizer, text):
     assert [cell.data_type for cell in sheet[2] if cell.value == text] == ["s", "s"]
 
 
-@pytest.mark.parametrize("character", ["\x01", "\x0b", "\x1b"])
+@pytest.mark.parametrize("character", ["\x01", "\x0b", "\x1b", "\uffff"])
 def test_character_that_xml_forbids_is_removed(event, organizer, character):
     create_ride(event, note=f"Gate{character} 2\nTwo bags")
 

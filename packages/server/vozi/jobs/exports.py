@@ -4,11 +4,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from vozi.jobs import define_task
-from vozi.services.exports import building, lifecycle
+from vozi.services.exports import lifecycle
 
 
 @define_task()
 def build_export(export_id: str) -> None:
+    # Imported here, so that web workers do not load openpyxl.
+    from vozi.services.exports import building
+
     building.build_export(UUID(export_id))
 
 

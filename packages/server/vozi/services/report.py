@@ -70,25 +70,33 @@ def count_rides_by_hour(is_counted: Conditions, timezone: str) -> list[int]:
     return [ride_counts.get(hour, 0) for hour in range(HOURS_PER_DAY)]
 
 
-def list_busiest_routes(is_counted: Conditions) -> list[ReportRouteOutput]:
+def select_busiest_routes(is_counted: Conditions) -> Subquery:
     routes = (
-        select(
-            Ride.from_stop_id,
-            Ride.to_stop_id,
-            func.count().label("ride_count"),
-            MEDIAN_WAIT_SECONDS.label("median_wait_seconds"),
-        )
+        select(Ride.from_stop_id, Ride.to_stop_id, func.count().label("ride_count"))
         .where(*is_counted)
         .group_by(Ride.from_stop_id, Ride.to_stop_id)
         .subquery()
     )
     from_stop, to_stop = aliased(Stop), aliased(Stop)
-    statement = (
+    return (
         select(routes, from_stop.name.label("from_stop_name"), to_stop.name.label("to_stop_name"))
         .join_from(routes, from_stop, from_stop.id == routes.c.from_stop_id)
         .join(to_stop, to_stop.id == routes.c.to_stop_id)
         .order_by(routes.c.ride_count.desc(), from_stop.name, to_stop.name)
         .limit(BUSIEST_ROUTE_COUNT)
+        .subquery()
+    )
+
+
+def list_busiest_routes(is_counted: Conditions) -> list[ReportRouteOutput]:
+    """A median needs a sort, so it is computed only for the routes that are listed."""
+    routes = select_busiest_routes(is_counted)
+    statement = (
+        select(routes, MEDIAN_WAIT_SECONDS.label("median_wait_seconds"))
+        .where(Ride.from_stop_id == routes.c.from_stop_id, Ride.to_stop_id == routes.c.to_stop_id)
+        .where(*is_counted)
+        .group_by(*routes.c)
+        .order_by(routes.c.ride_count.desc(), routes.c.from_stop_name, routes.c.to_stop_name)
     )
     return [ReportRouteOutput.model_validate(row) for row in db.session.execute(statement)]
 

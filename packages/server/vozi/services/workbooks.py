@@ -1,5 +1,6 @@
 """Writes XLSX files for the share sheet."""
 
+import re
 from base64 import b64encode
 from collections.abc import Collection, Iterable, Sequence
 from datetime import date
@@ -8,8 +9,10 @@ from io import BytesIO
 from vozi.schemas.files import SharedFileOutput
 
 XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-COLUMN_WIDTH = 24
+DEFAULT_COLUMN_WIDTH = 24
 TEXT_FORMAT = "@"
+# openpyxl's own pattern misses U+FFFE and U+FFFF, which also make the workbook unreadable.
+NON_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 # A datetime must be naive: XLSX has no timezones.
 CellValue = str | float | date | None
@@ -20,6 +23,7 @@ def write_workbook(
     headers: Sequence[str],
     rows: Iterable[Sequence[CellValue]],
     text_headers: Collection[str] = (),
+    column_widths: Sequence[int] = (),
 ) -> SharedFileOutput:
     """Write one sheet, in which no string becomes a formula.
 
@@ -27,7 +31,7 @@ def write_workbook(
     """
     # Imported here, so that a process loads openpyxl only if it writes a workbook.
     from openpyxl import Workbook
-    from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, Cell, WriteOnlyCell
+    from openpyxl.cell.cell import Cell, WriteOnlyCell
     from openpyxl.styles import Font
     from openpyxl.utils import get_column_letter
 
@@ -36,7 +40,7 @@ def write_workbook(
     sheet.freeze_panes = "A2"
 
     def build_text_cell(text: str) -> Cell:
-        cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", text))
+        cell = WriteOnlyCell(sheet, NON_XML_CHARACTERS.sub("", text))
         cell.data_type = "s"
         return cell
 
@@ -44,7 +48,7 @@ def write_workbook(
     for number, cell in enumerate(header_cells, start=1):
         cell.font = Font(name="Calibri", size=11, bold=True)
         column = sheet.column_dimensions[get_column_letter(number)]
-        column.width = COLUMN_WIDTH
+        column.width = column_widths[number - 1] if column_widths else DEFAULT_COLUMN_WIDTH
         if cell.value in text_headers:
             column.number_format = TEXT_FORMAT
     sheet.append(header_cells)

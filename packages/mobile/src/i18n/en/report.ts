@@ -6,7 +6,7 @@ export const report = {
   rides: 'Rides',
   passengers: 'Passengers',
   medianWait: 'Median wait',
-  p90Wait: '90% within',
+  p90Wait: 'Wait (90%)',
   noShows: 'No-shows',
   cancelled: 'Cancelled',
   rideCount_one: '{{count}} ride',

@@ -6,7 +6,7 @@ export const report = {
   rides: 'Vožnje',
   passengers: 'Putnici',
   medianWait: 'Medijan čekanja',
-  p90Wait: '90\u00a0% unutar',
+  p90Wait: 'Čekanje (90\u00a0%)',
   noShows: 'Nedolasci',
   cancelled: 'Otkazano',
   rideCount_one: '{{count}} vožnja',

@@ -1,4 +1,4 @@
-// Offers the exports, with the progress or failure of the chosen one. Closing it cancels the export.
+// Offers the exports, with the progress or failure of the chosen one. Closing it cancels the download.
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';

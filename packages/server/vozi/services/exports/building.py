@@ -55,7 +55,7 @@ def write_export(export: FileExport) -> SharedFileOutput:
     event = db.session.get_one(Event, export.event_id)
     sheet = SHEET_DEFINITIONS[export.kind](event, export.locale)
     rows = stream_rows(export.id, sheet)
-    return write_workbook(sheet.title, sheet.headers, rows)
+    return write_workbook(sheet.title, sheet.headers, rows, column_widths=sheet.column_widths)
 
 
 def stream_rows(export_id: UUID, sheet: ExportSheet) -> Iterator[Sequence[CellValue]]:

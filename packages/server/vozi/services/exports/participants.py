@@ -6,11 +6,12 @@ from sqlalchemy import func, select
 
 from vozi.models.events import Event
 from vozi.models.imports import ImportKind
-from vozi.models.memberships import Group, GroupMember, Invitation, Membership
-from vozi.models.users import Locale, User
+from vozi.models.memberships import Group, GroupMember, Membership
+from vozi.models.users import Locale
 from vozi.schemas.imports import ImportColumn as Column
 from vozi.schemas.participants import ParticipantStatus
 from vozi.services.exports.sheets import ExportSheet, ResultRow
+from vozi.services.imports.kinds.participants import PARTICIPANT_RECORDS
 from vozi.services.imports.vocabulary import (
     GROUP_SEPARATOR,
     KIND_TERMS,
@@ -20,7 +21,7 @@ from vozi.services.imports.vocabulary import (
     list_headers,
 )
 from vozi.services.invite_codes import format_code
-from vozi.services.participants.reading import PARTICIPANT_ROWS, SORT_KEY
+from vozi.services.participants.reading import SORT_KEY
 from vozi.services.workbooks import CellValue
 
 # In the order of `build_participant_cells`. A width is a number of characters.
@@ -48,16 +49,6 @@ GROUP_NAMES = (
     .join_from(Group, GroupMember)
     .where(GroupMember.membership_id == Membership.id)
     .label("group_names")
-)
-UNREDEEMED_CODE = (
-    select(Invitation.code)
-    .where(Invitation.membership_id == Membership.id, Invitation.redeemed_at.is_(None))
-    .limit(1)
-)
-PARTICIPANT_RECORDS = PARTICIPANT_ROWS.add_columns(
-    func.coalesce(Membership.phone, User.phone).label("phone"),
-    Membership.locale,
-    UNREDEEMED_CODE.scalar_subquery().label("code"),
 )
 
 
