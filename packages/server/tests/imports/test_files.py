@@ -10,6 +10,8 @@ from tests.support.clients import get_error, sign_in
 from tests.support.imports import (
     UploadedImport,
     build_workbook,
+    import_file,
+    list_pending_members,
     list_problems,
     post_file,
     preview_file,
@@ -62,6 +64,9 @@ EQUIVALENT_FILES = {
         "xl/workbook.xml",
     ),
     "wrong declared size": edit_workbook(build_workbook(List=ROWS), 'ref="A1:B2"', 'ref="A1"'),
+    "formula with an empty result": edit_workbook(
+        build_workbook(List=[*ROWS, ["=D3"]]), "><f>D3</f>", ' t="str"><f>D3</f>'
+    ),
     "cached formula result": edit_workbook(
         FORMULA_WORKBOOK, "><f>D2&amp;E2</f><v />", ' t="str"><f>D2</f><v>Željka Čačić</v>'
     ),
@@ -120,6 +125,27 @@ def test_row_number_counts_title_and_empty_rows(organizer):
     preview = preview_file(organizer, "participants", content)
 
     assert list_problems(preview) == [(5, "numeric_phone", "phone", "385915550101")]
+
+
+def test_merged_cell_applies_to_each_of_its_rows(organizer):
+    workbook = build_workbook(List=[["name", "team"], ["Ana", "Croatia"], ["Iva"], ["Jörg"]])
+    merged_cells = '</sheetData><mergeCells><mergeCell ref="B2:B3"/></mergeCells>'
+
+    import_file(organizer, "participants", edit_workbook(workbook, "</sheetData>", merged_cells))
+
+    assert [member.name for member in list_pending_members() if member.groups] == ["Ana", "Iva"]
+
+
+def test_short_german_list_keeps_its_letters(organizer):
+    content = "name,email\r\nAnna Weiß,a@example.com".encode("cp1252")
+
+    assert preview_file(organizer, "participants", content)["newRows"][0]["label"] == "Anna Weiß"
+
+
+def test_separator_line_is_not_a_participant(organizer):
+    preview = preview_file(organizer, "participants", TEXT + "-----")
+
+    assert list_problems(preview) == [(3, "invalid_value", "name", "-----")]
 
 
 def test_total_is_not_a_participant(organizer):

@@ -114,6 +114,14 @@ def test_namesakes_without_email_import_again_unchanged(event, organizer):
     assert get_counts(preview_file(organizer, "participants", content)) == {"unchanged": 3}
 
 
+def test_participant_without_a_name_imports_again_unchanged(event, organizer):
+    create_member(event, Role.RIDER, name=None)
+
+    preview = preview_file(organizer, "participants", "name,role\n,rider")
+
+    assert get_counts(preview) == {"unchanged": 1}
+
+
 def test_code_tells_namesakes_apart(event, organizer):
     first, second = (create_invitation(event, name="Ivan") for _ in range(2))
 

@@ -17,7 +17,10 @@ CODE_LENGTH = 8
 
 
 def generate_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    """Draw one random number, not one a character: an import creates thousands of codes."""
+    base = len(CODE_ALPHABET)
+    number = secrets.randbelow(base**CODE_LENGTH)
+    return "".join(CODE_ALPHABET[number // base**index % base] for index in range(CODE_LENGTH))
 
 
 def normalize_code(text: str) -> str:

@@ -1,7 +1,7 @@
 """Pairs a file's rows with the stored records that they update."""
 
 from collections import defaultdict
-from collections.abc import Callable, Hashable, Sequence
+from collections.abc import Callable, Hashable, Iterable, Sequence
 from uuid import UUID
 
 from vozi.schemas.imports import ImportColumn as Column
@@ -59,10 +59,9 @@ class RecordMatcher:
     def list_unpaired(self, records: Sequence[Values]) -> list[Values]:
         return [record for record in records if record["id"] not in self.paired_ids]
 
-    def group_by_key(self, get_key: KeyFunction) -> list[tuple[list[ImportRow], list[Values]]]:
-        """Group the rows and records of each key that an unpaired row has."""
-        keys = {get_key(row.values): None for row in self.rows if row.record is None}
-        if not any(keys):
+    def group_by_key(self, get_key: KeyFunction) -> Iterable[tuple[list[ImportRow], list[Values]]]:
+        """Group the rows and the records of each key in the file, while any row is unpaired."""
+        if all(row.record for row in self.rows):
             return []
         rows_by_key = defaultdict(list)
         for row in self.rows:
@@ -70,7 +69,7 @@ class RecordMatcher:
         records_by_key = defaultdict(list)
         for record in self.records:
             records_by_key[get_key(record)].append(record)
-        return [(rows_by_key[key], records_by_key[key]) for key in keys if key]
+        return ((rows, records_by_key.get(key, [])) for key, rows in rows_by_key.items() if key)
 
 
 def build_key_function(column: Column) -> KeyFunction:

@@ -23,6 +23,9 @@ class SheetRow:
     cells: list[str]
     problem: ImportProblemOutput | None = None
 
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
 
 @dataclass
 class Sheet:

@@ -33,10 +33,11 @@ class Table:
         self.headers = header.cells
         self.indexes = recognize_columns(header.cells, kind)
         # A list made for printing repeats its header.
+        header_text = "".join(header.cells)
         self.data_rows = [
             row
             for row in self.sheet.rows
-            if row.number > header.number and row.cells != header.cells
+            if row.number > header.number and "".join(row.cells) != header_text
         ]
         if not self.data_rows:
             raise FileRefusedError(ImportRefusalCause.NO_ROWS)
@@ -58,7 +59,7 @@ class Table:
         return {
             str(index): truncate_text(f"{get_column_letter(index + 1)}: {join_lines(header)}")
             for index, header in enumerate(self.headers)
-            if header or get_cell(self.data_rows[0], index)
+            if header or self.data_rows[0].get_cell(index)
         }
 
     def list_ignored_headers(self) -> list[str]:
@@ -72,7 +73,7 @@ class Table:
         return [self.build_row(sheet_row) for sheet_row in self.data_rows]
 
     def build_row(self, sheet_row: SheetRow) -> ImportRow:
-        cells = {column: get_cell(sheet_row, index) for column, index in self.indexes.items()}
+        cells = {column: sheet_row.get_cell(index) for column, index in self.indexes.items()}
         row = ImportRow(sheet_row.number, cells, sheet_row.problem)
         first_text = next(filter(None, sheet_row.cells), "")
         if SUMMARY_LABEL.fullmatch(first_text):
@@ -82,10 +83,6 @@ class Table:
         if self.sheet.is_delimited and extra_text:
             row.report_problem(Cause.EXTRA_CELLS, value=extra_text)
         return row
-
-
-def get_cell(row: SheetRow, index: int) -> str:
-    return row.cells[index] if index < len(row.cells) else ""
 
 
 def choose_sheet(sheets: Sequence[Sheet], kind: ImportKind, questionnaire: Questionnaire) -> Sheet:

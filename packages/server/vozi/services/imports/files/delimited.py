@@ -3,7 +3,7 @@
 import csv
 import re
 from collections.abc import Iterator
-from io import StringIO
+from io import BytesIO, TextIOWrapper
 from itertools import islice
 
 from vozi.models.imports import ImportKind
@@ -34,7 +34,7 @@ def read_delimited_text(text: str, kind: ImportKind) -> Sheet:
 
 def choose_delimiter(text: str, kind: ImportKind) -> str:
     """Choose the one that gives the best header. csv.Sniffer fails on title rows."""
-    lines = list(islice(filter(str.strip, StringIO(text, newline=None)), HEADER_SEARCH_ROW_COUNT))
+    lines = list(islice(filter(str.strip, iterate_lines(text)), HEADER_SEARCH_ROW_COUNT))
 
     def score_delimiter(delimiter: str) -> tuple[int, int]:
         rows = (line.strip().split(delimiter)[:MAX_COLUMN_COUNT] for line in lines)
@@ -43,10 +43,15 @@ def choose_delimiter(text: str, kind: ImportKind) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
+def iterate_lines(text: str) -> Iterator[str]:
+    """StringIO would hold four bytes for each character."""
+    return TextIOWrapper(BytesIO(text.encode()), encoding="utf-8")
+
+
 def parse_rows(text: str, delimiter: str) -> Iterator[SheetRow]:
     # Without `strict`, an unclosed quote would take the rest of the file into one cell.
     reader = csv.reader(
-        StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
+        iterate_lines(text), delimiter=delimiter, skipinitialspace=True, strict=True
     )
     number = 0
     try:

@@ -15,6 +15,11 @@ OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 # PDF, HTML and XML, RTF and JSON.
 DOCUMENT_PREFIXES = ("%PDF", "<", "{", "[")
 CALENDAR_PREFIX = "BEGIN:VCALENDAR"
+# What spreadsheet programs write in our languages. More candidates misread short lists.
+ENCODINGS = (
+    *("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "utf-32"),
+    *("ascii", "cp1250", "cp1252", "iso-8859-2", "cp850", "cp852", "mac-roman"),
+)
 
 
 def read_sheets(content: bytes, kind: ImportKind) -> list[Sheet]:
@@ -35,7 +40,7 @@ def read_sheets(content: bytes, kind: ImportKind) -> list[Sheet]:
 
 def decode_text(content: bytes) -> str:
     detection = chardet.detect(
-        content, max_bytes=len(content) + 1, prefer_superset=True, no_match_encoding=None
+        content, max_bytes=len(content) + 1, include_encodings=ENCODINGS, no_match_encoding=None
     )
     if detection["encoding"] is None:
         raise FileRefusedError(ImportRefusalCause.UNSUPPORTED_FORMAT)

@@ -69,6 +69,7 @@ class ParticipantImporter(Importer):
             row.copy_texts(Column.PHONE)
             row.copy_term(Column.LOCALE, LOCALES_BY_NAME)
             row.set_value(Column.CODE, normalize_code(row.get_text(Column.CODE)))
+            # The schema refuses an exponent too, but with a less helpful cause.
             if "e" in row.get_text(Column.PHONE).lower():
                 check_phone(row)
             row.validate_values(ParticipantInput, defaults)
@@ -85,7 +86,11 @@ class ParticipantImporter(Importer):
         for row in rows:
             if row.record is None:
                 row.values.setdefault(Column.ROLE, Role.RIDER)
-            # A stored number passes as it is, so that an export imports again.
+            # Stored values pass as they are, so that an export imports again.
+            if repeats_stored_identity(row):
+                row.problem = None
+            if row.writes_column(Column.NAME):
+                check_name(row)
             if row.writes_column(Column.PHONE):
                 check_phone(row)
             # The importing organizer stays one, so the event never loses its last.
@@ -118,6 +123,18 @@ def join_name(row: ImportRow) -> str:
         for part in (row.get_text(Column.FIRST_NAME), row.get_text(Column.LAST_NAME))
     )
     return " ".join(filter(None, (first_name, name, last_name)))
+
+
+def repeats_stored_identity(row: ImportRow) -> bool:
+    """An identity provider can give no name, or an email address that the form refuses."""
+    is_refused = row.problem is not None and row.problem.column in (Column.NAME, Column.EMAIL)
+    return is_refused and row.record is not None and not row.changed_columns
+
+
+def check_name(row: ImportRow) -> None:
+    """Text without a letter is a count or a separator line."""
+    if not any(map(str.isalpha, name := row.values[Column.NAME])):
+        row.report_problem(Cause.INVALID_VALUE, Column.NAME, name)
 
 
 def check_phone(row: ImportRow) -> None:
