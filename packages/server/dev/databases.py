@@ -35,6 +35,10 @@ def create_database(database_url: str) -> None:
         execute_database_command(
             database_url, sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
         )
+        # The data is disposable, so commits need not wait for the disk.
+        execute_database_command(
+            database_url, sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        )
     command.upgrade(build_alembic_config(database_url), "head")
 
 
