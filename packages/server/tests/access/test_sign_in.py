@@ -208,3 +208,15 @@ def test_issuer_without_a_scheme_identifies_the_same_user(
     response = post_session(client, build_credentials(iss="login.invalid"))
 
     assert response.json["userId"] == str(user.id)
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(9, 503), (10, 201)])
+def test_failed_key_set_fetch_is_repeated_after_ten_seconds(
+    client, build_credentials, monkeypatch, time_machine, elapsed_seconds, expected_status
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(requests, "get", Mock(side_effect=requests.ConnectionError))
+        post_session(client, build_credentials())
+    time_machine.shift(elapsed_seconds)
+
+    assert post_session(client, build_credentials()).status_code == expected_status

@@ -24,6 +24,8 @@ HTTP_TIMEOUT_SECONDS = 5
 KEY_SET_MAX_AGE = timedelta(hours=1)
 # Tokens with an unknown key id trigger at most one request in this interval.
 KEY_SET_REFETCH_INTERVAL = timedelta(minutes=1)
+# After a failed fetch, sign-ins that need a new key set fail at once for this long.
+KEY_SET_RETRY_DELAY = timedelta(seconds=10)
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,7 @@ class OidcIdentityGateway:
         self._issuers = issuers
         self._audiences = audiences
         self._key_sets: dict[str, tuple[KeySet, datetime]] = {}
+        self._retry_times: dict[str, datetime] = {}
 
     def verify_id_token(self, id_token: str, nonce: str) -> Identity:
         try:
@@ -88,9 +91,18 @@ class OidcIdentityGateway:
             key_set, fetched_at = self._key_sets[issuer]
             if get_now() - fetched_at < max_age:
                 return key_set
-        key_set = fetch_key_set(issuer)
+        key_set = self._fetch_throttled_key_set(issuer)
         self._key_sets[issuer] = (key_set, get_now())
         return key_set
+
+    def _fetch_throttled_key_set(self, issuer: str) -> KeySet:
+        if issuer in self._retry_times and get_now() < self._retry_times[issuer]:
+            raise ServiceUnavailableError
+        try:
+            return fetch_key_set(issuer)
+        except ServiceUnavailableError:
+            self._retry_times[issuer] = get_now() + KEY_SET_RETRY_DELAY
+            raise
 
 
 def normalize_issuer(issuer: str) -> str:
