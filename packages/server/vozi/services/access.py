@@ -65,7 +65,10 @@ def lock_event(event_id: UUID) -> Event:
     """
     db.session.flush()
     db.session.expire_all()
-    return db.session.scalars(LOCKED_EVENT, {"event_id": event_id}).one()
+    event = db.session.scalar(LOCKED_EVENT, {"event_id": event_id})
+    if event is None:
+        raise NoAccessError(event_id=event_id)
+    return event
 
 
 def lock_actor_event(actor: Membership) -> Event:
@@ -74,6 +77,16 @@ def lock_actor_event(actor: Membership) -> Event:
     event = lock_event(actor.event_id)
     check_access(actor, [authorized_role])
     return event
+
+
+def lock_actor(actor: Membership) -> None:
+    """Order a write that takes no event lock before or after the erasure of the actor's data.
+
+    FOR KEY SHARE conflicts only with the erasure's update of `user_id`. Take it before other locks.
+    """
+    authorized_role = actor.role
+    db.session.refresh(actor, with_for_update={"read": True, "key_share": True})
+    check_access(actor, [authorized_role])
 
 
 def get_event_record(model: type[Record], event_id: UUID, record_id: UUID) -> Record:

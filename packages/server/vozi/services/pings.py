@@ -24,26 +24,29 @@ CLOCK_TOLERANCE = timedelta(seconds=5)
 # HTTP and the socket count against the same limit.
 limit_ping_rate = limiter.shared_limit(f"{MAX_PINGS_PER_MINUTE} per minute", scope="pings")
 
-IS_ON_DUTY = exists().where(
-    DutySession.membership_id == Membership.id, DutySession.ended_at.is_(None)
-)
-# The row lock orders a ping before or after the request that turns sharing off.
-SHARED_RIDE_ID = (
-    select(Ride.id)
-    .where(
-        Ride.rider_membership_id == Membership.id, has_status(*OPEN_STATUSES), Ride.share_location
-    )
-    .with_for_update(read=True)
-    .scalar_subquery()
-)
-SENDER = (
-    select(Membership.id, IS_ON_DUTY.label("is_on_duty"), SHARED_RIDE_ID.label("ride_id"))
+# The row lock orders a ping before or after an erasure, like `lock_actor`.
+MEMBER = (
+    select(Membership.id)
     .where(
         Membership.user_id == bindparam("user_id"),
         Membership.event_id == bindparam("event_id"),
         Membership.active,
     )
-    .cte("sender")
+    .with_for_update(read=True, key_share=True)
+    .cte("member")
+)
+IS_ON_DUTY = exists().where(
+    DutySession.membership_id == MEMBER.c.id, DutySession.ended_at.is_(None)
+)
+# The row lock orders a ping before or after the request that turns sharing off.
+SHARED_RIDE_ID = (
+    select(Ride.id)
+    .where(Ride.rider_membership_id == MEMBER.c.id, has_status(*OPEN_STATUSES), Ride.share_location)
+    .with_for_update(read=True)
+    .scalar_subquery()
+)
+SENDER = select(MEMBER.c.id, IS_ON_DUTY.label("is_on_duty"), SHARED_RIDE_ID.label("ride_id")).cte(
+    "sender"
 )
 IS_TRACKED = SENDER.c.is_on_duty | SENDER.c.ride_id.is_not(None)
 PING_TIME = bindparam("ping_time", type_=DateTime(timezone=True))

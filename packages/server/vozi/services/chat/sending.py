@@ -13,6 +13,7 @@ from vozi.models.memberships import Membership
 from vozi.models.messages import Message
 from vozi.models.rides import OPEN_STATUSES, Ride
 from vozi.schemas.messages import MessageCreated, MessageInput, MessageOutput
+from vozi.services.access import lock_actor
 from vozi.services.chat.reading import MESSAGE_OUTPUTS, get_last_sequence
 from vozi.services.notifications.messages import notify_conversation
 from vozi.services.publishing.emitter import publish_event
@@ -30,6 +31,7 @@ MESSAGE_BY_CLIENT_ID = MESSAGE_OUTPUTS.where(
 
 
 def send_message(sender: Membership, ride_id: UUID, details: MessageInput) -> MessageOutput:
+    lock_actor(sender)
     # The ride's row lock serializes its sequence numbers, and blocks no other ride.
     db.session.execute(LOCKED_RIDE, {"ride_id": ride_id})
     parameters = {"sender_id": sender.id, "client_id": details.client_id}
