@@ -7,6 +7,8 @@ from datetime import timedelta
 from typing import Any, TypeVar
 from uuid import uuid4
 
+from sqlalchemy import func, select
+
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.base import Base
@@ -67,13 +69,23 @@ def create_group(event: Event, name: str = "Croatia") -> Group:
     return save_row(Group(event_id=event.id, name=name))
 
 
+def build_stop_name(event: Event, prefix: str) -> str:
+    """Number the second and later stops that start with `prefix`, since names are unique."""
+    statement = select(func.count()).where(Stop.event_id == event.id, Stop.name.startswith(prefix))
+    stop_count = db.session.scalars(statement).one()
+    return f"{prefix} {stop_count + 1}" if stop_count else prefix
+
+
 def create_stop(event: Event, **values: Any) -> Stop:
-    defaults = {"name": "Hotel Park", "lat": 45.8052, "lng": 15.9614, "kind": StopKind.HOTEL}
+    if "name" not in values:
+        values["name"] = build_stop_name(event, "Hotel Park")
+    defaults = {"lat": 45.8052, "lng": 15.9614, "kind": StopKind.HOTEL}
     return save_row(Stop(event_id=event.id, **defaults | values))
 
 
 def create_venue(event: Event) -> Stop:
-    return create_stop(event, name="Arena Zagreb", lat=45.7713, lng=15.9434, kind=StopKind.VENUE)
+    name = build_stop_name(event, "Arena Zagreb")
+    return create_stop(event, name=name, lat=45.7713, lng=15.9434, kind=StopKind.VENUE)
 
 
 def create_match(event: Event, **values: Any) -> Match:

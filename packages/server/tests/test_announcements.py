@@ -150,3 +150,14 @@ def test_group_of_another_event_returns_404(coordinator):
 )
 def test_invalid_announcement_returns_422(coordinator, fields):
     assert get_error(post_announcement(coordinator, **fields)) == (422, "invalid_input")
+
+
+def test_deleting_the_group_withdraws_its_announcement_live(group, rider, coordinator, organizer):
+    announcement = post_announcement(coordinator, groupId=group.id).json
+    deliver_events()
+    socket = connect_member(rider)
+
+    sign_in(organizer).delete(f"/events/{group.event_id}/groups/{group.id}")
+
+    [withdrawal] = receive_events(socket, "announcement.withdrawn")
+    assert withdrawal["id"] == announcement["id"]

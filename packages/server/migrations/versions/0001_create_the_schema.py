@@ -103,6 +103,7 @@ def upgrade() -> None:
             ["event_id"], ["events.id"], name=op.f("fk_groups_event_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("event_id", "name", name=op.f("uq_groups_event_id_name")),
     )
     op.create_index(op.f("ix_groups_event_id"), "groups", ["event_id"], unique=False)
     op.create_table(
@@ -177,6 +178,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stops")),
     )
     op.create_index(op.f("ix_stops_event_id"), "stops", ["event_id"], unique=False)
+    op.create_index(
+        "uq_stop_name", "stops", ["event_id", "name"], unique=True, postgresql_where="NOT archived"
+    )
     op.create_table(
         "announcements",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -337,6 +341,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("stop_id", sa.Uuid(), nullable=True),
         sa.Column("is_processed", sa.Boolean(), nullable=False),
+        sa.Column("upload_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("user_id IS NULL OR stop_id IS NULL", name=op.f("ck_photos_one_owner")),
         sa.ForeignKeyConstraint(
             ["stop_id"], ["stops.id"], name=op.f("fk_photos_stop_id"), ondelete="SET NULL"
@@ -383,6 +388,9 @@ def upgrade() -> None:
         op.f("ix_vehicles_driver_membership_id"), "vehicles", ["driver_membership_id"], unique=False
     )
     op.create_index(op.f("ix_vehicles_event_id"), "vehicles", ["event_id"], unique=False)
+    op.create_index(
+        "uq_plate", "vehicles", ["event_id", "plate"], unique=True, postgresql_where="NOT archived"
+    )
     op.create_table(
         "duty_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -509,6 +517,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="status IN ('requested', 'assigned', 'picked_up')",
     )
+    op.create_index(op.f("ix_rides_cancelled_by"), "rides", ["cancelled_by"], unique=False)
     op.create_index(
         op.f("ix_rides_driver_membership_id_requested_for"),
         "rides",
@@ -645,6 +654,7 @@ def upgrade() -> None:
                 "cancel",
                 "start_sharing",
                 "stop_sharing",
+                "merge_membership",
                 name="rideaction",
             ),
             nullable=False,
@@ -680,6 +690,12 @@ def upgrade() -> None:
             name=op.f("uq_ride_audit_entries_actor_membership_id_client_id"),
         ),
     )
+    op.create_index(
+        op.f("ix_ride_audit_entries_driver_membership_id"),
+        "ride_audit_entries",
+        ["driver_membership_id"],
+        unique=False,
+    )
     op.create_table(
         "latest_pings",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -696,6 +712,9 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("latest_pings")
+    op.drop_index(
+        op.f("ix_ride_audit_entries_driver_membership_id"), table_name="ride_audit_entries"
+    )
     op.drop_table("ride_audit_entries")
     op.drop_index(op.f("ix_read_markers_ride_id"), table_name="read_markers")
     op.drop_table("read_markers")
@@ -716,6 +735,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rides_event_id_requested_for_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_event_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_driver_membership_id_requested_for"), table_name="rides")
+    op.drop_index(op.f("ix_rides_cancelled_by"), table_name="rides")
     op.drop_index(
         "ix_open_rides",
         table_name="rides",
@@ -738,6 +758,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_duty_sessions_membership_id"), table_name="duty_sessions")
     op.drop_index(op.f("ix_duty_sessions_event_id"), table_name="duty_sessions")
     op.drop_table("duty_sessions")
+    op.drop_index("uq_plate", table_name="vehicles", postgresql_where="NOT archived")
     op.drop_index(op.f("ix_vehicles_event_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_driver_membership_id"), table_name="vehicles")
     op.drop_table("vehicles")
@@ -758,6 +779,7 @@ def downgrade() -> None:
     op.drop_table("file_imports")
     op.drop_index(op.f("ix_announcements_event_id"), table_name="announcements")
     op.drop_table("announcements")
+    op.drop_index("uq_stop_name", table_name="stops", postgresql_where="NOT archived")
     op.drop_index(op.f("ix_stops_event_id"), table_name="stops")
     op.drop_table("stops")
     op.drop_index(op.f("ix_service_hours_event_id"), table_name="service_hours")

@@ -13,15 +13,12 @@ from dev.factories import (
     save_row,
 )
 from tests.support.clients import get_error, post_action, reload_row, run_in_parallel, sign_in
+from tests.support.participants import redeem_code
 from vozi.database import db
 from vozi.models.memberships import Invitation, Membership, Role
 from vozi.services.invite_codes import generate_code
 
 FAILED_ATTEMPT_LIMIT = 10
-
-
-def redeem_code(member, code):
-    return sign_in(member).post("/invites/redeem", json={"code": code})
 
 
 def test_codes_have_eight_characters_without_look_alikes():

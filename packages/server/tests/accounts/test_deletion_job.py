@@ -11,6 +11,7 @@ from dev.factories import (
     create_member,
     create_ride,
     create_user,
+    create_vehicle,
     save_row,
 )
 from tests.support.clients import get_error, post_action, reload_row, sign_in
@@ -219,3 +220,31 @@ def test_storage_outage_delays_only_the_file_deletion(rider):
     run_periodic_task("delete_orphaned_photos")
 
     assert list_stored_files() == []
+
+
+def test_export_that_names_the_user_is_deleted(event, organizer, rider):
+    export = {"kind": "participants", "locale": "en"}
+    sign_in(organizer).post(f"/events/{event.id}/exports", json=export)
+    assert len(list_stored_files()) == 1
+
+    complete_deletion(rider.user)
+
+    assert list_stored_files() == []
+
+
+def test_vehicle_loses_its_erased_default_driver(event, driver):
+    vehicle = create_vehicle(event, driver_membership_id=driver.id)
+
+    complete_deletion(driver.user)
+
+    assert reload_row(vehicle).driver_membership_id is None
+
+
+def test_picked_up_ride_is_published_without_personal_data(event, rider, driver):
+    create_ride(event, rider, driver, status=RideStatus.PICKED_UP, note="Knee brace")
+    socket = connect_member(driver)
+
+    complete_deletion(rider.user)
+
+    [ride] = [update["ride"] for update in receive_events(socket, "ride.updated")]
+    assert (ride["note"], ride["rider"]["name"], ride["rider"]["phone"]) == ("", None, None)

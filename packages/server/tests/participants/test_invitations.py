@@ -3,13 +3,14 @@ from uuid import uuid4
 import pytest
 
 from dev.factories import create_event, create_group, create_invitation, create_user
-from tests.support.clients import get_error, sign_in
+from tests.support.clients import get_error
 from tests.support.participants import (
     edit_participant,
     invite_participant,
     list_names,
     post_participant_action,
     read_participant,
+    redeem_code,
 )
 from tests.support.sockets import connect_member, receive_events
 
@@ -21,14 +22,10 @@ def invitation(event):
     return create_invitation(event, email=EMAIL)
 
 
-def redeem_code(code):
-    return sign_in(create_user()).post("/invites/redeem", json={"code": code})
-
-
 def test_invitation_code_grants_the_invited_membership(organizer):
     participant = invite_participant(organizer, role="driver").json
 
-    membership = redeem_code(participant["invitation"]["code"]).json
+    membership = redeem_code(create_user(), participant["invitation"]["code"]).json
 
     assert (membership["id"], membership["role"]) == (participant["id"], "driver")
 
@@ -114,7 +111,7 @@ def test_resend_without_an_address_returns_409(event, organizer):
 def test_action_invalidates_the_previous_code(organizer, invitation, action):
     post_participant_action(organizer, invitation.membership, action)
 
-    assert get_error(redeem_code(invitation.code)) == (404, "invalid_code")
+    assert get_error(redeem_code(create_user(), invitation.code)) == (404, "invalid_code")
 
 
 def test_new_code_after_a_revocation_is_mailed(organizer, invitation, gateways):
@@ -150,7 +147,7 @@ def test_corrected_address_gets_a_code_that_the_wrong_address_lacks(
     [mail] = gateways.mail.sent_mails
     assert mail.recipient == "new@example.com"
     assert participant["invitation"]["url"] in mail.text
-    assert get_error(redeem_code(invitation.code)) == (404, "invalid_code")
+    assert get_error(redeem_code(create_user(), invitation.code)) == (404, "invalid_code")
 
 
 def test_edit_with_the_same_address_keeps_the_code(organizer, invitation, gateways):
@@ -160,7 +157,7 @@ def test_edit_with_the_same_address_keeps_the_code(organizer, invitation, gatewa
 
 
 def test_redeemed_code_is_no_longer_shown(organizer, invitation):
-    redeem_code(invitation.code)
+    redeem_code(create_user(), invitation.code)
 
     participant = read_participant(organizer, invitation.membership)
 
@@ -170,7 +167,13 @@ def test_redeemed_code_is_no_longer_shown(organizer, invitation):
 def test_redemption_reaches_the_organizers_socket(organizer, invitation):
     socket = connect_member(organizer)
 
-    redeem_code(invitation.code)
+    redeem_code(create_user(), invitation.code)
 
     [change] = receive_events(socket, "event.changed")
     assert change["resources"] == ["participants"]
+
+
+def test_removing_the_address_invalidates_the_code_that_it_received(organizer, invitation):
+    edit_participant(organizer, invitation.membership, email=None)
+
+    assert get_error(redeem_code(create_user(), invitation.code)) == (404, "invalid_code")

@@ -1,6 +1,9 @@
+from unittest.mock import patch
+
 import pytest
 
 from tests.support.clients import get_error, reload_row, sign_in
+from tests.support.periodic_tasks import run_periodic_task
 from tests.support.photos import (
     build_image,
     get_photo,
@@ -10,6 +13,7 @@ from tests.support.photos import (
 )
 from tests.support.sockets import connect_member, receive_events
 from vozi.schemas.photos import MAX_PHOTO_BYTES
+from vozi.services.photos import uploads
 
 
 def build_jpeg_with_declared_size(width, height):
@@ -90,3 +94,31 @@ def test_removed_photo_is_deleted_from_storage(rider):
 
     assert reload_row(rider.user).photo_id is None
     assert list_stored_files() == []
+
+
+def test_webp_over_16_megapixels_is_refused(rider):
+    content = build_image((4000, 4001), "WEBP", lossless=True, method=0, quality=0)
+
+    response = upload_photo(rider, content)
+
+    assert get_error(response) == (422, "too_many_pixels")
+    assert response.json["details"] == {"maxMegapixels": 16}
+
+
+def test_png_with_more_rows_than_a_jpeg_can_have_is_refused(rider):
+    response = upload_photo(rider, build_image((1, 65_536), "PNG"))
+
+    assert get_error(response) == (422, "invalid_image")
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_file_count"), [(599, 1), (600, 0)])
+def test_file_of_an_interrupted_upload_is_deleted_after_the_upload_timeout(
+    rider, time_machine, elapsed_seconds, expected_file_count
+):
+    with patch.object(uploads, "lock_owner", side_effect=RuntimeError):
+        upload_photo(rider)
+    time_machine.shift(elapsed_seconds)
+
+    run_periodic_task("delete_orphaned_photos")
+
+    assert len(list_stored_files()) == expected_file_count

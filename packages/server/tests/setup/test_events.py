@@ -1,14 +1,19 @@
 from datetime import time
+from functools import partial
+from uuid import uuid4
 
 import pytest
 
 from dev import factories
 from dev.factories import create_event, create_member, create_ride, create_user
 from tests.support.clients import get_error, sign_in
+from tests.support.locks import commit_during_request
+from tests.support.participants import redeem_code
 from vozi.database import db
 from vozi.models.events import Event, ServiceHours
 from vozi.models.memberships import Role
 from vozi.schemas.events import list_timezones
+from vozi.services.events import delete_event
 
 EVENT_BODY = {
     "name": "Split Open",
@@ -22,10 +27,6 @@ EVENT_BODY = {
 def list_events(member):
     memberships = sign_in(member).get("/me").json["memberships"]
     return [membership["event"] for membership in memberships]
-
-
-def redeem_code(code):
-    return sign_in(create_user()).post("/invites/redeem", json={"code": code})
 
 
 def test_creator_becomes_the_organizer_of_the_new_event(organizer):
@@ -69,6 +70,9 @@ def test_deletion_removes_only_that_event_with_its_records(event, organizer):
     group = factories.create_group(event)
     factories.create_match(event, groups=[group])
     factories.create_invitation(event, groups=[group])
+    factories.create_on_duty_driver(event)
+    announcement = {"clientId": uuid4(), "body": "Welcome", "durationHours": 1}
+    sign_in(organizer).post(f"/events/{event.id}/announcements", json=announcement)
 
     sign_in(organizer).delete(f"/events/{event.id}")
 
@@ -95,8 +99,8 @@ def test_rotation_replaces_the_event_code(event, organizer):
 
     new_code = sign_in(organizer).post(f"/events/{event.id}/code").json["inviteCode"]
 
-    assert get_error(redeem_code(previous_code)) == (404, "invalid_code")
-    assert redeem_code(new_code).json["role"] == "rider"
+    assert get_error(redeem_code(create_user(), previous_code)) == (404, "invalid_code")
+    assert redeem_code(create_user(), new_code).json["role"] == "rider"
 
 
 def test_disabled_event_code_admits_nobody(event, organizer):
@@ -105,7 +109,7 @@ def test_disabled_event_code_admits_nobody(event, organizer):
     response = sign_in(organizer).delete(f"/events/{event.id}/code")
 
     assert response.json["inviteCode"] is None
-    assert get_error(redeem_code(previous_code)) == (404, "invalid_code")
+    assert get_error(redeem_code(create_user(), previous_code)) == (404, "invalid_code")
 
 
 def test_summary_counts_the_current_records_of_the_event(event, organizer, driver):
@@ -146,3 +150,16 @@ def test_every_listed_timezone_is_valid_for_an_event(organizer):
     timezones = sign_in(organizer).get("/timezones").json["items"]
 
     assert {timezone["name"] for timezone in timezones} <= set(list_timezones())
+
+
+def test_repeated_creation_returns_the_same_event(organizer):
+    first, second = (sign_in(organizer).post("/events", json=EVENT_BODY).json for _ in range(2))
+
+    assert second == first
+
+
+def test_change_that_waited_for_the_events_deletion_returns_403(event, organizer):
+    send_request = partial(sign_in(organizer).put, f"/events/{event.id}", json=EVENT_BODY)
+    delete_event(organizer)
+
+    assert get_error(commit_during_request(send_request)) == (403, "no_access")

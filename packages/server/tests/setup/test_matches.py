@@ -108,3 +108,19 @@ def test_query_count_does_not_depend_on_the_match_count(event, organizer):
         create_match(event, groups=[create_group(event, name)])
 
     assert count_queries(client, path) == expected_count
+
+
+def test_repeated_creation_adds_no_second_match(organizer):
+    match = post_match(organizer).json
+
+    post_match(organizer, stopId=match["stop"]["id"])
+
+    assert list_matches(organizer) == [match]
+
+
+def test_match_that_differs_only_in_its_groups_is_added(event, organizer):
+    match = post_match(organizer).json
+
+    post_match(organizer, stopId=match["stop"]["id"], groupIds=[create_group(event).id])
+
+    assert len(list_matches(organizer)) == 2

@@ -35,3 +35,7 @@ def list_participants(organizer, **query):
 
 def list_names(organizer, **query):
     return [item["name"] for item in list_participants(organizer, **query)["items"]]
+
+
+def redeem_code(member, code):
+    return sign_in(member).post("/invites/redeem", json={"code": code})

@@ -25,6 +25,7 @@ DISPATCH_ROLES = (Role.COORDINATOR, Role.ORGANIZER)
 
 class Group(EventRecord):
     __tablename__ = "groups"
+    __table_args__ = (UniqueConstraint("event_id", "name"),)
 
     name: Mapped[str]
 

@@ -1,5 +1,6 @@
 """Profile and stop photos."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -25,6 +26,8 @@ class Photo(Base):
     )
     # Until processing overwrites it, the file is the original with its metadata.
     is_processed: Mapped[bool] = mapped_column(default=False)
+    # Set while the upload is in progress. The row has no owner yet, but must not be deleted.
+    upload_deadline: Mapped[datetime | None]
 
     @property
     def storage_key(self) -> str:

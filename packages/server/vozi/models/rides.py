@@ -53,6 +53,8 @@ class RideAction(StrEnum):
     CANCEL = auto()
     START_SHARING = auto()
     STOP_SHARING = auto()
+    # The pending membership of the rider or driver was merged into a user's membership.
+    MERGE_MEMBERSHIP = auto()
 
 
 class Ride(EventRecord):
@@ -100,7 +102,7 @@ class Ride(EventRecord):
     arrived_at: Mapped[datetime | None]
     # For a finished ride, this is when it ended.
     status_changed_at: Mapped[CreationTime]
-    cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
+    cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"), index=True)
 
     from_stop: Mapped[Stop] = relationship(foreign_keys=from_stop_id)
     to_stop: Mapped[Stop] = relationship(foreign_keys=to_stop_id)
@@ -125,6 +127,8 @@ class RideAuditEntry(Base):
     # Null when a scheduled job made the change.
     actor_membership_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
-    driver_membership_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
+    driver_membership_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("memberships.id"), index=True
+    )
     client_id: Mapped[UUID | None]
     occurred_at: Mapped[datetime]

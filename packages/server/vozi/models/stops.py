@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vozi.models.base import Base, EventRecord
@@ -22,6 +22,7 @@ class Stop(EventRecord):
     __tablename__ = "stops"
     __table_args__ = (
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="coordinates"),
+        Index("uq_stop_name", "event_id", "name", unique=True, postgresql_where="NOT archived"),
     )
 
     name: Mapped[str]

@@ -17,6 +17,7 @@ class Vehicle(EventRecord):
     __table_args__ = (
         CheckConstraint(f"seats BETWEEN 1 AND {MAX_SEATS}", name="seats"),
         CheckConstraint(f"capacity_override BETWEEN 0 AND {MAX_SEATS}", name="capacity_override"),
+        Index("uq_plate", "event_id", "plate", unique=True, postgresql_where="NOT archived"),
     )
 
     plate: Mapped[str]

@@ -119,10 +119,12 @@ class RideHistoryOutput(Schema):
 
 
 class RideUpdated(SocketEvent):
+    """`action` is null when only the details of the ride's rider or driver changed."""
+
     event_name = "ride.updated"
 
     ride: RideOutput
-    action: RideAction
+    action: RideAction | None
     actor_membership_id: UUID | None
 
 

@@ -10,6 +10,8 @@ from vozi.models.events import Event
 from vozi.models.memberships import Membership
 from vozi.models.users import Locale, User
 from vozi.schemas.accounts import AccountOutput, AccountUpdated, ProfileInput
+from vozi.services.access import USER_MEMBERSHIPS
+from vozi.services.participants.changes import publish_participant_change
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.rooms import get_user_room
 
@@ -35,6 +37,13 @@ def publish_account(user_id: UUID | None) -> None:
         publish_event(AccountUpdated(account=read_account(user_id)), [get_user_room(user_id)])
 
 
+def publish_profile(user_id: UUID) -> None:
+    """Send the user's name, phone number and photo to everyone whose app shows them."""
+    publish_account(user_id)
+    for membership in db.session.scalars(USER_MEMBERSHIPS, {"user_id": user_id}).all():
+        publish_participant_change(membership)
+
+
 def set_locale(user_id: UUID, locale: Locale) -> AccountOutput:
     get_user(user_id).locale = locale
     return read_account(user_id)
@@ -44,7 +53,7 @@ def update_profile(user_id: UUID, profile: ProfileInput) -> AccountOutput:
     user = get_user(user_id)
     user.display_name = profile.display_name
     user.phone = profile.phone
-    publish_account(user_id)
+    publish_profile(user_id)
     return read_account(user_id)
 
 

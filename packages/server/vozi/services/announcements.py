@@ -19,9 +19,10 @@ from vozi.schemas.announcements import (
     AnnouncementWithdrawn,
 )
 from vozi.schemas.notifications import NotificationCreated, NotificationKind, UserNotificationOutput
-from vozi.services.access import get_event_record
+from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.notifications.delivery import push_notification
 from vozi.services.publishing.batches import Batch, Delivery
+from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.recipients import (
     Recipient,
     list_membership_rooms,
@@ -59,6 +60,7 @@ def list_announcements(actor: Membership) -> AnnouncementListOutput:
 
 
 def send_announcement(dispatcher: Membership, details: AnnouncementInput) -> AnnouncementOutput:
+    lock_actor_event(dispatcher)
     if details.group_id is not None:
         get_event_record(Group, dispatcher.event_id, details.group_id)
     inserted_id = db.session.scalar(
@@ -89,6 +91,17 @@ def withdraw_announcement(dispatcher: Membership, announcement_id: UUID) -> None
     announcement = get_event_record(Announcement, dispatcher.event_id, announcement_id)
     announcement.expires_at = min(announcement.expires_at, get_now())
     announcement_changes.add(announcement.event_id, announcement.id)
+
+
+def publish_group_withdrawals(group: Group) -> None:
+    """List the readers now: by the time of a batch, the group and its announcements are deleted."""
+    statement = select(Announcement.id).where(
+        Announcement.group_id == group.id, Announcement.expires_at > get_now()
+    )
+    for announcement_id in db.session.scalars(statement).all():
+        readers = list_announcement_recipients(announcement_id, IS_READER)
+        withdrawal = AnnouncementWithdrawn(event_id=group.event_id, id=announcement_id)
+        publish_event(withdrawal, list_membership_rooms(readers))
 
 
 def push_announcement(announcement_id: UUID) -> None:

@@ -10,12 +10,12 @@ from vozi.models.memberships import Invitation, Membership
 from vozi.models.messages import Message
 from vozi.models.pings import LocationPing
 from vozi.models.rides import Ride
-from vozi.schemas.event_changes import EventResource
 from vozi.services.announcements import withdraw_announcement
-from vozi.services.event_changes import publish_event_change
+from vozi.services.exports.lifecycle import discard_event_exports
 from vozi.services.imports.lifecycle import discard_imports
 from vozi.services.mail import delete_unsent_mail
-from vozi.services.memberships import revoke_access
+from vozi.services.memberships import clear_default_drivers, revoke_access
+from vozi.services.participants.changes import publish_participant_change
 
 
 def erase_membership(actor: Membership | None, membership: Membership) -> None:
@@ -38,11 +38,13 @@ def erase_membership(actor: Membership | None, membership: Membership) -> None:
     ):
         db.session.execute(statement)
     delete_unsent_mail(membership.id)
-    # Any uploaded file or preview of the event may name the participant.
+    # Any uploaded file, preview or export of the event may name the participant.
     discard_imports(FileImport.event_id == membership.event_id, FileImport.has_file.is_(True))
-    publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
-    # This comes last, so that the socket events that it publishes carry no personal data.
+    discard_event_exports(membership.event_id)
+    clear_default_drivers(membership.event_id, [membership.id])
+    # These come last, so that their socket events carry no personal data.
     revoke_access(actor, membership)
+    publish_participant_change(membership)
 
 
 def withdraw_announcements(author: Membership) -> None:

@@ -32,6 +32,12 @@ def publish_event_change(event_id: UUID, resource: EventResource) -> None:
     event_changes.add(event_id, resource)
 
 
+def publish_member_resource_change(membership: Membership, resource: EventResource) -> None:
+    """Notify one member that their view of `resource` changed. No other app needs to refetch."""
+    change = EventChanged(event_id=membership.event_id, resources=[resource], max_delay_ms=0)
+    publish_event(change, [get_membership_room(membership.id)] if membership.active else [])
+
+
 def publish_event_deletion(event_id: UUID) -> None:
     """List the recipients now: by the time of a batch, their memberships no longer exist."""
     publish_event(*build_delivery(event_id, [EventResource.EVENT], list(Role)))

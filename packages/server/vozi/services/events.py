@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from vozi.database import db
 from vozi.errors.setup import EventHasRidesError, OrganizerRequiredError
 from vozi.models.events import Event
@@ -30,13 +32,15 @@ def invite_organizer(event: Event) -> Invitation:
 
 
 def create_organized_event(user_id: UUID, details: EventInput) -> Membership:
-    """Create an event for an active organizer of another one, and make them its organizer."""
-    if not has_row(
-        Membership.user_id == user_id,
-        Membership.role == Role.ORGANIZER,
-        Membership.active.is_(True),
-    ):
+    """Create an event for an active organizer of another one, and make them its organizer.
+
+    A retry after a lost response returns the membership that the first request created.
+    """
+    memberships = select(Membership).filter_by(user_id=user_id, role=Role.ORGANIZER, active=True)
+    if db.session.scalar(memberships) is None:
         raise OrganizerRequiredError
+    if existing := db.session.scalar(memberships.where(Membership.event.has(**dict(details)))):
+        return existing
     event = create_event(details, user_id)
     membership = Membership(event=event, user_id=user_id, role=Role.ORGANIZER)
     db.session.add(membership)

@@ -6,16 +6,16 @@ from sqlalchemy import func, select
 
 from vozi.database import db
 from vozi.errors.participants import GroupInUseError, GroupNameTakenError
+from vozi.errors.requests import NotFoundError
 from vozi.models.memberships import Group, GroupMember, Membership
 from vozi.models.search import build_search_text
 from vozi.models.stops import Match
-from vozi.schemas.event_changes import EventChanged, EventResource
+from vozi.schemas.event_changes import EventResource
 from vozi.schemas.groups import GroupOutput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.event_changes import publish_event_change
+from vozi.services.announcements import publish_group_withdrawals
+from vozi.services.event_changes import publish_event_change, publish_member_resource_change
 from vozi.services.participants.reading import get_participant
-from vozi.services.publishing.emitter import publish_event
-from vozi.services.publishing.rooms import get_membership_room
 
 GROUP_OUTPUTS = (
     select(Group.id, Group.name, func.count(GroupMember.membership_id).label("member_count"))
@@ -28,6 +28,14 @@ GROUP_OUTPUTS = (
 def list_groups(event_id: UUID) -> list[GroupOutput]:
     rows = db.session.execute(GROUP_OUTPUTS.where(Group.event_id == event_id))
     return [GroupOutput.model_validate(row) for row in rows]
+
+
+def get_groups(event_id: UUID, group_ids: set[UUID]) -> list[Group]:
+    statement = select(Group).where(Group.event_id == event_id, Group.id.in_(group_ids))
+    groups = list(db.session.scalars(statement.order_by(Group.name)))
+    if len(groups) < len(group_ids):
+        raise NotFoundError(resource="Group")
+    return groups
 
 
 def create_group(organizer: Membership, name: str) -> GroupOutput:
@@ -58,6 +66,7 @@ def delete_group(organizer: Membership, group_id: UUID) -> None:
     event = lock_actor_event(organizer)
     group = get_event_record(Group, event.id, group_id)
     check_not_only_match_group(group)
+    publish_group_withdrawals(group)
     db.session.delete(group)
     publish_event_change(event.id, EventResource.GROUPS)
     publish_event_change(event.id, EventResource.MATCHES)
@@ -94,12 +103,6 @@ def set_member_groups(membership: Membership, group_ids: set[UUID]) -> None:
     """Replace the member's groups. The caller holds the event lock."""
     if group_ids == get_group_ids(membership):
         return
-    event_id = membership.event_id
-    groups = [get_event_record(Group, event_id, group_id) for group_id in group_ids]
-    membership.groups = sorted(groups, key=lambda group: group.name)
-    publish_event_change(event_id, EventResource.GROUPS)
-    # Only this member's matches differ, so the other riders need not refetch theirs.
-    match_change = EventChanged(
-        event_id=event_id, resources=[EventResource.MATCHES], max_delay_ms=0
-    )
-    publish_event(match_change, [get_membership_room(membership.id)])
+    membership.groups = get_groups(membership.event_id, group_ids)
+    publish_event_change(membership.event_id, EventResource.GROUPS)
+    publish_member_resource_change(membership, EventResource.MATCHES)

@@ -14,6 +14,7 @@ from vozi.schemas.event_changes import EventResource
 from vozi.schemas.matches import MatchInput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
+from vozi.services.groups import get_groups
 
 UPCOMING_MATCH_LIMIT = 20
 
@@ -40,8 +41,19 @@ def list_upcoming_matches(rider: Membership) -> Sequence[Match]:
 
 
 def create_match(organizer: Membership, details: MatchInput) -> Match:
-    lock_actor_event(organizer)
-    return save_match(Match(event_id=organizer.event_id), details)
+    """A retry after a lost response returns the match that the first request created."""
+    event = lock_actor_event(organizer)
+    return find_identical_match(event.id, details) or save_match(Match(event_id=event.id), details)
+
+
+def find_identical_match(event_id: UUID, details: MatchInput) -> Match | None:
+    statement = MATCHES.filter_by(
+        event_id=event_id, title=details.title, stop_id=details.stop_id, starts_at=details.starts_at
+    )
+    for match in db.session.scalars(statement).unique():
+        if set(match.group_ids) == set(details.group_ids):
+            return match
+    return None
 
 
 def update_match(organizer: Membership, match_id: UUID, details: MatchInput) -> Match:
@@ -53,9 +65,7 @@ def save_match(match: Match, details: MatchInput) -> Match:
     match.title = details.title
     match.starts_at = details.starts_at
     match.stop = get_event_record(Stop, match.event_id, details.stop_id)
-    match.groups = [
-        get_event_record(Group, match.event_id, group_id) for group_id in set(details.group_ids)
-    ]
+    match.groups = get_groups(match.event_id, set(details.group_ids))
     db.session.add(match)
     db.session.flush()
     publish_event_change(match.event_id, EventResource.MATCHES)

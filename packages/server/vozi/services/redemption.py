@@ -13,16 +13,18 @@ from vozi.errors.access import (
     NoAccessError,
 )
 from vozi.models.memberships import Invitation, Membership, Role
-from vozi.models.rides import Ride, RideAuditEntry
+from vozi.models.rides import Ride, RideAction, RideAuditEntry
 from vozi.models.users import User
 from vozi.models.vehicles import Vehicle
-from vozi.schemas.event_changes import EventResource
 from vozi.services.access import find_membership, lock_event
 from vozi.services.accounts import publish_account
-from vozi.services.event_changes import publish_event_change
+from vozi.services.duty import publish_duty
+from vozi.services.groups import get_group_ids, set_member_groups
 from vozi.services.invite_codes import find_code_event_id, normalize_code
 from vozi.services.memberships import change_role
-from vozi.services.rides.lookup import check_no_open_ride, find_open_ride
+from vozi.services.participants.changes import publish_participant_change
+from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
+from vozi.services.rides.lookup import check_no_open_ride, find_open_ride, list_driver_rides
 
 # Every column through which a pending membership can be referenced, apart from its groups.
 PENDING_MEMBERSHIP_REFERENCES = (
@@ -51,7 +53,7 @@ def redeem_code(user_id: UUID, typed_code: str) -> Membership:
     else:
         membership = redeem_invitation(code, user, existing)
     publish_account(user_id)
-    publish_event_change(event_id, EventResource.PARTICIPANTS)
+    publish_participant_change(membership)
     return membership
 
 
@@ -94,13 +96,23 @@ def merge_memberships(invited: Membership, existing: Membership) -> Membership:
     existing.name = invited.name or existing.name
     existing.email = invited.email or existing.email
     existing.phone = invited.phone or existing.phone
-    existing.groups = list({*existing.groups, *invited.groups})
+    set_member_groups(existing, get_group_ids(existing) | get_group_ids(invited))
+    move_references(invited, existing)
+    db.session.delete(invited)
+    if existing.role is Role.DRIVER:
+        publish_duty(existing)
+    return existing
+
+
+def move_references(invited: Membership, existing: Membership) -> None:
+    open_rides = [find_open_ride(invited), *list_driver_rides(invited)]
     for column in PENDING_MEMBERSHIP_REFERENCES:
         db.session.execute(
             update(column.class_).where(column == invited.id).values({column: existing.id})
         )
-    db.session.delete(invited)
-    return existing
+    change = RideChange(RideAction.MERGE_MEMBERSHIP, existing)
+    for ride in filter(None, open_rides):
+        record_change(ride, RideSnapshot.from_ride(ride), change)
 
 
 def has_invitation(membership: Membership) -> bool:

@@ -137,6 +137,7 @@ export const dispatch = {
       arrive: 'Am Ziel angekommen',
       no_show: 'Als nicht erschienen gemeldet',
       cancel: 'Fahrt storniert',
+      merge_membership: 'Mit einem Konto verknüpft',
       start_sharing: 'Standortfreigabe eingeschaltet',
       stop_sharing: 'Standortfreigabe ausgeschaltet',
     },

@@ -135,6 +135,7 @@ export const dispatch = {
       arrive: 'Arrived at the destination',
       no_show: 'Marked as a no-show',
       cancel: 'Ride cancelled',
+      merge_membership: 'Linked to an account',
       start_sharing: 'Location sharing turned on',
       stop_sharing: 'Location sharing turned off',
     },

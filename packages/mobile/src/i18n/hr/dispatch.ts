@@ -143,6 +143,7 @@ export const dispatch = {
       arrive: 'Dolazak na odredište',
       no_show: 'Zabilježen nedolazak',
       cancel: 'Vožnja otkazana',
+      merge_membership: 'Povezano s računom',
       start_sharing: 'Dijeljenje lokacije uključeno',
       stop_sharing: 'Dijeljenje lokacije isključeno',
     },

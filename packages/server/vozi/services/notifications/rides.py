@@ -10,7 +10,7 @@ from vozi.services.notifications.delivery import send_notification
 from vozi.services.publishing.recipients import Recipient
 
 # Dispatchers follow these changes on the board.
-KINDS_BY_ACTION = {
+KINDS_BY_ACTION: dict[RideAction | None, dict[Role, NotificationKind]] = {
     RideAction.REQUEST: {Role.RIDER: NotificationKind.RIDE_BOOKED},
     RideAction.CLAIM: {Role.RIDER: NotificationKind.DRIVER_ASSIGNED},
     RideAction.ASSIGN: {

@@ -4,16 +4,15 @@ from uuid import UUID, uuid5
 
 from vozi.database import db
 from vozi.models.memberships import Membership
-from vozi.schemas.event_changes import EventResource
 from vozi.schemas.participants import NewParticipantInput, ParticipantDetailOutput, ParticipantInput
 from vozi.services.access import lock_actor_event
 from vozi.services.accounts import publish_account
 from vozi.services.erasure import erase_membership
-from vozi.services.event_changes import publish_event_change
 from vozi.services.groups import set_member_groups
 from vozi.services.invite_codes import create_invitation
 from vozi.services.mail import delete_unsent_mail
 from vozi.services.memberships import change_role, deactivate_membership
+from vozi.services.participants.changes import publish_participant_change
 from vozi.services.participants.invitations import change_email, check_pending
 from vozi.services.participants.reading import get_participant, read_participant
 
@@ -44,15 +43,16 @@ def apply_details(membership: Membership, details: ParticipantInput) -> Particip
     change_role(membership, details.role)
     set_member_groups(membership, set(details.group_ids))
     change_email(membership, details.email)
-    publish_event_change(membership.event_id, EventResource.PARTICIPANTS)
+    publish_participant_change(membership)
     return read_participant(membership.event_id, membership.id)
 
 
 def deactivate_participant(organizer: Membership, membership_id: UUID) -> None:
     event = lock_actor_event(organizer)
-    deactivate_membership(organizer, get_participant(event.id, membership_id))
+    membership = get_participant(event.id, membership_id)
+    deactivate_membership(organizer, membership)
     delete_unsent_mail(membership_id)
-    publish_event_change(event.id, EventResource.PARTICIPANTS)
+    publish_participant_change(membership)
 
 
 def reactivate_participant(organizer: Membership, membership_id: UUID) -> None:
@@ -60,7 +60,7 @@ def reactivate_participant(organizer: Membership, membership_id: UUID) -> None:
     membership = get_participant(event.id, membership_id)
     membership.active = True
     publish_account(membership.user_id)
-    publish_event_change(event.id, EventResource.PARTICIPANTS)
+    publish_participant_change(membership)
 
 
 def erase_participant(organizer: Membership, membership_id: UUID) -> None:
@@ -69,4 +69,3 @@ def erase_participant(organizer: Membership, membership_id: UUID) -> None:
     membership = get_participant(event.id, membership_id)
     check_pending(membership)
     erase_membership(organizer, membership)
-    publish_event_change(event.id, EventResource.PARTICIPANTS)

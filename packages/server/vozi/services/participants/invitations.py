@@ -61,7 +61,7 @@ def revoke_invitation(organizer: Membership, membership_id: UUID) -> None:
 def change_email(membership: Membership, email: str | None) -> None:
     """Mail an unredeemed invitation to `email`. A code that the old address got stops working."""
     previous_email, membership.email = membership.email, email
-    if email in (None, previous_email):
+    if email == previous_email:
         return
     invitation = find_unredeemed_invitation(membership)
     if invitation is None:

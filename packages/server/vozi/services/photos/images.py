@@ -10,6 +10,11 @@ from vozi.errors.uploads import InvalidImageError, TooManyPixelsError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 64
+# The WebP decoder holds four copies of the pixels, so this needs the same memory.
+MAX_WEBP_MEGAPIXELS = 16
+# JPEG's own limit. Pillow allocates memory per row, and a PNG can have millions of them.
+MAX_ORIGINAL_SIDE_PX = 65_535
+SUBSAMPLED_SIDE_PX = 2560
 JPEG_QUALITY = 80
 
 
@@ -27,13 +32,19 @@ def open_image(content: bytes) -> Iterator[Image.Image]:
 
 def check_image_header(content: bytes) -> None:
     with open_image(content) as image:
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS)
+        max_megapixels = MAX_WEBP_MEGAPIXELS if image.format == "WEBP" else MAX_MEGAPIXELS
+        if image.width * image.height > max_megapixels * 1_000_000:
+            raise TooManyPixelsError(max_megapixels=max_megapixels)
+        if max(image.size) > MAX_ORIGINAL_SIDE_PX:
+            raise InvalidImageError
 
 
 def convert_to_jpeg(content: bytes, max_side_px: int) -> bytes:
     """Apply the EXIF orientation, fit the image in a `max_side_px` square and drop its metadata."""
     with open_image(content) as image:
+        if image.has_transparency_data:
+            # Every filter except NEAREST first makes a full-size copy with premultiplied alpha.
+            image.thumbnail((SUBSAMPLED_SIDE_PX, SUBSAMPLED_SIDE_PX), Image.Resampling.NEAREST)
         image.thumbnail((max_side_px, max_side_px))
         pixels = ImageOps.exif_transpose(image).convert("RGBA")
     # A new image inherits no EXIF, XMP or comment, and gives transparency a background.

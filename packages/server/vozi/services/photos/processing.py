@@ -3,9 +3,10 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
-from vozi.database import db
+from vozi.clock import get_now
+from vozi.database import db, release_connection
 from vozi.errors.uploads import InvalidImageError
 from vozi.gateways import get_gateways
 from vozi.models.photos import Photo
@@ -25,26 +26,35 @@ PENDING_PHOTOS = select(Photo).where(~Photo.is_processed, ~IS_ORPHANED)
 
 def process_photo(photo_id: UUID) -> None:
     """Overwrite the original with the converted image, and make that its owner's photo."""
-    owner = find_owner(photo_id)
-    if owner is None:
+    photo, owner = find_pending_photo(photo_id), find_owner(photo_id)
+    if photo is None or owner is None:
         return
+    # The conversion holds no lock: a request that waits for the owner may hold the event lock.
+    release_connection()
+    content = convert_original(photo, owner)
     lock_owner(owner)
-    photo = db.session.scalar(PENDING_PHOTOS.where(Photo.id == photo_id))
-    if photo is None:
+    if find_pending_photo(photo_id) is None:
         return
-
-    storage = get_gateways().storage
-    original = storage.get_file(photo.storage_key)
-    try:
-        converted = convert_to_jpeg(original, MAX_SIDE_PX_BY_OWNER_TYPE[type(owner)])
-    except InvalidImageError:
-        logger.warning("Photo %s has a valid header but cannot be decoded.", photo.id)
+    if content is None:
         discard_photos(owner, Photo.id == photo.id)
         return
-    storage.put_file(photo.storage_key, converted)
+    get_gateways().storage.put_file(photo.storage_key, content)
     photo.is_processed = True
     discard_photos(owner, Photo.id != photo.id)
     set_current_photo(owner, photo.id)
+
+
+def convert_original(photo: Photo, owner: PhotoOwner) -> bytes | None:
+    original = get_gateways().storage.get_file(photo.storage_key)
+    try:
+        return convert_to_jpeg(original, MAX_SIDE_PX_BY_OWNER_TYPE[type(owner)])
+    except InvalidImageError:
+        logger.warning("Photo %s has a valid header but cannot be decoded.", photo.id)
+        return None
+
+
+def find_pending_photo(photo_id: UUID) -> Photo | None:
+    return db.session.scalar(PENDING_PHOTOS.where(Photo.id == photo_id))
 
 
 def find_owner(photo_id: UUID) -> PhotoOwner | None:
@@ -60,7 +70,8 @@ def enqueue_pending_photos() -> None:
 
 def delete_orphaned_photos() -> None:
     """A storage outage rolls the transaction back, so the next run finds the same rows."""
-    statement = select(Photo).where(IS_ORPHANED).with_for_update(skip_locked=True)
+    is_upload_over = or_(Photo.upload_deadline.is_(None), Photo.upload_deadline <= get_now())
+    statement = select(Photo).where(IS_ORPHANED, is_upload_over).with_for_update(skip_locked=True)
     for photo in db.session.scalars(statement).all():
         get_gateways().storage.delete_file(photo.storage_key)
         db.session.delete(photo)
