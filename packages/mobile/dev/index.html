@@ -59,10 +59,38 @@
       }
       iframe {
         width: 390px;
-        height: min(844px, 100vh - 32px);
+        height: min(844px, 100vh - 24px);
         border: 6px solid #14161a;
-        border-radius: 28px;
+        border-radius: 44px;
         box-shadow: 0 12px 40px #00000033;
+      }
+      /* A page cannot set env(safe-area-inset-*), so this overrides the padding that reads it. */
+      .in-frame [style*='safe-area-inset'] {
+        padding: 40px 0 20px !important;
+      }
+      #system-bars {
+        display: none;
+      }
+      /* The blend mode gives the bars contrast in either appearance. */
+      .in-frame #system-bars {
+        position: fixed;
+        inset: 0;
+        z-index: 10000;
+        display: flex;
+        justify-content: space-between;
+        padding: 14px 30px 0 40px;
+        font: 15px/18px Inter-SemiBold;
+        color: white;
+        mix-blend-mode: difference;
+        pointer-events: none;
+      }
+      #system-bars::after {
+        content: '';
+        position: absolute;
+        inset: auto 33% 7px;
+        height: 5px;
+        border-radius: 3px;
+        background: currentColor;
       }
       @media (prefers-color-scheme: dark) {
         body.framed {
@@ -73,7 +101,26 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="system-bars" aria-hidden="true">
+      <time></time>
+      <svg width="52" height="18" fill="currentColor">
+        <path d="M0 11h3v4H0zM5 9h3v6H5zM10 6h3v9h-3zM15 3h3v12h-3z" />
+        <rect x="26" y="3.5" width="22" height="11" rx="3" />
+        <rect x="49" y="7" width="2" height="4" rx="1" />
+      </svg>
+    </div>
     <script>
+      function updateClock() {
+        document.querySelector('time').textContent = new Date()
+          .toTimeString()
+          .slice(0, 5);
+      }
+
+      if (location.pathname === '/frame') {
+        document.body.className = 'in-frame';
+        updateClock();
+        setInterval(updateClock, 10_000);
+      }
       // A wide window loads this page again in a phone-sized iframe, which contains the modals.
       if (window.innerWidth > 500 && window === window.top) {
         const frame = document.createElement('iframe');
