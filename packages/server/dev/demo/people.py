@@ -16,6 +16,12 @@ RIDERS_BY_GROUP = {
     "Austria": ("Lukas Gruber", "Theresa Pichler"),
     "Officials": ("Matej Zupan", "Claire Moreau"),
 }
+# Name, email, role and group of participants who have not redeemed their code.
+INVITEES = (
+    ("Anja Huber", "anja.huber@example.com", Role.RIDER, "Austria"),
+    ("Davor Klarić", "davor.klaric@example.com", Role.DRIVER, "Volunteers"),
+    ("Erik Haugen", None, Role.RIDER, "Norway"),
+)
 # Label, plate, seats, default driver, and whether that driver is on duty.
 VEHICLES = (
     ("Van 4", "ZG 4821-KT", 8, accounts.ON_DUTY_DRIVER.name, True),
@@ -49,6 +55,9 @@ def create_people(tournament: Tournament) -> People:
         for group_name, names in RIDERS_BY_GROUP.items()
         for name in names
     ]
+    for name, email, role, group_name in INVITEES:
+        groups = [tournament.groups[group_name]]
+        factories.create_invitation(tournament.event, role, name=name, email=email, groups=groups)
     test_driver, *drivers = create_fleet(tournament)
     return People(test_rider, test_driver, riders, drivers)
 
