@@ -2,11 +2,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { createStyles } from '../../theme/createStyles';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+
+// Below this window width, a greeting in the display style wraps beside two buttons.
+const MIN_DISPLAY_TITLE_WIDTH = 375;
 
 interface HomeHeaderProps {
   title: string;
@@ -24,6 +27,7 @@ export function HomeHeader({
   const styles = useStyles();
   const { colors } = useDesignTokens();
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH;
   const eventLabel = !!eventName && (
     <AppText
       variant="secondaryMedium"
@@ -52,7 +56,7 @@ export function HomeHeader({
         )}
         <AppText
           role="heading"
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >

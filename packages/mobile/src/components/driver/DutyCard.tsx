@@ -51,7 +51,7 @@ export function DutyCard({
   return (
     <Card variant="inverse" style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.titles}>
+        <View style={styles.expanding}>
           <AppText variant="title" color="onInverse">
             {t(isOnDuty ? 'driver.duty.on' : 'driver.duty.off')}
           </AppText>
@@ -87,22 +87,20 @@ export function DutyCard({
           </AppText>
           {vehicle && <PlateBadge plate={vehicle.plate} />}
           <ChevronDown size={16} color={colors.onInverseSecondary} />
-          {vehicle && (
-            <AppText
-              variant="secondary"
-              color="onInverseSecondary"
-              style={styles.seats}
-            >
-              {describeSeats(vehicle)}
-            </AppText>
-          )}
         </View>
         {vehicle && (
-          <CapacityBar
-            capacity={vehicle.capacity}
-            load={vehicle.load}
-            isOnInverse
-          />
+          <View style={styles.row}>
+            <View style={styles.expanding}>
+              <CapacityBar
+                capacity={vehicle.capacity}
+                load={vehicle.load}
+                isOnInverse
+              />
+            </View>
+            <AppText variant="secondary" color="onInverseSecondary">
+              {describeSeats(vehicle)}
+            </AppText>
+          </View>
         )}
       </AppPressable>
     </Card>
@@ -113,12 +111,11 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   card: { paddingTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
-  titles: { flex: 1 },
+  expanding: { flex: 1 },
   vehicle: {
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
   label: { flexShrink: 1 },
-  seats: { marginLeft: 'auto' },
 }));

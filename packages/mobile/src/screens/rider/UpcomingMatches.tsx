@@ -35,7 +35,12 @@ export function UpcomingMatches({
     >
       {matches =>
         matches.length > 0 ? (
-          <MatchDays matches={matches} hasOpenRide={hasOpenRide} />
+          <>
+            {hasOpenRide && (
+              <Notice tone="neutral" message={t('rider.openRideBody')} />
+            )}
+            <MatchDays matches={matches} hasOpenRide={hasOpenRide} />
+          </>
         ) : (
           <Card>
             <EmptyState
@@ -55,7 +60,6 @@ function MatchDays({
   matches,
   hasOpenRide,
 }: UpcomingMatchesProps & { matches: Match[] }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone, today } = useEventClock();
   const getDate = (match: Match) => getEventDate(match.startsAt, timezone);
@@ -74,15 +78,12 @@ function MatchDays({
     />
   );
 
-  return [...new Set(matches.map(getDate))].map((date, index) => (
+  return [...new Set(matches.map(getDate))].map(date => (
     <Fragment key={date}>
       <SectionHeading title={formatDayHeading(date, today)} />
       <RowGroup>
         {matches.filter(match => getDate(match) === date).map(renderMatch)}
       </RowGroup>
-      {hasOpenRide && index === 0 && (
-        <Notice tone="neutral" message={t('rider.openRideBody')} />
-      )}
     </Fragment>
   ));
 }
