@@ -9,12 +9,14 @@ import { browserSecureStorage } from './browser/browserSecureStorage';
 import { browserShareSheet } from './browser/browserShareSheet';
 import { PreviewDateTimePicker } from './browser/PreviewDateTimePicker';
 import { PreviewMapView } from './browser/PreviewMapView';
+import { createSimulatedGeolocation } from './browser/simulatedGeolocation';
 
 export function createBrowserDependencies(
   apiUrl: string,
 ): Omit<Dependencies, 'identityProvider'> {
+  const parameters = new URLSearchParams(location.search);
   // `?map=off` stands in for a build without a Maps key.
-  const hasMap = new URLSearchParams(location.search).get('map') !== 'off';
+  const hasMap = parameters.get('map') !== 'off';
   return {
     apiUrl,
     appVersion: version,
@@ -22,7 +24,10 @@ export function createBrowserDependencies(
     MapView: hasMap ? PreviewMapView : null,
     DateTimePicker: PreviewDateTimePicker,
     filePicker: browserFilePicker,
-    geolocation: browserGeolocation,
+    geolocation:
+      parameters.get('location') === 'browser'
+        ? browserGeolocation
+        : createSimulatedGeolocation(apiUrl),
     links: browserLinks,
     notifications: browserNotifications,
     secureStorage: browserSecureStorage,

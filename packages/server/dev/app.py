@@ -5,7 +5,7 @@ from pathlib import Path
 from flask import Flask
 from flask_cors import CORS
 
-from dev import past_rides, scenarios, stored_pings
+from dev import past_rides, scenarios, simulated_location, stored_pings
 from dev.databases import SERVER_DIRECTORY
 from dev.identity_provider import AUDIENCE, DevIdentityProvider, create_identity_blueprint
 from dev.mail import FakeMailGateway
@@ -49,6 +49,7 @@ def create_dev_app(database_url: str, port: int) -> Flask:
     app.register_blueprint(scenarios.blueprint)
     app.register_blueprint(past_rides.blueprint)
     app.register_blueprint(stored_pings.blueprint)
+    app.register_blueprint(simulated_location.blueprint)
     # The browser preview is served from another port.
     CORS(app, origins=[r"http://(127\.0\.0\.1|localhost):\d+$"], max_age=3600)
     return app

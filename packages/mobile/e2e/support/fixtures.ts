@@ -46,7 +46,12 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
         await storeSession(page, member);
       }
       await prepare?.(page);
-      await page.goto(link ? `/?link=${encodeURIComponent(link)}` : '/');
+      // Playwright controls the browser's position and permission, unlike the simulated ones.
+      const parameters = new URLSearchParams({
+        location: 'browser',
+        ...(link && { link }),
+      });
+      await page.goto(`/?${parameters}`);
       return page;
     });
 

@@ -58,12 +58,16 @@ def start_vehicle_simulation(app: Flask) -> None:
 
 def move_vehicles() -> None:
     for user_id, driver in db.session.execute(SIMULATED_DRIVERS).all():
-        positions = read_vehicle_positions(DutySession.membership_id == driver.id)
-        start: Coordinates = positions[0] if positions else generate_point(str(driver.name))
-        lat, lng = advance_position(start, choose_destination(driver))
+        lat, lng = compute_next_position(driver)
         ping = PingInput(event_id=driver.event_id, lat=lat, lng=lng, accuracy_m=8, at=get_now())
         record_ping(user_id, ping)
     commit_transaction()
+
+
+def compute_next_position(driver: Membership) -> Point:
+    positions = read_vehicle_positions(DutySession.membership_id == driver.id)
+    start: Coordinates = positions[0] if positions else generate_point(str(driver.name))
+    return advance_position(start, choose_destination(driver))
 
 
 def choose_destination(driver: Membership) -> Coordinates:
