@@ -17,6 +17,8 @@ import { useDependencies } from './DependenciesContext';
 interface SessionContextValue {
   /** Null while nobody is signed in. */
   services: UserServices | null;
+  /** Whether the server, not the user, ended the last session. */
+  hasExpired: boolean;
   signIn: () => Promise<void>;
   /** Also removes the user's cached data and queued items from the device. */
   signOut: () => Promise<void>;
@@ -46,26 +48,34 @@ export function SessionProvider({
   const { apiUrl, notifications, secureStorage } = dependencies;
   const [services, setServices] = useState<UserServices | null>(null);
   const [isRestored, setIsRestored] = useState(false);
+  const [hasExpired, setHasExpired] = useState(false);
 
-  const clearSession = useCallback(async () => {
-    await deleteStoredSession(secureStorage);
-    setServices(null);
-  }, [secureStorage]);
+  /** A failed step must not leave the screens open on stopped services. */
+  const clearSession = useCallback(
+    async (dataRemoval: Promise<void>) => {
+      await Promise.allSettled([
+        dataRemoval,
+        deleteStoredSession(secureStorage),
+        notifications.cancelAllNotifications(),
+      ]);
+      setServices(null);
+    },
+    [notifications, secureStorage],
+  );
 
   const activateSession = useCallback(
     async (session: Session | null) => {
-      if (session !== null) {
-        // An expired session keeps the stored queue, which is sent after the next sign-in.
-        // Cached data is removed, because the account may have been deleted.
-        setServices(
-          await startUserServices(
-            dependencies,
-            session,
-            () =>
-              void removePersistedQueries(session.userId).then(clearSession),
-          ),
-        );
+      if (session === null) {
+        return;
       }
+      // The stored queue remains, and is sent after the next sign-in.
+      // Cached data is removed, because the account may have been deleted.
+      const handleExpiry = () => {
+        setHasExpired(true);
+        void clearSession(removePersistedQueries(session.userId));
+      };
+      setHasExpired(false);
+      setServices(await startUserServices(dependencies, session, handleExpiry));
     },
     [dependencies, clearSession],
   );
@@ -78,7 +88,14 @@ export function SessionProvider({
       .finally(() => setIsRestored(true));
   }, [secureStorage, activateSession]);
 
-  useEffect(() => services?.stop, [services]);
+  useEffect(
+    () => () => {
+      services?.stop();
+      // Garbage collection timers would keep the user's data in memory for days.
+      services?.queryClient.clear();
+    },
+    [services],
+  );
 
   async function signIn(): Promise<void> {
     await activateSession(await createSession(dependencies, getLanguage()));
@@ -92,15 +109,13 @@ export function SessionProvider({
     // Without a network the server's session stays until it expires, but its token is deleted here.
     await Promise.allSettled([
       services.api.delete('/auth/session', { timeout: REVOCATION_TIMEOUT_MS }),
-      notifications.cancelAllNotifications(),
     ]);
-    await removeUserData(services.session.userId);
-    await clearSession();
+    await clearSession(removeUserData(services.session.userId));
   }
 
   return (
     isRestored && (
-      <SessionContext value={{ services, signIn, signOut }}>
+      <SessionContext value={{ services, hasExpired, signIn, signOut }}>
         {children}
       </SessionContext>
     )

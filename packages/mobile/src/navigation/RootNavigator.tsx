@@ -2,6 +2,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { RenderErrorBoundary } from '../components/common/RenderErrorBoundary';
 import { ActiveEventProvider } from '../context/ActiveEventContext';
 import { useDesignTokens } from '../context/AppearanceContext';
 import { BannerProvider } from '../context/BannerContext';
@@ -10,6 +11,7 @@ import { useAccount } from '../hooks/useAccount';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ConnectionBanner } from '../screens/shared/ConnectionBanner';
+import { RenderErrorScreen } from '../screens/shared/RenderErrorScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function RootNavigator(): ReactNode {
@@ -18,13 +20,19 @@ export function RootNavigator(): ReactNode {
   return (
     <>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {services === null ? (
-        <SignInScreen />
-      ) : (
-        <QueryClientProvider client={services.queryClient}>
-          <AccountGate />
-        </QueryClientProvider>
-      )}
+      {/* The queue and location tracking run above the boundary, so they outlive an error. */}
+      <RenderErrorBoundary
+        key={services?.session.userId}
+        renderFallback={onRetry => <RenderErrorScreen onRetry={onRetry} />}
+      >
+        {services === null ? (
+          <SignInScreen />
+        ) : (
+          <QueryClientProvider client={services.queryClient}>
+            <AccountGate />
+          </QueryClientProvider>
+        )}
+      </RenderErrorBoundary>
     </>
   );
 }

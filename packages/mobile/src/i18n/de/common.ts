@@ -15,6 +15,9 @@ export const common = {
   noResults: 'Keine Treffer',
   noResultsHint:
     'Prüfen Sie die Schreibweise oder versuchen Sie einen anderen Begriff.',
+  renderErrorBody:
+    'Vozi konnte diese Ansicht nicht anzeigen. Falls das wiederholt passiert, melden Sie sich ab und wieder an.',
+  renderErrorTitle: 'Etwas ist schiefgelaufen',
   retry: 'Erneut versuchen',
   search: 'Suchen',
   switchEvent: 'Veranstaltung wechseln: {{eventName}}',

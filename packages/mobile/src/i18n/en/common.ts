@@ -14,6 +14,9 @@ export const common = {
   loading: 'Loading',
   noResults: 'Nothing found',
   noResultsHint: 'Check the spelling or try another word.',
+  renderErrorBody:
+    'Vozi couldn’t show this screen. If it keeps happening, sign out and sign in again.',
+  renderErrorTitle: 'Something went wrong',
   retry: 'Retry',
   search: 'Search',
   switchEvent: 'Switch event: {{eventName}}',

@@ -14,6 +14,9 @@ export const common = {
   loading: 'Učitavanje',
   noResults: 'Nema rezultata',
   noResultsHint: 'Provjerite unos ili pokušajte s drugom riječi.',
+  renderErrorBody:
+    'Vozi ne može prikazati ovaj zaslon. Ako se to ponavlja, odjavite se i ponovno prijavite.',
+  renderErrorTitle: 'Nešto je pošlo po zlu',
   retry: 'Pokušaj ponovno',
   search: 'Pretraži',
   switchEvent: 'Promijeni događaj: {{eventName}}',

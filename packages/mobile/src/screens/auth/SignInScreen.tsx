@@ -19,7 +19,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const { identityProvider } = useDependencies();
-  const { signIn } = useSession();
+  const { hasExpired, signIn } = useSession();
   const [isSigningIn, setIsSigningIn] = useState(false);
   const [error, setError] = useState<Error | null>(null);
   const isRequestError =
@@ -51,6 +51,9 @@ export function SignInScreen(): ReactNode {
         <AppText color="textSecondary" style={styles.tagline}>
           {t('auth.tagline')}
         </AppText>
+        {hasExpired && !error && (
+          <Notice tone="warning" message={t('errors.unauthenticated')} />
+        )}
         {error && (
           <Notice
             tone="danger"
