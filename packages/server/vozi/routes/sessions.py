@@ -6,6 +6,7 @@ from flask import Blueprint
 from flask_limiter.util import get_remote_address
 
 from vozi.extensions import limiter
+from vozi.clock import get_now
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous, get_principal
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
@@ -48,4 +49,5 @@ def delete_session() -> None:
 @define_operation(HTTPStatus.CREATED)
 def create_socket_token() -> SocketTokenOutput:
     """Create a 60-second token for the handshake at /ws."""
-    return SocketTokenOutput(token=sessions.create_socket_token(get_principal()))
+    token = sessions.create_socket_token(get_principal())
+    return SocketTokenOutput(token=token, server_time=get_now())

@@ -1,5 +1,6 @@
 """Sign-in and tokens."""
 
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -26,3 +27,4 @@ class SessionOutput(Schema):
 
 class SocketTokenOutput(Schema):
     token: str
+    server_time: datetime

@@ -1,13 +1,14 @@
-// The current time, for text such as "Waiting 6 min".
+// The current time on the server's clock, for text such as "Waiting 6 min".
 import { useEffect, useState } from 'react';
 import { SECOND_MS } from '../../helpers/durations';
+import { getServerTime } from '../../services/location/serverClock';
 
 /** Returns epoch milliseconds, and renders again after each interval. */
 export function useNow(intervalMs = 15 * SECOND_MS): number {
-  const [now, setNow] = useState(() => Date.now());
+  const [deviceTime, setDeviceTime] = useState(() => Date.now());
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    const timer = setInterval(() => setDeviceTime(Date.now()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
-  return now;
+  return getServerTime(deviceTime);
 }

@@ -5,6 +5,7 @@ import { isEarlyForRide, type DriverAction } from '../../helpers/driving';
 import { SECOND_MS } from '../../helpers/durations';
 import { useQueueRideAction } from '../../hooks/useQueue';
 import type { Ride } from '../../services/api/types';
+import { getServerTime } from '../../services/location/serverClock';
 import { RideActionSheet, type ConfirmedAction } from './RideActionSheet';
 
 const LOCK_DURATION_MS = 2 * SECOND_MS;
@@ -55,7 +56,7 @@ export function RideActionProvider({
     const { ride, action } = request;
     if (
       action === 'no-show' ||
-      (action !== 'arrive' && isEarlyForRide(ride, Date.now()))
+      (action !== 'arrive' && isEarlyForRide(ride, getServerTime()))
     ) {
       setUnconfirmedRequest({ ...request, action });
     } else {

@@ -10,9 +10,10 @@ import {
 } from '../../components/map/rideMarkers';
 import { useMembership } from '../../context/ActiveEventContext';
 import { getPositionFreshness } from '../../helpers/positionAge';
+import { useNow } from '../../hooks/ui/useNow';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/usePositionSelector';
 import { useRideTracking } from '../../hooks/useRideTracking';
-import { useServerNow } from '../../hooks/useServerNow';
 import type { Position, Ride } from '../../services/api/types';
 import { convertDevicePosition } from '../../services/location/LocationTracker';
 
@@ -31,7 +32,7 @@ interface RidePositions {
 }
 
 export function RideMap({ ride, padding }: RideMapProps): ReactNode {
-  const serverNow = useServerNow();
+  const serverNow = useNow(AGE_REFRESH_INTERVAL_MS);
   const isActive = ride.status === 'assigned' || ride.status === 'picked_up';
   const { vehicle, rider, isLoading } = useRidePositions(ride, isActive);
   const isLive =

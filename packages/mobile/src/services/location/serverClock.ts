@@ -1,4 +1,4 @@
-// Positions are dated by the server's clock, since a phone's clock can be minutes off.
+// The server's clock dates taps and positions, and measures waits, since a phone's clock can be minutes off.
 
 let offsetMs = 0;
 

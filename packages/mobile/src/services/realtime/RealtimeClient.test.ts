@@ -3,6 +3,7 @@ import type { Subscription } from 'rxjs';
 import { io, type Socket } from 'socket.io-client';
 import { MINUTE_MS, SECOND_MS } from '../../helpers/durations';
 import type { ApiClient } from '../api/client';
+import { createClientAction } from '../api/clientAction';
 import { NetworkError } from '../api/errors';
 import { hasNetwork$ } from '../deviceState';
 import { RealtimeClient } from './RealtimeClient';
@@ -16,6 +17,8 @@ class FakeSocket extends EventEmitter {
   timeout = () => this;
   onAny = (listener: () => void) => this.on('any', listener);
 }
+
+const SERVER_TIME = '2027-07-13T12:00:00.000Z';
 
 let client: RealtimeClient;
 let socket: FakeSocket;
@@ -41,7 +44,10 @@ beforeEach(async () => {
     });
   let tokenCount = 0;
   requestToken = jest.fn(() =>
-    Promise.resolve({ token: `token-${++tokenCount}` }),
+    Promise.resolve({
+      token: `token-${++tokenCount}`,
+      serverTime: SERVER_TIME,
+    }),
   );
   hasNetwork$.next(true);
   client = new RealtimeClient('http://api.test', {
@@ -55,6 +61,10 @@ beforeEach(async () => {
 afterEach(() => {
   subscription.unsubscribe();
   jest.restoreAllMocks();
+});
+
+test("a connection makes taps carry the server's time", () => {
+  expect(createClientAction().occurredAt).toBe(SERVER_TIME);
 });
 
 test('reconnects with a new token', async () => {

@@ -11,6 +11,7 @@ import {
   skip,
   Subject,
   switchMap,
+  tap,
   timer,
   type Subscription,
 } from 'rxjs';
@@ -26,9 +27,10 @@ import type {
   ServerEvents,
 } from '../api/types';
 import { hasNetwork$, retrySignal$ } from '../deviceState';
+import { syncServerClock } from '../location/serverClock';
 
 /** `unreachable` means that several attempts in a row have failed. */
-export type ConnectionStatus = 'connecting' | 'connected' | 'unreachable';
+type ConnectionStatus = 'connecting' | 'connected' | 'unreachable';
 
 interface Acknowledgement {
   status: number;
@@ -62,6 +64,7 @@ export class RealtimeClient {
   connect(): Subscription {
     return defer(() => this.api.post('/auth/socket-token', {}))
       .pipe(
+        tap(({ serverTime }) => syncServerClock(serverTime)),
         switchMap(({ token }) => this.openSocket(token)),
         retry({
           resetOnSuccess: true,

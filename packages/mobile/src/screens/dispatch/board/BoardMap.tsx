@@ -23,7 +23,8 @@ import {
   type Cluster,
 } from '../../../helpers/markerClusters';
 import { getPositionFreshness } from '../../../helpers/positionAge';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { useNow } from '../../../hooks/ui/useNow';
+import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/usePositionSelector';
 import { useIsOffline } from '../../../hooks/useSocket';
 import { useStops } from '../../../hooks/useStops';
 import { useVehiclePositions } from '../../../hooks/useVehiclePositions';
@@ -95,7 +96,7 @@ export function BoardMap({
 
 function useMarkerBuilder(): (cluster: Cluster<VehiclePosition>) => MapMarker {
   const { t } = useTranslation();
-  const now = useServerNow();
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const vehicles = useVehicles().data;
   const vehiclesById = useMemo(
     () => new Map(vehicles?.map(vehicle => [vehicle.id, vehicle])),

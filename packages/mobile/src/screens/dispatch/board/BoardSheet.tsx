@@ -7,9 +7,9 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import type { BoardListName } from '../../../components/dispatch/BoardEmptyState';
 import { BoardMetrics } from '../../../components/dispatch/BoardMetrics';
 import { SheetHeader } from '../../../components/map/SheetHeader';
+import { useNow } from '../../../hooks/ui/useNow';
 import { useRideFlags } from '../../../hooks/useRideFlags';
 import { useOpenRides } from '../../../hooks/useRides';
-import { useServerNow } from '../../../hooks/useServerNow';
 import { useVehicles } from '../../../hooks/useVehicles';
 import type { Ride } from '../../../services/api/types';
 import { AssignSheet } from '../assignment/AssignSheet';
@@ -26,7 +26,7 @@ export function BoardSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useServerNow();
+  const now = useNow();
   const getFlag = useRideFlags(now);
   const ridesQuery = useOpenRides();
   const vehicles = useVehicles().data;

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { FLAG_TONES } from '../../../components/dispatch/flagTones';
+import { useNow } from '../../../hooks/ui/useNow';
 import { useOpenDialer } from '../../../hooks/useOpenDialer';
 import { useRideFlags } from '../../../hooks/useRideFlags';
-import { useServerNow } from '../../../hooks/useServerNow';
 import type { Ride } from '../../../services/api/types';
 
 interface RideFlagNoticeProps {
@@ -21,7 +21,7 @@ export function RideFlagNotice({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDialer = useOpenDialer();
-  const getFlag = useRideFlags(useServerNow());
+  const getFlag = useRideFlags(useNow());
   const flag = getFlag(ride);
   if (flag === null) {
     return null;

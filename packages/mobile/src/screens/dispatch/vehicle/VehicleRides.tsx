@@ -6,16 +6,16 @@ import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { Notice } from '../../../components/common/Notice';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SectionHeading } from '../../../components/common/SectionHeading';
+import { useNow } from '../../../hooks/ui/useNow';
 import { useRideFlags } from '../../../hooks/useRideFlags';
 import { useOpenRides } from '../../../hooks/useRides';
-import { useServerNow } from '../../../hooks/useServerNow';
 import { QueryContent } from '../../shared/QueryContent';
 import { DispatchRideRow } from '../DispatchRideRow';
 
 export function VehicleRides({ vehicleId }: { vehicleId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getFlag = useRideFlags(useServerNow());
+  const getFlag = useRideFlags(useNow());
   const ridesQuery = useOpenRides();
   const rides =
     ridesQuery.data?.filter(ride => ride.vehicle?.id === vehicleId) ?? [];

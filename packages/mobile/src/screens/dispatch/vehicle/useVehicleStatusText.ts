@@ -5,13 +5,14 @@ import {
   getPositionAgeMs,
   getPositionFreshness,
 } from '../../../helpers/positionAge';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { useNow } from '../../../hooks/ui/useNow';
+import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/usePositionSelector';
 import { useVehiclePosition } from '../../../hooks/useVehiclePositions';
 import type { Vehicle } from '../../../services/api/types';
 
 export function useVehicleStatusText(vehicle: Vehicle): string {
   const { t } = useTranslation();
-  const now = useServerNow();
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const position = useVehiclePosition(vehicle.id);
   const freshness = getPositionFreshness(position, now);
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { getDefaultScheduledTime } from '../../../helpers/rideForm';
+import { getServerTime } from '../../../services/location/serverClock';
 import { PickupTimeRefusal } from './PickupTimeRefusal';
 import { ScheduledTimeRow } from './ScheduledTimeRow';
 
@@ -30,7 +31,7 @@ export function PickupTimeField({
     onChange(
       mode === 'now'
         ? null
-        : (scheduledTime ?? getDefaultScheduledTime(Date.now())),
+        : (scheduledTime ?? getDefaultScheduledTime(getServerTime())),
     );
   }
 
