@@ -1,4 +1,3 @@
-import { I18nManager } from 'react-native';
 import { setPlatform } from '../../../testing/nativeAdapters';
 import { getDeviceLocale } from './deviceLocale';
 
@@ -15,13 +14,11 @@ test('returns the first preferred language on iOS', () => {
   expect(getDeviceLocale()).toBe('hr-HR');
 });
 
-test('returns the locale identifier on Android', () => {
+test('returns the current default locale on Android', () => {
   setPlatform('android');
-  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({
-    isRTL: false,
-    doLeftAndRightSwapInRTL: true,
-    localeIdentifier: 'de_DE',
-  });
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ locale: 'de-DE' } as Intl.ResolvedDateTimeFormatOptions);
 
-  expect(getDeviceLocale()).toBe('de_DE');
+  expect(getDeviceLocale()).toBe('de-DE');
 });

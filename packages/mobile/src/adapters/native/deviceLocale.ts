@@ -1,10 +1,10 @@
-// The device's preferred language, from React Native's built-in modules.
-import { I18nManager, Platform, Settings } from 'react-native';
+// The device's preferred language.
+import { Platform, Settings } from 'react-native';
 
 export function getDeviceLocale(): string {
-  const locale =
-    Platform.OS === 'ios'
-      ? (Settings.get('AppleLanguages') as string[] | undefined)?.[0]
-      : I18nManager.getConstants().localeIdentifier;
-  return locale ?? 'en';
+  if (Platform.OS === 'android') {
+    // JavaScript outlives a change of the language, and I18nManager keeps the value from its start.
+    return new Intl.DateTimeFormat().resolvedOptions().locale;
+  }
+  return (Settings.get('AppleLanguages') as string[] | undefined)?.[0] ?? 'en';
 }

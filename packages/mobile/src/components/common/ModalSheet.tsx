@@ -1,6 +1,6 @@
 // A sheet that slides in over the screen. To stack two, render the second among the children of the first.
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal } from 'react-native';
 import { useCanPresentModal } from '../../hooks/ui/useCanPresentModal';
 import { ModalSheetPanel, type ModalSheetPanelProps } from './ModalSheetPanel';
 
@@ -16,6 +16,9 @@ export function ModalSheet({
 }
 
 function OpenModalSheet(panelProps: ModalSheetPanelProps): ReactNode {
+  // The panel avoids only a keyboard that opens after it has mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   if (!useCanPresentModal()) {
     return null;
   }
