@@ -1,4 +1,4 @@
-// Identifies a form's submission, so that a retry after a lost response is applied once.
+// Identifies a submission, so that a retry after a lost response is applied once.
 import { useRef } from 'react';
 import { createClientAction } from '../services/api/clientAction';
 import type { RideActionInput } from '../services/api/types';

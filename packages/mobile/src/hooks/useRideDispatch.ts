@@ -6,9 +6,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { createClientAction } from '../services/api/clientAction';
-import { isDefinitiveRefusal } from '../services/api/errors';
 import { getRideKey } from '../services/api/queryKeys';
 import type {
   AssignmentInput,
@@ -17,9 +14,10 @@ import type {
   RideAuditEntry,
   VehicleRanking,
 } from '../services/api/types';
+import { useClientAction } from './useClientAction';
 import { useEventServices } from './useEventServices';
 
-export type RideMutation<Input = void> = UseMutationResult<Ride, Error, Input>;
+type RideMutation<Input = void> = UseMutationResult<Ride, Error, Input>;
 
 type AssignmentTarget = Pick<
   AssignmentInput,
@@ -96,18 +94,9 @@ function useRideMutation<Input = void>(
   sendRequest: (action: RideActionInput, input: Input) => Promise<Ride>,
 ): RideMutation<Input> {
   const { rideCache } = useEventServices();
-  // A retry repeats an unanswered action, so that it is not refused for its own success.
-  const unansweredActionRef = useRef<RideActionInput>(null);
+  const getClientAction = useClientAction();
   return useMutation({
-    mutationFn: input => {
-      unansweredActionRef.current ??= createClientAction();
-      return sendRequest(unansweredActionRef.current, input);
-    },
+    mutationFn: input => sendRequest(getClientAction({ input }), input),
     onSuccess: ride => rideCache.applyRide(ride),
-    onSettled: (_ride, error) => {
-      if (error === null || isDefinitiveRefusal(error)) {
-        unansweredActionRef.current = null;
-      }
-    },
   });
 }

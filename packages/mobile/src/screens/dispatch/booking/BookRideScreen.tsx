@@ -61,7 +61,7 @@ export function BookRideScreen({
       title={t('dispatch.booking.title')}
       submitLabel={t('dispatch.booking.submit')}
       submitRide={submitRide}
-      areChildrenDirty={Boolean(rider ?? guest)}
+      childValues={rider ?? guest}
       validateChildren={validateChoice}
       onSaved={handleSaved}
     >

@@ -38,8 +38,8 @@ export interface RideFormProps {
   onOpenRideExists?: (rideId: string) => void;
   /** Further fields, shown above the stops. */
   children?: ReactNode;
-  /** Whether `children` hold input that leaving would lose. */
-  areChildrenDirty?: boolean;
+  /** The input in `children`; undefined while they are empty. */
+  childValues?: object;
   /** Called at each submit; false prevents it. `children` show their own error. */
   validateChildren?: () => boolean;
 }
@@ -62,7 +62,7 @@ export function RideForm({
   onSaved,
   onOpenRideExists,
   children,
-  areChildrenDirty = false,
+  childValues,
   validateChildren = () => true,
 }: RideFormProps): ReactNode {
   const { t } = useTranslation();
@@ -73,8 +73,8 @@ export function RideForm({
   });
   const values = { ...initialValues, ...useWatch({ control }) };
   const isDirty = Object.keys(formState.dirtyFields).length > 0;
-  const guard = useDiscardGuard(isDirty || areChildrenDirty);
-  const submission = useRideSubmission(submitRide);
+  const guard = useDiscardGuard(isDirty || childValues !== undefined);
+  const submission = useRideSubmission(submitRide, childValues);
   // A prefilled stop that was archived since counts as not chosen.
   const fromStop = stops.find(stop => stop.id === values.fromStopId);
   const toStop = stops.find(stop => stop.id === values.toStopId);
