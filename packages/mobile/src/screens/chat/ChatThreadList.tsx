@@ -27,6 +27,8 @@ import { createStyles } from '../../theme/createStyles';
 import { ChatRowView } from './ChatRowView';
 
 const EMPTY_THREAD: ChatThread = { firstSequence: 1, messages: [] };
+// A new row moves the list only while it is within the threshold, in points, of the newest one.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
 export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
   const styles = useStyles();
@@ -38,12 +40,15 @@ export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
   const olderPage = useLoadOlderMessages(ride.id);
   const thread = threadQuery.data ?? EMPTY_THREAD;
   const rows = buildChatRows(ride, thread, useQueueItems()).reverse();
-  const newestKey = rows[0]?.key;
+  const newestQueuedKey = rows.find(({ type }) => type === 'queued')?.key;
   useMarkAsRead(ride.id, getLastContiguousSequence(thread));
 
+  // Only the user's own message interrupts the reading of older ones.
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestKey]);
+    if (newestQueuedKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    }
+  }, [newestQueuedKey]);
 
   function loadOlderPage(): void {
     if (hasOlderMessages(thread) && !olderPage.isPending) {
@@ -86,6 +91,7 @@ export function ChatThreadList({ ride }: { ride: Ride }): ReactNode {
       keyExtractor={row => row.key}
       renderItem={({ item }) => <ChatRowView row={item} {...clock} />}
       ListFooterComponent={<>{renderThreadStart()}</>}
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
       onEndReached={loadOlderPage}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
