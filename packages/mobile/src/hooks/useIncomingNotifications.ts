@@ -3,12 +3,16 @@ import Bell from 'lucide-react-native/icons/bell';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import type { NotificationTarget } from '../adapters/dependencies';
+import { useActiveEvent } from '../context/ActiveEventContext';
 import { useShowBanner } from '../context/BannerContext';
 import { useDependencies } from '../context/DependenciesContext';
 import { usePreferences } from '../context/PreferencesContext';
-import type { NotificationKind } from '../services/api/types';
+import { useUserServices } from '../context/SessionContext';
+import type { NotificationKind, UserNotification } from '../services/api/types';
+import { observeMissedRevocations } from '../services/notifications/missedRevocations';
 import {
   buildLocalNotification,
   choosePresentation,
@@ -43,7 +47,7 @@ export function useIncomingNotifications({
   const { notificationsEnabled } = usePreferences().preferences;
   const showBanner = useShowBanner();
 
-  useSocketEvent('notification.new', ({ notification }) => {
+  function presentNotification(notification: UserNotification): void {
     const presentation = choosePresentation(notification, {
       isEnabled: notificationsEnabled,
       isForeground: AppState.currentState === 'active',
@@ -62,10 +66,30 @@ export function useIncomingNotifications({
         onPress: () => onPress(target),
       });
     }
-  });
+  }
+
+  useSocketEvent('notification.new', ({ notification }) =>
+    presentNotification(notification),
+  );
+  useMissedRevocations(presentNotification);
 
   useSocketEvent(
     'announcement.withdrawn',
     ({ id }) => void notifications.cancelNotification(id),
   );
+}
+
+function useMissedRevocations(
+  onNotification: (notification: UserNotification) => void,
+): void {
+  const services = useUserServices();
+  const { memberships } = useActiveEvent().account;
+  const handleNotification = useEffectEvent(onNotification);
+  useEffect(() => {
+    const subscription = observeMissedRevocations(
+      services,
+      memberships.map(({ id }) => id),
+    ).subscribe(notification => handleNotification(notification));
+    return () => subscription.unsubscribe();
+  }, [services, memberships]);
 }

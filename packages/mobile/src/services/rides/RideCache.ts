@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
-import { BehaviorSubject } from 'rxjs';
+import { BehaviorSubject, Subject } from 'rxjs';
 import {
   compareByRequestedTime,
   isOpenRide,
@@ -41,6 +41,8 @@ export function getRideListKey(
 export class RideCache {
   /** The rides that a driver held and has lost. */
   readonly revokedRideIds$ = new BehaviorSubject<string[]>([]);
+  /** Emits an open ride that a fetched list no longer contains, although no event removed it. */
+  readonly missingRides$ = new Subject<Ride>();
   private readonly recentChanges = new Map<
     string,
     { ride: KnownRide; sequence: number }
@@ -92,6 +94,9 @@ export class RideCache {
     rides
       .filter(ride => ride.version > (this.getDetail(ride.id) ?? ride).version)
       .forEach(ride => this.applyRide(ride));
+    if (listName === 'open') {
+      this.emitMissingRides(eventId, rides);
+    }
     return rides;
   }
 
@@ -120,6 +125,13 @@ export class RideCache {
       );
       return reference;
     }
+  }
+
+  private emitMissingRides(eventId: string, openRides: Ride[]): void {
+    const openIds = new Set(openRides.map(({ id }) => id));
+    this.getList(eventId, 'open')
+      ?.filter(({ id }) => !openIds.has(id))
+      .forEach(ride => this.missingRides$.next(ride));
   }
 
   private getDetail(rideId: string): KnownRide | undefined {
