@@ -10,7 +10,7 @@ import { useSocketEvent } from './useSocket';
 
 function buildUnreadQuery(api: ApiClient, eventId: string) {
   return queryOptions({
-    queryKey: getEventKey(eventId, 'unread-messages'),
+    queryKey: getEventKey(eventId, 'unreadMessages'),
     queryFn: async () =>
       (
         await api.get('/events/{event_id}/unread-messages', {

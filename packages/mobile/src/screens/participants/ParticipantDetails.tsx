@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { useDependencies } from '../../context/DependenciesContext';
+import { useOpenDialer } from '../../hooks/useOpenDialer';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import type { ParticipantDetail } from '../../services/api/types';
 
@@ -18,7 +18,7 @@ export function ParticipantDetails({
   participant: ParticipantDetail;
 }): ReactNode {
   const { t } = useTranslation();
-  const { links } = useDependencies();
+  const openDialer = useOpenDialer();
   const { email, groups, locale, user } = participant;
   const phone = user?.phone ?? participant.phone;
   const groupNames = groups.map(group => group.name).join(', ');
@@ -51,7 +51,7 @@ export function ParticipantDetails({
           title={t('participants.fields.phone')}
           subtitle={phone}
           accessibilityLabel={t('participants.detail.call', { phone })}
-          onPress={() => void links.openDialer(phone)}
+          onPress={() => openDialer(phone)}
         />
       )}
       {account !== '' && (

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { merge, tap, type Subscription } from 'rxjs';
 import { getAccountKey, getEventKey } from '../api/queryKeys';
 import type { Duty, Vehicle, VehiclesUpdated } from '../api/types';
+import { updateQueryData } from '../api/updateQueryData';
 import { applyMessages } from '../chat/threadCache';
 import type { RideCache } from '../rides/RideCache';
 import type { RealtimeClient } from './RealtimeClient';
@@ -37,14 +38,18 @@ export function applySocketEvents(
       .observeEvent('account.updated')
       .pipe(
         tap(({ account }) =>
-          queryClient.setQueryData(getAccountKey(), account),
+          updateQueryData(queryClient, getAccountKey(), () => account),
         ),
       ),
     realtime
       .observeEvent('duty.updated')
       .pipe(
         tap(({ eventId, duty }) =>
-          queryClient.setQueryData(getEventKey(eventId, 'duty'), duty),
+          updateQueryData(
+            queryClient,
+            getEventKey(eventId, 'duty'),
+            () => duty,
+          ),
         ),
       ),
     realtime
@@ -57,12 +62,10 @@ export function applyVehicleUpdate(
   queryClient: QueryClient,
   { eventId, vehicles, removedIds }: VehiclesUpdated,
 ): void {
-  queryClient.setQueryData<Vehicle[]>(
+  updateQueryData<Vehicle[]>(
+    queryClient,
     getEventKey(eventId, 'vehicles'),
     cachedVehicles => {
-      if (cachedVehicles === undefined) {
-        return undefined;
-      }
       const vehiclesById = new Map(
         [...cachedVehicles, ...vehicles].map(vehicle => [vehicle.id, vehicle]),
       );
@@ -70,8 +73,8 @@ export function applyVehicleUpdate(
       return [...vehiclesById.values()];
     },
   );
-  queryClient.setQueryData<Duty>(getEventKey(eventId, 'duty'), duty => {
-    const vehicle = vehicles.find(({ id }) => id === duty?.vehicle?.id);
-    return duty && vehicle && { ...duty, vehicle };
+  updateQueryData<Duty>(queryClient, getEventKey(eventId, 'duty'), duty => {
+    const vehicle = vehicles.find(({ id }) => id === duty.vehicle?.id);
+    return vehicle ? { ...duty, vehicle } : duty;
   });
 }

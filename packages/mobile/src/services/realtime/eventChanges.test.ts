@@ -9,6 +9,7 @@ const QUERY_KEYS = {
   stops: getEventKey('event', 'stops'),
   otherEventStops: getEventKey('other', 'stops'),
   matches: getEventKey('event', 'matches', 'upcoming'),
+  vehicles: getEventKey('event', 'vehicles'),
   openRides: getRideListKey('event', 'open'),
   ride: getRideKey('ride', 'detail'),
   rideMessages: getRideKey('ride', 'messages'),
@@ -27,7 +28,8 @@ async function listInvalidatedQueries(resource: EventResource) {
 
 test.each<[EventResource, string[]]>([
   ['stops', ['stops', 'matches', 'openRides', 'ride']],
-  ['vehicles', ['openRides', 'ride']],
+  ['vehicles', ['vehicles', 'openRides', 'ride']],
+  ['participants', ['vehicles']],
   ['matches', ['matches']],
   ['event', ['account']],
 ])('a change of %s invalidates %j', async (resource, expectedNames) => {

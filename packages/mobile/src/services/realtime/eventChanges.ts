@@ -12,7 +12,7 @@ const DEPENDENT_QUERY_NAMES: Record<EventResource, string[]> = {
   serviceHours: [],
   matches: [],
   groups: ['matches', 'participants'],
-  participants: ['drivers', 'groups'],
+  participants: ['drivers', 'groups', 'vehicles'],
 };
 
 export async function invalidateResources(
