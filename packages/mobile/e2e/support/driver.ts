@@ -2,14 +2,15 @@
 import type { Locator, Page } from '@playwright/test';
 import { createClientAction } from '../../src/services/api/clientAction';
 import type { Ride, RideInput } from '../../src/services/api/types';
+import { buildGeolocationOptions } from './location';
 import { tapButton } from './locators';
 import { createRide, sendRideActions, type TestMember } from './scenario';
 
 /** Options of `openApp` for a phone in central Zagreb that may use its location. */
-export const LOCATED_PHONE = {
-  permissions: ['geolocation'],
-  geolocation: { latitude: 45.812, longitude: 15.96 },
-};
+export const LOCATED_PHONE = buildGeolocationOptions({
+  lat: 45.812,
+  lng: 15.96,
+});
 
 export function getDutySwitch(page: Page): Locator {
   return page.getByRole('switch', { name: 'On duty' });

@@ -2,7 +2,7 @@
 import type { Ride, RideStatus, Stop } from '../services/api/types';
 import { HOUR_MS } from './durations';
 
-export type DriverStep = 'claim' | 'pick-up' | 'arrive';
+type DriverStep = 'claim' | 'pick-up' | 'arrive';
 export type DriverAction = DriverStep | 'no-show';
 
 export const NEXT_STEPS: Partial<Record<RideStatus, DriverStep>> = {

@@ -2,7 +2,7 @@
 import type { Position } from '../services/api/types';
 import { MINUTE_MS, SECOND_MS } from './durations';
 
-export type PositionFreshness = 'fresh' | 'aged' | 'unavailable';
+type PositionFreshness = 'fresh' | 'aged' | 'unavailable';
 
 const MAX_FRESH_AGE_MS = 30 * SECOND_MS;
 const MAX_USABLE_AGE_MS = 2 * MINUTE_MS;

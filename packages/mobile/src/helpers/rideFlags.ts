@@ -10,7 +10,7 @@ export type RideFlag =
   | 'positionStale'
   | 'pickupOverdue';
 
-export interface FleetState {
+interface FleetState {
   largestCapacity: number;
   onDutyDriverIds: ReadonlySet<string>;
   /** Vehicles without a usable position. */

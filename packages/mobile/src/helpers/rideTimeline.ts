@@ -2,7 +2,7 @@
 import type { TimelineStepState } from '../components/ride/TimelineDot';
 import type { Ride, RideStatus } from '../services/api/types';
 
-export interface RideStep {
+interface RideStep {
   status: RideStatus;
   state: TimelineStepState;
   reachedAt: string | null;

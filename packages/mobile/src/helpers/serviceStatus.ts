@@ -2,7 +2,7 @@
 import type { ServiceSchedule } from '../services/api/types';
 import { MINUTE_MS } from './durations';
 
-export type ServiceStatus =
+type ServiceStatus =
   | { state: 'unrestricted' | 'ended' }
   | { state: 'running' | 'paused'; changesAt: string };
 

@@ -9,6 +9,7 @@ import {
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { MINUTE_MS } from '../helpers/durations';
+import { loadNextPage } from '../services/api/pagination';
 import { getEventKey } from '../services/api/queryKeys';
 import type {
   Participant,
@@ -69,11 +70,7 @@ export function useParticipants(
     error: query.error,
     fetchStatus: query.fetchStatus,
     refetch: query.refetch,
-    loadNextPage: () => {
-      if (query.hasNextPage && !query.isFetching) {
-        void query.fetchNextPage();
-      }
-    },
+    loadNextPage: () => loadNextPage(query),
   };
 }
 

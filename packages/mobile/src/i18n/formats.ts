@@ -11,7 +11,7 @@ import {
 } from '../helpers/eventTime';
 import type { time } from './en/time';
 
-export type DateStyle = keyof typeof time.patterns;
+type DateStyle = keyof typeof time.patterns;
 
 const RELATIVE_DAY_KEYS = new Map([
   [-1, 'time.yesterday'],

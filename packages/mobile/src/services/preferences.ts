@@ -10,7 +10,7 @@ export interface Preferences {
   notificationsEnabled: boolean;
 }
 
-const STORAGE_KEY = 'preferences';
+const PREFERENCES_KEY = 'preferences';
 
 const DEFAULT_PREFERENCES: Preferences = {
   language: 'device',
@@ -21,10 +21,10 @@ const DEFAULT_PREFERENCES: Preferences = {
 export async function loadPreferences(): Promise<Preferences> {
   return {
     ...DEFAULT_PREFERENCES,
-    ...(await readJson<Preferences>(STORAGE_KEY)),
+    ...(await readJson<Preferences>(PREFERENCES_KEY)),
   };
 }
 
 export function savePreferences(preferences: Preferences): Promise<void> {
-  return writeJson(STORAGE_KEY, preferences);
+  return writeJson(PREFERENCES_KEY, preferences);
 }

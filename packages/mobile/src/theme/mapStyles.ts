@@ -1,26 +1,8 @@
-// Map colours of each appearance, and the Google Maps styles that apply them.
-import { darkPalette, lightPalette } from './palettes';
-
-export const lightMapColors = {
-  land: '#EEF0EC',
-  road: '#FFFFFF',
-  park: '#D6EACF',
-  water: '#BFDCF5',
-  label: lightPalette.textSecondary,
-};
-
-type MapColors = typeof lightMapColors;
-
-export const darkMapColors: MapColors = {
-  land: '#1B1E24',
-  road: '#30343D',
-  park: '#18291F',
-  water: '#10263C',
-  label: darkPalette.textSecondary,
-};
+// The Google Maps style of each appearance.
+import { darkPalette, lightPalette, type Palette } from './palettes';
 
 // A later rule overrides an earlier one.
-function buildMapStyle({ land, road, park, water, label }: MapColors) {
+function buildMapStyle(palette: Palette) {
   const hidden = [{ visibility: 'off' }];
   const buildGeometryRule = (featureType: string, color: string) => ({
     featureType,
@@ -28,17 +10,23 @@ function buildMapStyle({ land, road, park, water, label }: MapColors) {
     stylers: [{ color }],
   });
   return [
-    buildGeometryRule('all', land),
-    buildGeometryRule('road', road),
-    buildGeometryRule('poi.park', park),
-    buildGeometryRule('water', water),
+    buildGeometryRule('all', palette.mapLand),
+    buildGeometryRule('road', palette.mapStreet),
+    buildGeometryRule('poi.park', palette.mapPark),
+    buildGeometryRule('water', palette.mapWater),
     { elementType: 'labels.icon', stylers: hidden },
-    { elementType: 'labels.text.fill', stylers: [{ color: label }] },
-    { elementType: 'labels.text.stroke', stylers: [{ color: land }] },
+    {
+      elementType: 'labels.text.fill',
+      stylers: [{ color: palette.textSecondary }],
+    },
+    {
+      elementType: 'labels.text.stroke',
+      stylers: [{ color: palette.mapLand }],
+    },
     { featureType: 'poi.business', stylers: hidden },
     { featureType: 'transit.line', stylers: hidden },
   ];
 }
 
-export const lightMapStyle = buildMapStyle(lightMapColors);
-export const darkMapStyle = buildMapStyle(darkMapColors);
+export const lightMapStyle = buildMapStyle(lightPalette);
+export const darkMapStyle = buildMapStyle(darkPalette);

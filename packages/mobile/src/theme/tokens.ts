@@ -35,7 +35,7 @@ const typography = {
 const metrics = {
   fonts,
   typography,
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radii: { field: 12, button: 14, card: 16, sheet: 22, pill: 999 },
   sizes: { touchTarget: 44, button: 54, driverAction: 64, sheetPadding: 20 },
   opacities: { pressed: 0.7, disabled: 0.45 },

@@ -6,14 +6,14 @@ import { useDesignTokens } from '../../context/AppearanceContext';
 import type { Coordinates } from '../dependencies';
 import { getBounds, toLatLng } from './mapGeometry';
 
-const STROKE_WIDTH = 3;
+const LINE_WIDTH = 3;
 const METERS_PER_DEGREE = 111_320;
 const IOS_SEGMENT_COUNT = 80;
 
 /** Android measures the pattern in pixels, and iOS in metres on the ground. */
 function getDashPattern(path: Coordinates[]): number[] {
   if (Platform.OS === 'android') {
-    const dotSize = PixelRatio.getPixelSizeForLayoutSize(STROKE_WIDTH);
+    const dotSize = PixelRatio.getPixelSizeForLayoutSize(LINE_WIDTH);
     return [dotSize, dotSize * 2];
   }
   const [southWest, northEast] = getBounds(path);
@@ -33,7 +33,7 @@ export function GoogleMapPath({ path }: { path: Coordinates[] }): ReactNode {
       lineCap="round"
       lineDashPattern={getDashPattern(path)}
       strokeColor={colors.primary}
-      strokeWidth={STROKE_WIDTH}
+      strokeWidth={LINE_WIDTH}
     />
   );
 }

@@ -2,7 +2,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getEventPhase, getEventProgress } from '../../helpers/eventPhase';
 import { formatDateRange } from '../../i18n/formats';
 import type { Membership } from '../../services/api/types';
@@ -11,6 +10,7 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
+import { PillRow } from '../dispatch/PillRow';
 
 const PHASE_TONES = {
   current: 'primary',
@@ -43,7 +43,7 @@ export function MembershipCard({
         title={event.name}
         subtitle={formatDateRange(event.startDate, event.endDate)}
       />
-      <View style={styles.pills}>
+      <PillRow>
         <Pill tone="primary" label={t(`people.roles.${role}`)} />
         {phase === 'current' && (
           <Pill
@@ -51,12 +51,11 @@ export function MembershipCard({
             label={t('auth.eventDay', getEventProgress(event, now))}
           />
         )}
-      </View>
+      </PillRow>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

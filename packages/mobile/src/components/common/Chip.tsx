@@ -13,7 +13,6 @@ interface ChipProps {
   isSelected?: boolean;
   tone?: Tone;
   icon?: LucideIcon;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,7 +27,6 @@ export function Chip({
   isSelected,
   tone = 'neutral',
   icon: Icon,
-  isDisabled = false,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -41,13 +39,8 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.chip,
-        { backgroundColor: colors[background] },
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.chip, { backgroundColor: colors[background] }]}
     >
       {Icon && <Icon size={16} color={colors[foreground]} />}
       <AppText
@@ -61,7 +54,7 @@ export function Chip({
   );
 }
 
-const useStyles = createStyles(({ opacities, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,5 +66,4 @@ const useStyles = createStyles(({ opacities, radii, sizes, spacing }) => ({
     borderRadius: radii.field,
   },
   label: { flexShrink: 1, fontSize: 15 },
-  disabled: { opacity: opacities.disabled },
 }));

@@ -8,14 +8,12 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
   isCompact?: boolean;
 }
 
 export function ErrorState({
   message,
   onRetry,
-  isRetrying,
   isCompact,
 }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +28,6 @@ export function ErrorState({
       action={{
         label: t('common.retry'),
         variant: 'tinted',
-        isLoading: isRetrying,
         onPress: onRetry,
       }}
     />

@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
-export function NoSearchResults(): ReactNode {
+export function NoSearchResults({
+  isCompact,
+}: {
+  isCompact?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -12,6 +16,7 @@ export function NoSearchResults(): ReactNode {
       tone="neutral"
       title={t('common.noResults')}
       body={t('common.noResultsHint')}
+      isCompact={isCompact}
     />
   );
 }

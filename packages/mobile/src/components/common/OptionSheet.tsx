@@ -30,7 +30,6 @@ interface OptionListProps<Value> {
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
   isVisible: boolean;
   title: string;
-  subtitle?: string;
   /** Replaces the list while `options` are loading or have failed to load. */
   placeholder?: ReactNode;
   onClose: () => void;
@@ -39,7 +38,6 @@ interface OptionSheetProps<Value> extends OptionListProps<Value> {
 export function OptionSheet<Value extends string | number | null>({
   isVisible,
   title,
-  subtitle,
   placeholder,
   onClose,
   onSelect,
@@ -60,7 +58,6 @@ export function OptionSheet<Value extends string | number | null>({
     <ModalSheet
       isVisible={isVisible}
       title={title}
-      subtitle={subtitle}
       onClose={onClose}
       isScrollable={false}
       isFullHeight={isSearchable}

@@ -5,8 +5,6 @@ import {
   RefreshControl,
   ScrollView,
   View,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -26,11 +24,9 @@ interface ScreenProps {
   isPadded?: boolean;
   /** A tab bar below the screen already covers the bottom safe area. */
   hasTabBar?: boolean;
-  background?: 'background' | 'card';
   isRefreshing?: boolean;
   /** Enables pull to refresh; requires `isScrollable`. */
   onRefresh?: () => void;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -41,10 +37,8 @@ export function Screen({
   scrollRef,
   isPadded = true,
   hasTabBar = false,
-  background = 'background',
   isRefreshing = false,
   onRefresh,
-  contentStyle,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -61,7 +55,7 @@ export function Screen({
       style={[
         styles.fill,
         {
-          backgroundColor: colors[background],
+          backgroundColor: colors.background,
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -87,7 +81,6 @@ export function Screen({
             styles.scrollContent,
             isPadded && styles.padded,
             !footer && { paddingBottom },
-            contentStyle,
           ]}
         >
           {children}
@@ -98,7 +91,6 @@ export function Screen({
             styles.fill,
             isPadded && styles.padded,
             !footer && !hasTabBar && { paddingBottom: insets.bottom },
-            contentStyle,
           ]}
         >
           {children}

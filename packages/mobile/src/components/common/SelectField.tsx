@@ -10,7 +10,7 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 
-export interface SelectFieldProps {
+interface SelectFieldProps {
   label: string;
   /** The text of the current choice. */
   value?: string | null;

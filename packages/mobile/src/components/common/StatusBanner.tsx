@@ -1,5 +1,4 @@
 // The amber strip above all screens. It takes over the top safe area from its children.
-import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,14 +15,12 @@ import { AppText } from './AppText';
 interface StatusBannerProps {
   /** Null hides the strip. */
   message: string | null;
-  icon?: LucideIcon;
   /** The screens beneath the strip. */
   children: ReactNode;
 }
 
 export function StatusBanner({
   message,
-  icon: Icon = CloudOff,
   children,
 }: StatusBannerProps): ReactNode {
   const styles = useStyles();
@@ -45,7 +42,7 @@ export function StatusBanner({
           style={[styles.strip, { paddingTop: insets.top }]}
         >
           <View accessible role="status" style={styles.content}>
-            <Icon size={17} color={colors.warning} />
+            <CloudOff size={17} color={colors.warning} />
             <AppText
               variant="secondaryStrong"
               color="warning"

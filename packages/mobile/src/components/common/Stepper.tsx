@@ -14,9 +14,7 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -24,9 +22,7 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
   onChange,
-  isDisabled = false,
 }: StepperProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -42,8 +38,8 @@ export function Stepper({
       <IconButton
         icon={Minus}
         label={t('common.decrease', { label })}
-        isDisabled={isDisabled || value <= min}
-        onPress={() => handleStep(-step)}
+        isDisabled={value <= min}
+        onPress={() => handleStep(-1)}
       />
       <AppText variant="title" maxFontSizeMultiplier={1.4} style={styles.value}>
         {value}
@@ -51,8 +47,8 @@ export function Stepper({
       <IconButton
         icon={Plus}
         label={t('common.increase', { label })}
-        isDisabled={isDisabled || value >= max}
-        onPress={() => handleStep(step)}
+        isDisabled={value >= max}
+        onPress={() => handleStep(1)}
       />
     </View>
   );

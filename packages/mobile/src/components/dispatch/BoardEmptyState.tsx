@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { NoResultsState } from './NoResultsState';
+import { NoSearchResults } from '../common/NoSearchResults';
 
 const LIST_ICONS = { pending: CircleCheck, active: Route, vehicles: BusFront };
 
@@ -25,7 +25,7 @@ export function BoardEmptyState({
 }: BoardEmptyStateProps): ReactNode {
   const { t } = useTranslation();
   if (search !== '') {
-    return <NoResultsState />;
+    return <NoSearchResults isCompact />;
   }
   return (
     <EmptyState

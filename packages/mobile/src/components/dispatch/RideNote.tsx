@@ -1,4 +1,4 @@
-// The rider's note, which can decide the choice of vehicle. An empty note renders nothing.
+// The rider's note. An empty note renders nothing.
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { Notice } from '../common/Notice';

@@ -12,21 +12,19 @@ interface FormStepperFieldProps<
   Values extends FieldValues,
 > extends BoundFieldProps<Values, number> {
   label: string;
-  hint?: string;
   /** An entry of `inputLimits`. */
   limits: { minimum: number; maximum: number };
 }
 
 export function FormStepperField<Values extends FieldValues>({
   label,
-  hint,
   limits,
   ...controllerProps
 }: FormStepperFieldProps<Values>): ReactNode {
   const styles = useStyles();
   const { field, fieldState } = useController(controllerProps);
   return (
-    <FieldFrame hint={hint} error={fieldState.error?.message}>
+    <FieldFrame error={fieldState.error?.message}>
       <View style={styles.row}>
         <AppText style={styles.label}>{label}</AppText>
         <Stepper

@@ -33,8 +33,6 @@ interface EventMapProps extends Omit<
   /** The camera frames these at first, and again when `fitKey` or `padding` changes; not when they move. */
   fitPoints?: Coordinates[];
   fitKey?: string;
-  /** Defaults to the area around the first of `fitPoints`. */
-  initialRegion?: MapRegion;
   padding?: MapViewProps['padding'];
   isOffline?: boolean;
   /** Shown just above the sheet. */
@@ -51,7 +49,6 @@ export function EventMap({
   ref,
   fitPoints = [],
   fitKey,
-  initialRegion = getInitialRegion(fitPoints),
   padding = NO_PADDING,
   isOffline = false,
   notice,
@@ -107,7 +104,7 @@ export function EventMap({
     <View style={styles.container}>
       <MapView
         ref={mapRef}
-        initialRegion={initialRegion}
+        initialRegion={getInitialRegion(fitPoints)}
         padding={padding}
         onTilesLoaded={() => setHasTiles(true)}
         {...mapProps}

@@ -18,10 +18,8 @@ interface MapSheetLayoutProps {
   renderMap: (padding: MapViewProps['padding']) => ReactNode;
   topLeading?: ReactNode;
   topTrailing?: ReactNode;
-  /** Ascending fractions of the height between the top controls and the footer. */
+  /** Ascending fractions of the height between the top controls and the footer. The sheet rests at the second highest. */
   snapPoints?: number[];
-  /** The index in `snapPoints` at which the sheet rests. */
-  initialSnapIndex?: number;
   /** The primary action. It is outside the sheet, so it stays reachable if the sheet fails to open. */
   footer?: ReactNode;
   /** A SheetScrollView or a SheetList, optionally after a SheetHeader. */
@@ -34,7 +32,6 @@ export function MapSheetLayout({
   topLeading,
   topTrailing,
   snapPoints = DEFAULT_SNAP_POINTS,
-  initialSnapIndex = Math.max(snapPoints.length - 2, 0),
   footer,
   children,
 }: MapSheetLayoutProps): ReactNode {
@@ -44,6 +41,7 @@ export function MapSheetLayout({
   const paddingBottom = useBottomPadding();
   const [mapHeight, setMapHeight] = useState(0);
   const controlsHeight = top + sizes.touchTarget + 2 * spacing.md;
+  const initialSnapIndex = snapPoints.length - 2;
   const snapHeights = snapPoints.map(fraction =>
     Math.round(fraction * (mapHeight - controlsHeight)),
   );

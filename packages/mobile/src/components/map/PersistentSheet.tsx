@@ -19,8 +19,6 @@ const RECOVERY_DELAY_MS = 1000;
 export interface MapSheetHandle {
   /** Moves the sheet to its highest snap point. */
   expand: () => void;
-  /** Moves the sheet back to its initial snap point. */
-  restore: () => void;
 }
 
 interface PersistentSheetProps {
@@ -43,9 +41,8 @@ export function PersistentSheet({
     ref,
     () => ({
       expand: () => sheetRef.current?.expand(),
-      restore: () => sheetRef.current?.snapToIndex(initialSnapIndex),
     }),
-    [initialSnapIndex],
+    [],
   );
 
   // With Reanimated 4 and a busy JS thread, the sheet can mount off screen on Android.

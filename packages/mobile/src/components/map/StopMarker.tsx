@@ -2,9 +2,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
+import type { StopKind } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
-import { STOP_ICONS, type StopKind } from '../ride/stopIcons';
+import { STOP_ICONS } from '../ride/stopIcons';
 
 interface StopMarkerProps {
   name: string;

@@ -1,8 +1,8 @@
 // How many of a ride's four steps have been reached.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RideStatus } from '../../services/api/types';
 import { SegmentBar } from './SegmentBar';
-import type { RideStatus } from './StatusPill';
 
 const STEPS: RideStatus[] = ['requested', 'assigned', 'picked_up', 'arrived'];
 

@@ -6,7 +6,7 @@ import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { TimelineDot, type TimelineStepState } from './TimelineDot';
 
-export interface TimelineStep {
+interface TimelineStep {
   label: string;
   timeText?: string;
   state: TimelineStepState;

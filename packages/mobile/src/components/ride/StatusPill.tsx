@@ -1,6 +1,7 @@
 // A ride's status as a word on its colour.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RideStatus } from '../../services/api/types';
 import { Pill } from '../common/Pill';
 
 const STATUS_TONES = {
@@ -11,8 +12,6 @@ const STATUS_TONES = {
   cancelled: 'neutral',
   no_show: 'danger',
 } as const;
-
-export type RideStatus = keyof typeof STATUS_TONES;
 
 interface StatusPillProps {
   status: RideStatus;

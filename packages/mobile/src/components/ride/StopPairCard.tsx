@@ -3,6 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { StopKind } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
@@ -11,7 +12,7 @@ import { Divider } from '../common/Divider';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
-import { STOP_ICONS, type StopKind } from './stopIcons';
+import { STOP_ICONS } from './stopIcons';
 
 type SelectedStop = { name: string; kind: StopKind } | null | undefined;
 

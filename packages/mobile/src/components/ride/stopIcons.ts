@@ -10,5 +10,3 @@ export const STOP_ICONS = {
   airport: Plane,
   other: MapPin,
 };
-
-export type StopKind = keyof typeof STOP_ICONS;

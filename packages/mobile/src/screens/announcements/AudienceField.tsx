@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, type Option } from '../../components/common/OptionSheet';
 import { SelectField } from '../../components/common/SelectField';
+import { ROLES } from '../../helpers/roles';
 import { useGroups } from '../../hooks/useGroups';
-import type { AnnouncementInput, Role } from '../../services/api/types';
+import type { AnnouncementInput } from '../../services/api/types';
 
 export type Audience = Pick<AnnouncementInput, 'groupId' | 'role'>;
 
@@ -17,14 +18,6 @@ interface AudienceFieldProps {
   onChange: (audience: Audience) => void;
 }
 
-const ROLES: (Role | null)[] = [
-  null,
-  'rider',
-  'driver',
-  'coordinator',
-  'organizer',
-];
-
 export function AudienceField({
   value,
   onChange,
@@ -33,7 +26,7 @@ export function AudienceField({
   const [isChoosing, setIsChoosing] = useState(false);
   const { data: groups = [], isError, refetch } = useGroups();
   const options: AudienceOption[] = [
-    ...ROLES.map(role => ({
+    ...[null, ...ROLES].map(role => ({
       value: role ?? 'everyone',
       label: t(`announcements.audiences.${role ?? 'everyone'}`),
       audience: { role, groupId: null },

@@ -2,9 +2,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { MessageField } from '../../components/chat/MessageField';
 import { Chip } from '../../components/common/Chip';
+import { ChipBar } from '../../components/common/ChipBar';
 import { Notice } from '../../components/common/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useUserServices } from '../../context/SessionContext';
@@ -13,10 +13,8 @@ import { useNow } from '../../hooks/ui/useNow';
 import { useChatDraft } from '../../hooks/useChatDraft';
 import { inputLimits } from '../../services/api/formRules';
 import type { QuickReply, Ride } from '../../services/api/types';
-import { createStyles } from '../../theme/createStyles';
 
 export function ChatComposer({ ride }: { ride: Ride }): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { queue } = useUserServices();
   const [draft, saveDraft] = useChatDraft(ride.id);
@@ -40,13 +38,7 @@ export function ChatComposer({ ride }: { ride: Ride }): ReactNode {
   return (
     <>
       {quickReplies.length > 0 && draft === '' && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.replies}
-          contentContainerStyle={styles.repliesContent}
-        >
+        <ChipBar>
           {quickReplies.map(quickReply => {
             const label = t(`chat.quickReplies.${quickReply}`);
             return (
@@ -57,7 +49,7 @@ export function ChatComposer({ ride }: { ride: Ride }): ReactNode {
               />
             );
           })}
-        </ScrollView>
+        </ChipBar>
       )}
       <MessageField
         value={draft}
@@ -68,9 +60,3 @@ export function ChatComposer({ ride }: { ride: Ride }): ReactNode {
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  // The row scrolls to the edges of the screen, through the footer's padding.
-  replies: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  repliesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-}));

@@ -7,6 +7,7 @@ import { DaySelector } from '../../components/dispatch/DaySelector';
 import { useEventClock } from '../../hooks/useEventClock';
 import { useFinishedRides } from '../../hooks/useRides';
 import type { ScreenProps } from '../../navigation/types';
+import { loadNextPage } from '../../services/api/pagination';
 import type { Ride } from '../../services/api/types';
 import { ListScreen } from '../shared/ListScreen';
 import { DispatchRideRow } from './DispatchRideRow';
@@ -24,19 +25,13 @@ export function DispatchFinishedRidesScreen({
     [navigation],
   );
 
-  function handleEndReached(): void {
-    if (ridesQuery.hasNextPage) {
-      void ridesQuery.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   return (
     <ListScreen
       title={t('dispatch.finished.title')}
       query={ridesQuery}
       getKey={ride => ride.id}
       renderRow={ride => <DispatchRideRow ride={ride} onPress={openRide} />}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(ridesQuery)}
       emptyState={
         <EmptyState
           icon={CalendarCheck}

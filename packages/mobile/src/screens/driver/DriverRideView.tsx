@@ -1,15 +1,13 @@
 // A ride's map, its details in the sheet, and the driver's next action.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Divider } from '../../components/common/Divider';
-import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { Pill } from '../../components/common/Pill';
-import { MapSheetLayout } from '../../components/map/MapSheetLayout';
+import { PillRow } from '../../components/dispatch/PillRow';
+import { RideNote } from '../../components/dispatch/RideNote';
 import { SheetScrollView } from '../../components/map/SheetScrollView';
 import { PassengerPill } from '../../components/ride/PassengerPill';
 import { RouteSummary } from '../../components/ride/RouteSummary';
@@ -23,7 +21,7 @@ import { createStyles } from '../../theme/createStyles';
 import { MeetingPoint } from '../shared/MeetingPoint';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
 import { RideContactRow } from '../shared/RideContactRow';
-import { RideMap } from '../shared/RideMap';
+import { RideMapLayout } from '../shared/RideMapLayout';
 import { NavigateButton } from './NavigateButton';
 import { RideActionButtons } from './RideActionButtons';
 import { RideStatePills } from './RideStatePills';
@@ -53,17 +51,9 @@ export function DriverRideView({
   useScreenReaderMessage(headline);
 
   return (
-    <MapSheetLayout
-      renderMap={padding => <RideMap ride={ride} padding={padding} />}
+    <RideMapLayout
+      ride={ride}
       snapPoints={SNAP_POINTS}
-      topLeading={
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.back')}
-          variant="floating"
-          onPress={onBack}
-        />
-      }
       topTrailing={isOpenRide(ride) && <NavigateButton stop={nextStop} />}
       footer={<RideActionButtons ride={ride} onBack={onBack} />}
     >
@@ -76,7 +66,7 @@ export function DriverRideView({
             message={t('driver.unavailable.revoked.body')}
           />
         )}
-        <View style={styles.pills}>
+        <PillRow>
           <RideStatePills ride={ride} />
           {ride.isScheduled && isAwaitingPickup(ride) && (
             <Pill
@@ -87,7 +77,7 @@ export function DriverRideView({
           )}
           {ride.rider === null && <PassengerPill count={ride.passengers} />}
           {isAwaitingPickup(ride) && <StopDistance ride={ride} />}
-        </View>
+        </PillRow>
         <View style={styles.route}>
           <AppText role="heading" variant="title">
             {headline}
@@ -107,21 +97,13 @@ export function DriverRideView({
             />
           </>
         )}
-        {!!ride.note && (
-          <Notice tone="neutral" icon={StickyNote} message={ride.note} />
-        )}
+        <RideNote note={ride.note} />
         {isOpenRide(ride) && <MeetingPoint stop={nextStop} />}
       </SheetScrollView>
-    </MapSheetLayout>
+    </RideMapLayout>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
   route: { gap: spacing.sm },
 }));

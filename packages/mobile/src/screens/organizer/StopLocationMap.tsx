@@ -3,14 +3,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type {
-  Coordinates,
-  MapHandle,
-  MapMarker,
-} from '../../adapters/dependencies';
+import type { Coordinates, MapHandle } from '../../adapters/dependencies';
 import { EventMap } from '../../components/map/EventMap';
+import { buildStopMarker } from '../../components/map/rideMarkers';
 import { RoundMarker } from '../../components/map/RoundMarker';
-import { StopMarker } from '../../components/map/StopMarker';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { useIsOffline } from '../../hooks/useSocket';
@@ -40,12 +36,7 @@ export function StopLocationMap({
   const eventArea = useEventArea();
   const otherStops = useStops().data?.filter(({ id }) => id !== stopId) ?? [];
 
-  const markers: MapMarker[] = otherStops.map(stop => ({
-    key: `${stop.id}/${stop.name}/${stop.kind}`,
-    coordinates: stop,
-    accessibilityLabel: stop.name,
-    content: <StopMarker name={stop.name} kind={stop.kind} />,
-  }));
+  const markers = otherStops.map(buildStopMarker);
   if (location) {
     markers.push({
       key: 'location',

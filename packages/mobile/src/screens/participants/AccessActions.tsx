@@ -5,16 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { Notice } from '../../components/common/Notice';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import {
   useEraseParticipant,
   useParticipantAction,
 } from '../../hooks/useParticipants';
 import { formatName } from '../../i18n/formats';
-import { describeError } from '../../services/api/errorMessages';
 import type { ParticipantDetail } from '../../services/api/types';
 import { DeleteButton } from '../shared/DeleteButton';
+import { ErrorNotice } from '../shared/ErrorNotice';
 
 interface AccessActionsProps {
   participant: ParticipantDetail;
@@ -33,9 +32,7 @@ export function AccessActions({
 
   return (
     <>
-      {reactivation.error && (
-        <Notice tone="danger" message={describeError(reactivation.error)} />
-      )}
+      <ErrorNotice error={reactivation.error} />
       {active ? (
         <Button
           variant="neutral"

@@ -9,15 +9,14 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useShowBanner } from '../../context/BannerContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { formatInviteCode } from '../../helpers/inviteCodes';
 import { useParticipantAction } from '../../hooks/useParticipants';
-import { describeError } from '../../services/api/errorMessages';
 import type { ParticipantDetail } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
+import { ErrorNotice } from '../shared/ErrorNotice';
 import { RevokeCodeButton } from './RevokeCodeButton';
 
 export function InvitationSection({
@@ -33,9 +32,6 @@ export function InvitationSection({
   const sending = useParticipantAction(
     id,
     invitation ? 'resend-invitation' : 'issue-invitation',
-  );
-  const errorNotice = sending.error && (
-    <Notice tone="danger" message={describeError(sending.error)} />
   );
 
   function handleSend(): void {
@@ -63,7 +59,7 @@ export function InvitationSection({
           title={t('participants.invitation.missingTitle')}
           body={t('participants.invitation.missingBody')}
         />
-        {errorNotice}
+        <ErrorNotice error={sending.error} />
         <Button
           label={t('participants.invitation.issue')}
           isLoading={sending.isPending}
@@ -94,7 +90,7 @@ export function InvitationSection({
           {t('participants.invitation.codeHint')}
         </AppText>
       </View>
-      {errorNotice}
+      <ErrorNotice error={sending.error} />
       <Button
         icon={Share}
         label={t('participants.invitation.share')}

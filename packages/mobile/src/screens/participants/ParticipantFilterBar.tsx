@@ -1,11 +1,10 @@
 // Narrows the participant list by role, status and group.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ChipBar } from '../../components/common/ChipBar';
 import { FilterChip } from '../../components/organizer/FilterChip';
 import type { ParticipantFilters } from '../../hooks/useParticipants';
 import type { ParticipantStatus } from '../../services/api/types';
-import { createStyles } from '../../theme/createStyles';
 import { useGroupOptions, useRoleOptions } from './participantOptions';
 
 const STATUSES: ParticipantStatus[] = [
@@ -24,19 +23,12 @@ export function ParticipantFilterBar({
   filters,
   onChange,
 }: ParticipantFilterBarProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const roleOptions = useRoleOptions();
   const groupOptions = useGroupOptions();
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipBar>
       <FilterChip
         label={t('participants.fields.role')}
         options={roleOptions}
@@ -60,11 +52,6 @@ export function ParticipantFilterBar({
           onChange={groupId => onChange({ ...filters, groupId })}
         />
       )}
-    </ScrollView>
+    </ChipBar>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-}));

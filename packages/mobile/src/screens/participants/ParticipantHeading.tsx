@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Notice } from '../../components/common/Notice';
 import { Pill } from '../../components/common/Pill';
+import { PillRow } from '../../components/dispatch/PillRow';
 import { RolePill } from '../../components/organizer/RolePill';
 import { getEventDate } from '../../helpers/eventTime';
 import { useEventClock } from '../../hooks/useEventClock';
@@ -37,13 +38,13 @@ export function ParticipantHeading({
           <AppText role="heading" variant="title">
             {formatName(name)}
           </AppText>
-          <View style={styles.pills}>
+          <PillRow>
             <RolePill role={role} />
             <Pill
               tone={STATUS_TONES[status]}
               label={t(`participants.statuses.${status}`)}
             />
-          </View>
+          </PillRow>
         </View>
       </View>
       {!!user?.deletionRequestedAt && !!user.deletionDueAt && (
@@ -69,5 +70,4 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: spacing.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

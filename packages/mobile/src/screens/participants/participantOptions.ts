@@ -1,10 +1,9 @@
 // The choices that the participant filters and the participant form share.
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/common/OptionRow';
+import { ROLES } from '../../helpers/roles';
 import { useGroups } from '../../hooks/useGroups';
 import type { Role } from '../../services/api/types';
-
-const ROLES: Role[] = ['rider', 'driver', 'coordinator', 'organizer'];
 
 export function useRoleOptions(): Option<Role>[] {
   const { t } = useTranslation();

@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { CountBadge } from '../../components/common/CountBadge';
 import { ListRow } from '../../components/common/ListRow';
 import { StatusPill } from '../../components/ride/StatusPill';
 import { STOP_ICONS } from '../../components/ride/stopIcons';
 import { formatRoute } from '../../helpers/rides';
+import { useUnreadCount } from '../../hooks/useUnreadCounts';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 
@@ -18,11 +20,13 @@ interface PastRideRowProps {
 export function PastRideRow({ ride, timeText }: PastRideRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const unreadCount = useUnreadCount(ride.id);
 
   return (
     <ListRow
       icon={STOP_ICONS[ride.toStop.kind]}
       title={formatRoute(ride)}
+      trailing={<CountBadge count={unreadCount} />}
       onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
     >
       <View style={styles.details}>

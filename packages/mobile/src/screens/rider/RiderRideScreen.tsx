@@ -1,17 +1,14 @@
 // A ride as its rider sees it: the map, and a sheet with the driver, the timeline and the actions.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { MapSheetLayout } from '../../components/map/MapSheetLayout';
 import { isReadableRide } from '../../helpers/rides';
 import { useRide } from '../../hooks/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryContent } from '../shared/QueryContent';
-import { RideMap } from '../shared/RideMap';
+import { RideMapLayout } from '../shared/RideMapLayout';
 import { RiderRideActions } from './RiderRideActions';
 import { RiderRideSheet } from './RiderRideSheet';
 
@@ -39,20 +36,11 @@ export function RiderRideScreen({
   }
 
   return (
-    <MapSheetLayout
-      key={ride.id}
-      renderMap={padding => <RideMap ride={ride} padding={padding} />}
-      topLeading={
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.back')}
-          variant="floating"
-          onPress={handleBack}
-        />
-      }
+    <RideMapLayout
+      ride={ride}
       footer={ride.status !== 'picked_up' && <RiderRideActions ride={ride} />}
     >
       <RiderRideSheet ride={ride} />
-    </MapSheetLayout>
+    </RideMapLayout>
   );
 }

@@ -8,9 +8,8 @@ import { Notice } from '../../components/common/Notice';
 import { SheetScrollView } from '../../components/map/SheetScrollView';
 import { PlateBadge } from '../../components/ride/PlateBadge';
 import { formatRoute, isAwaitingPickup, isOpenRide } from '../../helpers/rides';
-import { useQueueItems } from '../../hooks/useQueue';
+import { useHasQueuedAction } from '../../hooks/useQueue';
 import type { Ride } from '../../services/api/types';
-import { hasQueuedAction } from '../../services/offline/queuedRides';
 import { createStyles } from '../../theme/createStyles';
 import { MeetingPoint } from '../shared/MeetingPoint';
 import { QueueFailureNotices } from '../shared/QueueFailureNotices';
@@ -23,7 +22,7 @@ import { RideHeadline } from './RideHeadline';
 export function RiderRideSheet({ ride }: { ride: Ride }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isQueued = hasQueuedAction(useQueueItems(), ride.id);
+  const isQueued = useHasQueuedAction(ride.id);
   const passengerText = t('ride.passengerCount', { count: ride.passengers });
 
   return (

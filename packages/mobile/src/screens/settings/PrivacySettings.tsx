@@ -5,14 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
-import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useActiveEvent } from '../../context/ActiveEventContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSetLocationDefault } from '../../hooks/useAccountSettings';
-import { describeError } from '../../services/api/errorMessages';
+import { ErrorNotice } from '../shared/ErrorNotice';
 import { formatDeletionTime } from './formatDeletionTime';
 
 export function PrivacySettings(): ReactNode {
@@ -64,9 +63,7 @@ export function PrivacySettings(): ReactNode {
           onPress={() => navigation.navigate('DataDeletion')}
         />
       </RowGroup>
-      {locationDefault.error && (
-        <Notice tone="danger" message={describeError(locationDefault.error)} />
-      )}
+      <ErrorNotice error={locationDefault.error} />
     </>
   );
 }

@@ -3,10 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { useShowBanner } from '../../context/BannerContext';
 import { useWithdrawDeletion } from '../../hooks/useAccountSettings';
-import { describeError } from '../../services/api/errorMessages';
+import { ErrorNotice } from '../shared/ErrorNotice';
 
 export function WithdrawDeletionButton(): ReactNode {
   const { t } = useTranslation();
@@ -21,9 +20,7 @@ export function WithdrawDeletionButton(): ReactNode {
 
   return (
     <>
-      {withdrawal.error && (
-        <Notice tone="danger" message={describeError(withdrawal.error)} />
-      )}
+      <ErrorNotice error={withdrawal.error} />
       <Button
         label={t('settings.deletion.withdraw')}
         isLoading={withdrawal.isPending}

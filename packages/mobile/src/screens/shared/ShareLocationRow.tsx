@@ -2,13 +2,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '../../components/common/Notice';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useSetLocationSharing } from '../../hooks/useDeviceLocation';
 import { useIsOffline } from '../../hooks/useSocket';
-import { describeError } from '../../services/api/errorMessages';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
+import { ErrorNotice } from './ErrorNotice';
 import { LocationFailureNotice } from './LocationFailureNotice';
 
 export function ShareLocationRow({ ride }: { ride: Ride }): ReactNode {
@@ -34,9 +33,7 @@ export function ShareLocationRow({ ride }: { ride: Ride }): ReactNode {
         onChange={handleChange}
         isDisabled={isOffline}
       />
-      {setSharing.error && (
-        <Notice tone="danger" message={describeError(setSharing.error)} />
-      )}
+      <ErrorNotice error={setSharing.error} />
       {ride.shareLocation && <LocationFailureNotice />}
     </View>
   );

@@ -2,13 +2,13 @@
 import type { Notifications } from '../../adapters/dependencies';
 import { readJson, writeJson } from '../storage';
 
-const STORAGE_KEY = 'hasRequestedNotificationPermission';
+const PERMISSION_REQUESTED_KEY = 'hasRequestedNotificationPermission';
 
 export async function requestPermissionOnce(
   notifications: Notifications,
 ): Promise<void> {
-  if (!(await readJson<boolean>(STORAGE_KEY))) {
-    await writeJson(STORAGE_KEY, true);
+  if (!(await readJson<boolean>(PERMISSION_REQUESTED_KEY))) {
+    await writeJson(PERMISSION_REQUESTED_KEY, true);
     await notifications.requestPermission();
   }
 }

@@ -4,7 +4,7 @@ import { i18next } from '../../i18n';
 import { formatMessageText } from '../../i18n/messageText';
 import type { UserNotification } from '../api/types';
 
-export interface PresentationState {
+interface PresentationState {
   isEnabled: boolean;
   isForeground: boolean;
   /** The ride whose chat is the current screen. */

@@ -15,6 +15,7 @@ import { formatName } from '../../../i18n/formats';
 import { describeError } from '../../../services/api/errorMessages';
 import { hasErrorCode, type ErrorCode } from '../../../services/api/errors';
 import type { Person, Ride, Vehicle } from '../../../services/api/types';
+import { ErrorNotice } from '../../shared/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 import type { AssignmentDraft } from './useAssignmentDraft';
 
@@ -91,9 +92,7 @@ export function AssignFooter({
   return (
     <>
       <OfflineNotice />
-      {assignment.error && (
-        <Notice tone="danger" message={describeError(assignment.error)} />
-      )}
+      <ErrorNotice error={assignment.error} />
       {vehicle && driver && !needsDriver && (
         <DriverWarning driver={driver} vehicle={vehicle} />
       )}

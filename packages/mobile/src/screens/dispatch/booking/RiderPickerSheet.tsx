@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
 import { ListRow } from '../../../components/common/ListRow';
 import { ModalSheet } from '../../../components/common/ModalSheet';
+import { NoSearchResults } from '../../../components/common/NoSearchResults';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SearchField } from '../../../components/common/SearchField';
-import { NoResultsState } from '../../../components/dispatch/NoResultsState';
 import { useDebouncedValue } from '../../../hooks/ui/useDebouncedValue';
 import { usePhotoSource } from '../../../hooks/usePhotos';
 import { useRiderSearch } from '../../../hooks/useRiderSearch';
@@ -55,7 +55,7 @@ export function RiderPickerSheet({
       <QueryContent query={ridersQuery} isCompact>
         {riders =>
           riders.length === 0 && search !== '' ? (
-            <NoResultsState />
+            <NoSearchResults isCompact />
           ) : (
             <RowGroup>
               {riders.map(rider => (

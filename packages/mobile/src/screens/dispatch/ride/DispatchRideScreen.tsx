@@ -1,19 +1,16 @@
 // A ride as dispatchers see it: its map, people, actions and history.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { MapSheetLayout } from '../../../components/map/MapSheetLayout';
 import { SheetScrollView } from '../../../components/map/SheetScrollView';
 import { isOpenRide, isReadableRide } from '../../../helpers/rides';
 import { useRide } from '../../../hooks/useRides';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Ride } from '../../../services/api/types';
 import { QueryContent } from '../../shared/QueryContent';
-import { RideMap } from '../../shared/RideMap';
+import { RideMapLayout } from '../../shared/RideMapLayout';
 import { AssignSheet } from '../assignment/AssignSheet';
 import { RideActions } from './RideActions';
 import { RideFlagNotice } from './RideFlagNotice';
@@ -40,16 +37,8 @@ export function DispatchRideScreen({
 
   const isPending = ride.status === 'requested';
   return (
-    <MapSheetLayout
-      renderMap={padding => <RideMap ride={ride} padding={padding} />}
-      topLeading={
-        <IconButton
-          icon={ChevronLeft}
-          variant="floating"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      }
+    <RideMapLayout
+      ride={ride}
       footer={
         isOpenRide(ride) && (
           <Button
@@ -75,6 +64,6 @@ export function DispatchRideScreen({
           onClose={() => setRideToAssign(null)}
         />
       )}
-    </MapSheetLayout>
+    </RideMapLayout>
   );
 }

@@ -2,14 +2,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
-import { Notice } from '../../../components/common/Notice';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useIsOffline } from '../../../hooks/useSocket';
 import { useSetCapacityOverride } from '../../../hooks/useVehicleDispatch';
-import { describeError } from '../../../services/api/errorMessages';
 import type { Vehicle } from '../../../services/api/types';
+import { ErrorNotice } from '../../shared/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 import { CapacitySheet } from './CapacitySheet';
 
@@ -42,9 +41,7 @@ export function CapacitySection({ vehicle }: { vehicle: Vehicle }): ReactNode {
         />
       </RowGroup>
       <OfflineNotice />
-      {mutation.error && (
-        <Notice tone="danger" message={describeError(mutation.error)} />
-      )}
+      <ErrorNotice error={mutation.error} />
       {isEditing && (
         <CapacitySheet vehicle={vehicle} onClose={() => setIsEditing(false)} />
       )}

@@ -11,9 +11,9 @@ import { Stepper } from '../../../components/common/Stepper';
 import { CapacityBar } from '../../../components/ride/CapacityBar';
 import { useIsOffline } from '../../../hooks/useSocket';
 import { useSetCapacityOverride } from '../../../hooks/useVehicleDispatch';
-import { describeError } from '../../../services/api/errorMessages';
 import { inputLimits } from '../../../services/api/formRules';
 import type { Vehicle } from '../../../services/api/types';
+import { ErrorNotice } from '../../shared/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 
 const LIMITS = inputLimits.CapacityInput.capacityOverride;
@@ -51,9 +51,7 @@ export function CapacitySheet({
       footer={
         <>
           <OfflineNotice />
-          {mutation.error && (
-            <Notice tone="danger" message={describeError(mutation.error)} />
-          )}
+          <ErrorNotice error={mutation.error} />
           <Button
             label={t('forms.save')}
             isLoading={mutation.isPending}
