@@ -5,18 +5,25 @@ import pytest
 from celery.canvas import Signature
 from kombu.exceptions import OperationalError
 
-from dev.factories import create_event, create_member
+from dev.factories import create_event, create_invitation, create_member
 from tests.support.clients import get_error, sign_in
 from tests.support.exports import start_export
 from tests.support.periodic_tasks import run_periodic_task
 from tests.support.photos import list_stored_files, simulate_storage_outage
 from vozi.errors.requests import ServiceUnavailableError
 from vozi.models.memberships import Role
+from vozi.services.exports import building
+from vozi.services.workbooks import write_workbook
 
 
 def start_during_broker_outage(organizer):
     with patch.object(Signature, "delay", side_effect=OperationalError):
         return start_export(organizer, "participants")
+
+
+def erase_participant(organizer, membership_id):
+    path = f"/events/{organizer.event_id}/participants/{membership_id}"
+    assert sign_in(organizer).delete(path).status_code == 204
 
 
 def get_state(organizer, path):
@@ -103,4 +110,28 @@ def test_file_is_deleted_with_its_event(event, organizer):
 
     run_periodic_task("delete_export_files")
 
+    assert list_stored_files() == []
+
+
+def test_erasing_a_participant_deletes_the_file_at_once(event, organizer):
+    membership_id = create_invitation(event).membership_id
+    start_export(organizer, "participants")
+
+    erase_participant(organizer, membership_id)
+
+    assert list_stored_files() == []
+
+
+def test_no_file_is_stored_when_a_participant_is_erased_during_the_build(event, organizer):
+    membership_id = create_invitation(event).membership_id
+
+    def write_then_erase(*arguments, **options):
+        file = write_workbook(*arguments, **options)
+        erase_participant(organizer, membership_id)
+        return file
+
+    with patch.object(building, "write_workbook", write_then_erase):
+        path = start_export(organizer, "participants")
+
+    assert get_error(sign_in(organizer).get(path)) == (404, "not_found")
     assert list_stored_files() == []

@@ -93,3 +93,12 @@ def test_joined_namesakes_without_an_email_address_import_again_unchanged(event,
     content = download_export(organizer, "participants")
 
     assert get_counts(preview_file(organizer, "participants", content)) == {"unchanged": 7}
+
+
+@pytest.mark.parametrize("email", [None, "private@example.com"])
+def test_participant_without_a_name_imports_again_unchanged(event, organizer, email):
+    create_member(event, Role.RIDER, name=None, user=create_user(display_name=None, email=email))
+
+    content = download_export(organizer, "participants")
+
+    assert get_counts(preview_file(organizer, "participants", content)) == {"unchanged": 2}

@@ -18,7 +18,7 @@ export const report = {
   showWholeEvent: 'Prikaži cijeli događaj',
   chart: {
     title: 'Vožnje po satu',
-    peak: 'Najviše u {{time}} ({{rideCount}})',
+    peak: 'Najviše: {{rideCount}} u {{time}}',
     hour: '{{start}}–{{end}}: {{rides}}',
   },
   routes: {
