@@ -43,19 +43,23 @@ def create_event(**values: Any) -> Event:
     return save_row(Event(**defaults | values))
 
 
-def create_user(**values: Any) -> User:
+def build_user(**values: Any) -> User:
     defaults = {
         "auth_issuer": get_settings().oidc_issuers[0],
         "auth_subject": uuid4().hex,
         "display_name": "Test User",
     }
-    return save_row(User(**defaults | values))
+    return User(**defaults | values)
+
+
+def create_user(**values: Any) -> User:
+    return save_row(build_user(**values))
 
 
 def create_member(event: Event, role: Role, name: str = "Test User", **values: Any) -> Membership:
     """Create a membership with a new user; `user=None` makes it pending."""
     if "user" not in values:
-        values["user"] = create_user(display_name=name)
+        values["user"] = build_user(display_name=name)
     return save_row(Membership(event=event, role=role, name=name, **values))
 
 

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from dev.factories import create_event, create_group, create_member, save_row
+from tests.support.announcements import post_announcement
 from tests.support.clients import get_error, sign_in
 from tests.support.notifications import take_pushed_kinds
 from tests.support.sockets import connect_member, deliver_events, receive_events
@@ -26,11 +27,6 @@ def audience(request, group):
         "role": ({"role": "driver"}, [0, 1]),
         "group": ({"groupId": group.id}, [1, 0]),
     }[request.param]
-
-
-def post_announcement(dispatcher, **fields):
-    body = {"clientId": str(uuid4()), "body": "Use Gate C.", "durationHours": 4} | fields
-    return sign_in(dispatcher).post(f"/events/{dispatcher.event_id}/announcements", json=body)
 
 
 def list_announcements(member):

@@ -4,6 +4,8 @@ from flask import g, request
 from flask_limiter import Limiter
 from flask_socketio import SocketIO
 
+MAX_PINGS_PER_MINUTE = 60
+
 
 def get_user_rate_limit_key() -> str:
     """Limits count per user, because a whole hotel shares one IP address."""
@@ -25,6 +27,8 @@ limiter = Limiter(
     # Only the first failed check switches to memory; concurrent ones would raise their error.
     swallow_errors=True,
 )
+# HTTP and the socket count against the same limits.
+limit_ping_rate = limiter.shared_limit(f"{MAX_PINGS_PER_MINUTE} per minute", scope="pings")
 # The window is short, because a limited message delays the status taps queued behind it.
 limit_message_rate = limiter.shared_limit("20 per 20 seconds", scope="messages")
 socketio = SocketIO()

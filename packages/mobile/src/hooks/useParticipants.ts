@@ -52,11 +52,11 @@ export function useParticipants(
     queryFn: ({ pageParam, signal }) =>
       api.get(PARTICIPANTS_PATH, {
         path,
-        query: { ...parameters, offset: pageParam },
+        query: { ...parameters, cursor: pageParam },
         signal,
       }),
-    initialPageParam: 0,
-    getNextPageParam: page => page.nextOffset,
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
     gcTime: 5 * MINUTE_MS,
   });

@@ -14,7 +14,9 @@ from dev.factories import (
     create_vehicle,
     save_row,
 )
+from tests.support.announcements import post_announcement
 from tests.support.clients import get_error, post_action, reload_row, sign_in
+from tests.support.exports import start_export
 from tests.support.periodic_tasks import run_periodic_task
 from tests.support.photos import list_stored_files, simulate_storage_outage, upload_photo
 from tests.support.pings import post_ping
@@ -62,11 +64,6 @@ def find_stored_values(values):
     return [value for value in values if value in stored_text]
 
 
-def post_announcement(dispatcher, body):
-    fields = {"clientId": uuid4(), "body": body, "durationHours": 1}
-    sign_in(dispatcher).post(f"/events/{dispatcher.event_id}/announcements", json=fields)
-
-
 def create_personal_data(user, event, coordinator):
     """Use each feature that stores personal data as `user`, and return the stored values."""
     invitation = create_invitation(event, **ROSTER_ENTRY)
@@ -78,7 +75,7 @@ def create_personal_data(user, event, coordinator):
     client.post(f"/rides/{ride.id}/messages", json={"clientId": uuid4(), "body": "Red jacket"})
     post_ping(rider, lat=45.123456)
     own_event = create_event(organizer_id=user.id)
-    post_announcement(create_member(own_event, Role.ORGANIZER, user=user), "Ask me at gate C")
+    post_announcement(create_member(own_event, Role.ORGANIZER, user=user), body="Ask me at gate C")
     upload_photo(user)
     client.put("/me/deletion-request")
     texts = ["Room 412", "Knee brace", "Red jacket", "45.123456", "Ask me at gate C"]
@@ -154,7 +151,7 @@ def test_drivers_duty_ends_and_their_ride_is_released(event, driver):
 
 
 def test_current_announcement_is_withdrawn_from_open_apps(rider, coordinator):
-    post_announcement(coordinator, "Ask me at gate C")
+    post_announcement(coordinator, body="Ask me at gate C")
     deliver_events()
     socket = connect_member(rider)
 
@@ -223,8 +220,7 @@ def test_storage_outage_delays_only_the_file_deletion(rider):
 
 
 def test_export_that_names_the_user_is_deleted(event, organizer, rider):
-    export = {"kind": "participants", "locale": "en"}
-    sign_in(organizer).post(f"/events/{event.id}/exports", json=export)
+    start_export(organizer, "participants")
     assert len(list_stored_files()) == 1
 
     complete_deletion(rider.user)

@@ -1,9 +1,9 @@
 """Each request is authorized before the erasure commits, and writes after it."""
 
 from functools import partial
-from uuid import uuid4
 
 from dev.factories import create_ride
+from tests.support.announcements import build_announcement
 from tests.support.chat import build_message
 from tests.support.clients import get_error, sign_in
 from tests.support.locks import commit_during_request
@@ -34,8 +34,8 @@ def test_ping_is_refused(driver):
 
 
 def test_announcement_is_refused(event, coordinator):
-    body = {"clientId": uuid4(), "body": "Ask me at gate C", "durationHours": 1}
+    path = f"/events/{event.id}/announcements"
 
-    response = post_during_erasure(coordinator, f"/events/{event.id}/announcements", body)
+    response = post_during_erasure(coordinator, path, build_announcement())
 
     assert get_error(response) == (403, "no_access")

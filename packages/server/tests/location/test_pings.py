@@ -8,10 +8,10 @@ from tests.support.duty import end_duty
 from tests.support.pings import build_ping, get_vehicle_positions, list_stored_pings, post_ping
 from tests.support.sockets import connect_member, receive_events, send_event
 from tests.support.times import NOW, format_timestamp
+from vozi.extensions import MAX_PINGS_PER_MINUTE
 from vozi.jobs.pings import JOB_INTERVAL, delete_expired_pings
 from vozi.models.memberships import Role
 from vozi.models.rides import FINISHED_STATUSES
-from vozi.services.pings import MAX_PINGS_PER_MINUTE
 
 
 def test_ping_of_a_driver_on_duty_is_stored(driver):

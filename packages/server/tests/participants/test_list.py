@@ -30,11 +30,11 @@ def test_pages_cover_equal_names_once(event, organizer):
     riders = create_riders(event, "Ana", "Ana", "Ana")
 
     first_page = list_participants(organizer, role="rider", limit=2)
-    last_page = list_participants(organizer, role="rider", limit=2, offset=first_page["nextOffset"])
+    last_page = list_participants(organizer, role="rider", limit=2, cursor=first_page["nextCursor"])
 
     listed_ids = [item["id"] for item in first_page["items"] + last_page["items"]]
     assert listed_ids == sorted(str(rider.id) for rider in riders)
-    assert (last_page["totalCount"], last_page["nextOffset"]) == (3, None)
+    assert (last_page["totalCount"], last_page["nextCursor"]) == (3, None)
 
 
 @pytest.mark.parametrize(
@@ -110,3 +110,19 @@ def test_query_count_does_not_depend_on_the_row_count(event, organizer):
     create_riders(event, "A", "B", "C", groups=[create_group(event)])
 
     assert count_queries(client, path) == expected_count
+
+
+def test_participant_added_between_pages_repeats_no_row(event, organizer):
+    create_riders(event, "Bruno", "Cvita")
+    cursor = list_participants(organizer, role="rider", limit=1)["nextCursor"]
+    create_riders(event, "Ana")
+
+    assert list_names(organizer, role="rider", cursor=cursor) == ["Cvita"]
+
+
+def test_page_continues_after_a_participant_without_a_name(event, organizer):
+    create_member(event, Role.ORGANIZER, name=None, user=None)
+
+    cursor = list_participants(organizer, limit=1)["nextCursor"]
+
+    assert list_names(organizer, cursor=cursor) == [organizer.name]

@@ -1,11 +1,11 @@
 from datetime import time
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
 from dev import factories
 from dev.factories import create_event, create_member, create_ride, create_user
+from tests.support.announcements import post_announcement
 from tests.support.clients import get_error, sign_in
 from tests.support.locks import commit_during_request
 from tests.support.participants import redeem_code
@@ -71,8 +71,7 @@ def test_deletion_removes_only_that_event_with_its_records(event, organizer):
     factories.create_match(event, groups=[group])
     factories.create_invitation(event, groups=[group])
     factories.create_on_duty_driver(event)
-    announcement = {"clientId": uuid4(), "body": "Welcome", "durationHours": 1}
-    sign_in(organizer).post(f"/events/{event.id}/announcements", json=announcement)
+    post_announcement(organizer)
 
     sign_in(organizer).delete(f"/events/{event.id}")
 

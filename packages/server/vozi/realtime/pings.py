@@ -1,8 +1,9 @@
 """Location pings over the socket."""
 
+from vozi.extensions import limit_ping_rate
 from vozi.realtime.handlers import handle_client_event
 from vozi.schemas.positions import PingInput, PingResultOutput
-from vozi.services.pings import limit_ping_rate, record_ping
+from vozi.services.pings import record_ping
 from vozi.services.sessions import Principal
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from vozi.clock import get_now
+from vozi.extensions import limit_ping_rate
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import get_principal, require_role
@@ -17,7 +18,6 @@ from vozi.schemas.positions import (
 )
 from vozi.schemas.rides import RideOutput
 from vozi.services import pings, positions
-from vozi.services.access import ALL_ROLES
 from vozi.services.rides import sharing
 from vozi.services.rides.tracking import read_ride_tracking
 
@@ -25,7 +25,7 @@ blueprint = Blueprint("positions", __name__)
 
 
 @blueprint.post("/pings")
-@pings.limit_ping_rate
+@limit_ping_rate
 @define_operation()
 def record_ping(json: PingInput) -> PingResultOutput:
     """Report the position of a driver on duty or of a rider who shares their location."""
@@ -42,7 +42,7 @@ def list_vehicle_positions(actor: Membership) -> VehiclePositionListOutput:
 
 
 @blueprint.get("/rides/<uuid:ride_id>/tracking")
-@require_role(*ALL_ROLES)
+@require_role(*Role)
 @define_operation()
 def get_ride_tracking(actor: Membership, ride_id: UUID) -> RideTrackingResultOutput:
     """Read the positions of the ride's driver and rider, and the arrival estimates."""

@@ -5,8 +5,8 @@ from http import HTTPStatus
 from flask import Blueprint
 from flask_limiter.util import get_remote_address
 
-from vozi.extensions import limiter
 from vozi.clock import get_now
+from vozi.extensions import limiter
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous, get_principal
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput

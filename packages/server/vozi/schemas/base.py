@@ -9,6 +9,8 @@ from pydantic.alias_generators import to_camel
 
 from vozi.models.vehicles import MAX_SEATS
 
+MAX_EMAIL_LENGTH = 254
+
 
 class Schema(BaseModel):
     """Fields are snake_case in Python and camelCase in JSON."""
@@ -48,7 +50,8 @@ def normalize_email(address: str) -> str:
 # PostgreSQL cannot store NUL.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, Field(min_length=1, max_length=120)]
-Email = Annotated[Text, Field(max_length=254), AfterValidator(normalize_email)]
+SearchText = Annotated[Text, Field(max_length=100)]
+Email = Annotated[Text, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)]
 # 5 to 20 digits, an optional leading plus, and the separators that people write.
 Phone = Annotated[
     str,

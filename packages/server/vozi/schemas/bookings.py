@@ -3,9 +3,9 @@
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import model_validator
 
-from vozi.schemas.base import InputSchema, Name, Phone, Schema, Text
+from vozi.schemas.base import InputSchema, Name, Phone, Schema, SearchText
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.rides import RideInput
 
@@ -29,7 +29,7 @@ class BookingInput(RideInput):
 
 
 class RiderSearchQuery(InputSchema):
-    search: Text = Field(default="", max_length=100)
+    search: SearchText = ""
 
 
 class RiderOutput(PersonOutput):

@@ -9,6 +9,7 @@ from pydantic import Field
 from vozi.models.memberships import Role
 from vozi.models.messages import MAX_MESSAGE_LENGTH, QuickReply
 from vozi.schemas.base import InputSchema, Schema, SocketEvent, Text
+from vozi.schemas.pagination import LimitQuery
 from vozi.schemas.people import PersonOutput
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -26,12 +27,11 @@ class SocketMessageInput(MessageInput):
     ride_id: UUID
 
 
-class MessageListQuery(InputSchema):
+class MessageListQuery(LimitQuery):
     """With `after`, the page holds the oldest matching messages; without it, the newest."""
 
     after: SequenceNumber | None = None
     before: SequenceNumber | None = None
-    limit: int = Field(default=50, ge=1, le=200)
 
 
 class ReadMarkerInput(InputSchema):

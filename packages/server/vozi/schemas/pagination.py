@@ -1,4 +1,4 @@
-"""Keyset pagination for lists that are ordered by a time and an id."""
+"""Keyset pagination."""
 
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
@@ -12,9 +12,14 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
 
-class PageQuery(InputSchema):
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,16}-[0-9a-f]{32}$")] | None = None
+class LimitQuery(InputSchema):
     limit: int = Field(default=50, ge=1, le=200)
+
+
+class PageQuery(LimitQuery):
+    """A page of a list that is ordered by a time and an id."""
+
+    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,16}-[0-9a-f]{32}$")] | None = None
 
 
 def encode_cursor(time: datetime, record_id: UUID) -> str:

@@ -8,8 +8,17 @@ from pydantic import Field
 
 from vozi.models.memberships import Role
 from vozi.models.users import Locale
-from vozi.schemas.base import Email, InputSchema, Name, Phone, Schema, Text
+from vozi.schemas.base import (
+    MAX_EMAIL_LENGTH,
+    Email,
+    InputSchema,
+    Name,
+    Phone,
+    Schema,
+    Text,
+)
 from vozi.schemas.groups import GroupReferenceOutput
+from vozi.schemas.pagination import LimitQuery
 
 MAX_PARTICIPANT_GROUP_COUNT = 200
 
@@ -36,15 +45,14 @@ class NewParticipantInput(ParticipantInput):
     client_id: UUID
 
 
-class ParticipantListQuery(InputSchema):
+class ParticipantListQuery(LimitQuery):
     """Every word of `search` must occur in the name or the email address."""
 
-    search: Text = Field(default="", max_length=254)
+    search: Text = Field(default="", max_length=MAX_EMAIL_LENGTH)
     role: Role | None = None
     status: ParticipantStatus | None = None
     group_id: UUID | None = None
-    offset: int = Field(default=0, ge=0, le=1_000_000)
-    limit: int = Field(default=50, ge=1, le=200)
+    cursor: UUID | None = None
 
 
 class ParticipantOutput(Schema):
@@ -61,7 +69,7 @@ class ParticipantOutput(Schema):
 class ParticipantPageOutput(Schema):
     items: list[ParticipantOutput]
     total_count: int
-    next_offset: int | None
+    next_cursor: UUID | None
 
 
 class InvitationOutput(Schema):

@@ -3,9 +3,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from pydantic import Field
-
-from vozi.schemas.base import InputSchema, Schema, Text
+from vozi.schemas.base import InputSchema, Schema, SearchText
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.vehicles import VehicleOutput
 
@@ -25,7 +23,7 @@ class RankingReason(StrEnum):
 class RankingQuery(InputSchema):
     """`search` matches label, plate and driver. The vehicle of `driverMembershipId` ranks first."""
 
-    search: Text = Field(default="", max_length=100)
+    search: SearchText = ""
     driver_membership_id: UUID | None = None
 
 

@@ -5,7 +5,6 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select
-from sqlalchemy.dialects.postgresql import insert
 
 from vozi.clock import get_now
 from vozi.database import db
@@ -61,30 +60,31 @@ def list_announcements(actor: Membership) -> AnnouncementListOutput:
 
 def send_announcement(dispatcher: Membership, details: AnnouncementInput) -> AnnouncementOutput:
     lock_actor_event(dispatcher)
-    if details.group_id is not None:
-        get_event_record(Group, dispatcher.event_id, details.group_id)
-    inserted_id = db.session.scalar(
-        insert(Announcement)
-        .values(
-            event_id=dispatcher.event_id,
-            author_membership_id=dispatcher.id,
-            client_id=details.client_id,
-            body=details.body,
-            role=details.role,
-            group_id=details.group_id,
-            expires_at=get_now() + timedelta(hours=details.duration_hours),
-        )
-        .on_conflict_do_nothing()
-        .returning(Announcement.id)
-    )
-    if inserted_id is not None:
-        announcement_changes.add(dispatcher.event_id, inserted_id)
-        enqueue_task("push_announcement", inserted_id)
     statement = ANNOUNCEMENT_OUTPUTS.where(
         Announcement.author_membership_id == dispatcher.id,
         Announcement.client_id == details.client_id,
     )
+    if db.session.execute(statement).first() is None:
+        create_announcement(dispatcher, details)
     return AnnouncementOutput.model_validate(db.session.execute(statement).one())
+
+
+def create_announcement(dispatcher: Membership, details: AnnouncementInput) -> None:
+    if details.group_id is not None:
+        get_event_record(Group, dispatcher.event_id, details.group_id)
+    announcement = Announcement(
+        event_id=dispatcher.event_id,
+        author_membership_id=dispatcher.id,
+        client_id=details.client_id,
+        body=details.body,
+        role=details.role,
+        group_id=details.group_id,
+        expires_at=get_now() + timedelta(hours=details.duration_hours),
+    )
+    db.session.add(announcement)
+    db.session.flush()
+    announcement_changes.add(announcement.event_id, announcement.id)
+    enqueue_task("push_announcement", announcement.id)
 
 
 def withdraw_announcement(dispatcher: Membership, announcement_id: UUID) -> None:

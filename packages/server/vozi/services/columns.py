@@ -3,10 +3,10 @@
 from collections.abc import Callable, Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import Select, func
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 
-from vozi.models.memberships import Membership
+from vozi.models.memberships import Group, GroupMember, Membership
 from vozi.models.users import User
 from vozi.schemas.base import Schema
 
@@ -29,6 +29,11 @@ class NestedObject(Bundle[Any]):
 def select_object(name: str, model: Any, schema: type[Schema]) -> NestedObject:
     """Select, as `name`, the attributes of `model` that `schema` has as fields."""
     return NestedObject(name, *(getattr(model, field) for field in schema.model_fields))
+
+
+def select_group_names(membership_id: QueryableAttribute[Any]) -> ColumnElement[list[str]]:
+    names = select(Group.name).join(GroupMember).where(GroupMember.membership_id == membership_id)
+    return func.array(names.order_by(Group.name).scalar_subquery())
 
 
 class PersonColumns:

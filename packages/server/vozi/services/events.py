@@ -17,7 +17,7 @@ from vozi.services.accounts import publish_account
 from vozi.services.event_changes import publish_event_change, publish_event_deletion
 from vozi.services.imports.lifecycle import discard_imports
 from vozi.services.invite_codes import build_join_url, create_invitation, generate_code
-from vozi.services.usage import has_row
+from vozi.services.queries import has_row
 
 
 def create_event(details: EventInput, creator_id: UUID | None = None) -> Event:

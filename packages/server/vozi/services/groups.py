@@ -16,6 +16,7 @@ from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.announcements import publish_group_withdrawals
 from vozi.services.event_changes import publish_event_change, publish_member_resource_change
 from vozi.services.participants.reading import get_participant
+from vozi.services.queries import is_text_taken
 
 GROUP_OUTPUTS = (
     select(Group.id, Group.name, func.count(GroupMember.membership_id).label("member_count"))
@@ -49,10 +50,7 @@ def rename_group(organizer: Membership, group_id: UUID, name: str) -> GroupOutpu
 
 
 def save_group(group: Group, name: str) -> GroupOutput:
-    other_names = db.session.scalars(
-        select(Group.name).where(Group.event_id == group.event_id, Group.id != group.id)
-    )
-    if any(other_name.casefold() == name.casefold() for other_name in other_names):
+    if is_text_taken(name, Group.name, Group.event_id == group.event_id, Group.id != group.id):
         raise GroupNameTakenError
     group.name = name
     db.session.add(group)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import exists, select, union, update
+from sqlalchemy import select, union, update
 
 from vozi.database import db
 from vozi.errors.access import LastOrganizerError, RoleInUseError
@@ -20,6 +20,7 @@ from vozi.models.vehicles import DutySession, Vehicle
 from vozi.services.accounts import publish_account
 from vozi.services.duty import close_duty_session
 from vozi.services.fleet import find_driver_duty_session, vehicle_changes
+from vozi.services.queries import has_row
 from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
 from vozi.services.rides.lookup import find_open_ride, list_driver_rides
 from vozi.services.rides.transitions import apply_status
@@ -88,13 +89,13 @@ def check_not_last_organizer(membership: Membership) -> None:
     """A pending organizer cannot sign in, and so does not count."""
     if membership.role is not Role.ORGANIZER or membership.user_id is None:
         return
-    has_other_organizer = exists().where(
+    has_other_organizer = has_row(
         Membership.event_id == membership.event_id,
         Membership.role == Role.ORGANIZER,
         Membership.active,
         Membership.user_id != membership.user_id,
     )
-    if not db.session.scalar(select(has_other_organizer)):
+    if not has_other_organizer:
         raise LastOrganizerError(membership_id=membership.id)
 
 

@@ -9,7 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.errors.access import NoAccessError
-from vozi.extensions import limiter
 from vozi.models.memberships import Membership
 from vozi.models.pings import LatestPing, LocationPing
 from vozi.models.rides import OPEN_STATUSES, Ride, has_status
@@ -18,11 +17,7 @@ from vozi.schemas.positions import PingInput, PingResultOutput
 from vozi.services.positions import is_recent
 from vozi.services.rides.tracking import position_changes
 
-MAX_PINGS_PER_MINUTE = 60
 CLOCK_TOLERANCE = timedelta(seconds=5)
-
-# HTTP and the socket count against the same limit.
-limit_ping_rate = limiter.shared_limit(f"{MAX_PINGS_PER_MINUTE} per minute", scope="pings")
 
 # The row lock orders a ping before or after an erasure, like `lock_actor`.
 MEMBER = (

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import update
 
 from vozi.clock import get_now
 from vozi.database import db
@@ -23,6 +23,7 @@ from vozi.services.groups import get_group_ids, set_member_groups
 from vozi.services.invite_codes import find_code_event_id, normalize_code
 from vozi.services.memberships import change_role
 from vozi.services.participants.changes import publish_participant_change
+from vozi.services.queries import has_row
 from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
 from vozi.services.rides.lookup import check_no_open_ride, find_open_ride, list_driver_rides
 
@@ -87,7 +88,7 @@ def merge_memberships(invited: Membership, existing: Membership) -> Membership:
     """Move the role, roster entry, groups and rides of the pending `invited` to `existing`."""
     # A coach who receives a whole squad's codes must not absorb the squad. An organizer code
     # is exempt, because it is how an event regains an organizer.
-    if invited.role is not Role.ORGANIZER and has_invitation(existing):
+    if invited.role is not Role.ORGANIZER and has_row(Invitation.membership_id == existing.id):
         raise AlreadyMemberError(event_id=existing.event_id)
     if find_open_ride(invited) is not None:
         check_no_open_ride(existing)
@@ -113,8 +114,3 @@ def move_references(invited: Membership, existing: Membership) -> None:
     change = RideChange(RideAction.MERGE_MEMBERSHIP, existing)
     for ride in filter(None, open_rides):
         record_change(ride, RideSnapshot.from_ride(ride), change)
-
-
-def has_invitation(membership: Membership) -> bool:
-    condition = exists().where(Invitation.membership_id == membership.id)
-    return db.session.scalars(select(condition)).one()

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 
-from vozi.clock import get_now
+from vozi.clock import get_now, truncate_to_minute
 from vozi.database import db
 from vozi.errors.rides import OutsideServiceHoursError
 from vozi.models.events import Event, ServiceHours
@@ -31,6 +31,7 @@ class Window(NamedTuple):
 def check_service_hours(event: Event, requested_for: datetime) -> None:
     """Refuse a time outside every window. An event without windows is unrestricted."""
     windows = list_windows(event)
+    # 20:00:30 is inside a window that ends at 20:00.
     minute = truncate_to_minute(requested_for)
     if not windows or any(window.start <= minute <= window.end for window in windows):
         return
@@ -84,11 +85,6 @@ def merge_windows(windows: list[Window]) -> list[Window]:
 def drop_ended_windows(windows: list[Window]) -> list[Window]:
     now = truncate_to_minute(get_now())
     return [window for window in windows if window.end >= now]
-
-
-def truncate_to_minute(time: datetime) -> datetime:
-    """Drop the seconds, so that 20:00:30 is inside a window that ends at 20:00."""
-    return time.replace(second=0, microsecond=0)
 
 
 def build_window_output(window: Window) -> ServiceWindowOutput:

@@ -14,7 +14,8 @@ from vozi.schemas.event_changes import EventResource
 from vozi.schemas.stops import StopInput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
-from vozi.services.usage import check_no_open_ride, has_row, is_text_taken
+from vozi.services.queries import has_row, is_text_taken
+from vozi.services.usage import check_not_used_by_open_ride
 
 
 def list_stops(event_id: UUID) -> Sequence[Stop]:
@@ -52,7 +53,7 @@ def delete_stop(organizer: Membership, stop_id: UUID) -> None:
         Ride.event_id == stop.event_id,
         or_(Ride.from_stop_id == stop.id, Ride.to_stop_id == stop.id),
     )
-    check_no_open_ride(is_stop_ride)
+    check_not_used_by_open_ride(is_stop_ride)
     if title := db.session.scalar(select(Match.title).where(Match.stop_id == stop.id).limit(1)):
         raise UsedByMatchError(title=title)
     if has_row(is_stop_ride):

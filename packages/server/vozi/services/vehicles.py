@@ -14,8 +14,9 @@ from vozi.schemas.vehicles import VehicleInput, VehicleOutput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
 from vozi.services.fleet import find_vehicle_duty_session, read_vehicles, vehicle_changes
+from vozi.services.queries import has_row, is_text_taken
 from vozi.services.rides.assignment import get_active_driver
-from vozi.services.usage import check_no_open_ride, has_row, is_text_taken
+from vozi.services.usage import check_not_used_by_open_ride
 
 
 def create_vehicle(organizer: Membership, details: VehicleInput) -> VehicleOutput:
@@ -49,7 +50,7 @@ def delete_vehicle(organizer: Membership, vehicle_id: UUID) -> None:
     """Delete a vehicle that nothing uses, or archive it if past rides or duty sessions show it."""
     lock_actor_event(organizer)
     vehicle = get_event_record(Vehicle, organizer.event_id, vehicle_id)
-    check_no_open_ride(Ride.event_id == vehicle.event_id, Ride.vehicle_id == vehicle.id)
+    check_not_used_by_open_ride(Ride.event_id == vehicle.event_id, Ride.vehicle_id == vehicle.id)
     if duty_session := find_vehicle_duty_session(vehicle.id):
         raise UsedByDutySessionError(membership_id=duty_session.membership_id)
     if has_history(vehicle):

@@ -10,6 +10,7 @@ from vozi.models.messages import Message
 from vozi.schemas.messages import MessageListQuery, MessageOutput, MessagePageOutput
 from vozi.schemas.people import PersonOutput
 from vozi.services.columns import PersonColumns, join_people, select_object
+from vozi.services.queries import read_page
 from vozi.services.rides.lookup import get_actor_ride
 
 SENDER = PersonColumns(Message.sender_membership_id)
@@ -33,12 +34,8 @@ def list_messages(actor: Membership, ride_id: UUID, query: MessageListQuery) -> 
     else:
         statement = statement.where(Message.sequence > query.after).order_by(Message.sequence)
 
-    # One extra row shows whether another page follows.
-    rows = db.session.execute(statement.limit(query.limit + 1)).all()
-    return MessagePageOutput(
-        items=sorted(rows[: query.limit], key=lambda row: row.sequence),
-        has_more=len(rows) > query.limit,
-    )
+    rows, has_more = read_page(statement, query.limit)
+    return MessagePageOutput(items=sorted(rows, key=lambda row: row.sequence), has_more=has_more)
 
 
 def get_last_sequence(ride_id: UUID) -> int:

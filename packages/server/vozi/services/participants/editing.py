@@ -26,17 +26,17 @@ def invite_participant(
     membership_id = uuid5(event.id, str(details.client_id))
     if db.session.get(Membership, membership_id) is None:
         create_invitation(Membership(id=membership_id, event=event, role=details.role))
-    return apply_details(get_participant(event.id, membership_id), details)
+    return save_participant(get_participant(event.id, membership_id), details)
 
 
 def edit_participant(
     organizer: Membership, membership_id: UUID, details: ParticipantInput
 ) -> ParticipantDetailOutput:
     event = lock_actor_event(organizer)
-    return apply_details(get_participant(event.id, membership_id), details)
+    return save_participant(get_participant(event.id, membership_id), details)
 
 
-def apply_details(membership: Membership, details: ParticipantInput) -> ParticipantDetailOutput:
+def save_participant(membership: Membership, details: ParticipantInput) -> ParticipantDetailOutput:
     membership.name = details.name
     membership.phone = details.phone
     membership.locale = details.locale

@@ -3,12 +3,11 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import ColumnElement, case, func, or_, select, tuple_
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
 from vozi.models.memberships import Group, GroupMember, Membership
-from vozi.models.search import build_search_text
 from vozi.models.users import User
 from vozi.schemas.groups import GroupReferenceOutput
 from vozi.schemas.participants import (
@@ -20,6 +19,7 @@ from vozi.schemas.participants import (
     ParticipantStatus,
 )
 from vozi.services.invite_codes import build_join_url, find_unredeemed_invitation
+from vozi.services.queries import build_search_conditions, read_page
 
 # An erased membership has no user and no name, and is inactive. It stays only for its rides.
 IS_PARTICIPANT = or_(
@@ -45,7 +45,8 @@ PARTICIPANT_ROWS = (
     .outerjoin(Membership.user)
     .where(IS_PARTICIPANT)
 )
-SORT_KEY = func.coalesce(func.nullif(Membership.search_text, ""), User.search_text)
+SORT_KEY = func.coalesce(func.nullif(Membership.search_text, ""), User.search_text, "")
+SEARCH_TEXTS = (Membership.search_text, User.search_text)
 
 
 def get_participant(event_id: UUID, membership_id: UUID) -> Membership:
@@ -53,7 +54,7 @@ def get_participant(event_id: UUID, membership_id: UUID) -> Membership:
         select(Membership).filter_by(id=membership_id, event_id=event_id).where(IS_PARTICIPANT)
     )
     if membership is None:
-        raise NotFoundError(resource=Membership.__name__)
+        raise NotFoundError(resource="Membership")
     return membership
 
 
@@ -85,20 +86,19 @@ def read_invitation(membership: Membership) -> InvitationOutput | None:
 def list_participants(event_id: UUID, query: ParticipantListQuery) -> ParticipantPageOutput:
     statement = PARTICIPANT_ROWS.where(Membership.event_id == event_id, *build_filters(query))
     total_count = db.session.scalars(statement.with_only_columns(func.count(Membership.id))).one()
-    rows = db.session.execute(
-        statement.order_by(SORT_KEY, Membership.id).offset(query.offset).limit(query.limit)
-    ).all()
+    if query.cursor is not None:
+        statement = statement.where(build_cursor_condition(event_id, query.cursor))
+    rows, has_more = read_page(statement.order_by(SORT_KEY, Membership.id), query.limit)
     groups = list_groups_by_member([row.id for row in rows])
-    end_offset = query.offset + query.limit
     return ParticipantPageOutput(
         items=[ParticipantOutput(**row._asdict(), groups=groups[row.id]) for row in rows],
         total_count=total_count,
-        next_offset=end_offset if end_offset < total_count else None,
+        next_cursor=rows[-1].id if has_more else None,
     )
 
 
 def build_filters(query: ParticipantListQuery) -> list[ColumnElement[bool]]:
-    conditions = build_search_conditions(query.search)
+    conditions = build_search_conditions(query.search, *SEARCH_TEXTS)
     if query.role is not None:
         conditions.append(Membership.role == query.role)
     if query.status is not None:
@@ -108,16 +108,17 @@ def build_filters(query: ParticipantListQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def build_search_conditions(search: str) -> list[ColumnElement[bool]]:
-    """Match each word of `search` against a statement's `Membership` and `User`."""
-    if not search:
-        return []
-    words = db.session.scalars(select(build_search_text(search))).one().split()
-    return [
-        Membership.search_text.contains(word, autoescape=True)
-        | User.search_text.contains(word, autoescape=True)
-        for word in words
-    ]
+def build_cursor_condition(event_id: UUID, last_id: UUID) -> ColumnElement[bool]:
+    """Match the rows after membership `last_id`. A cursor holds no name, since proxies log URLs."""
+    last_key = (
+        select(SORT_KEY)
+        .select_from(Membership)
+        .outerjoin(Membership.user)
+        .where(Membership.id == last_id, Membership.event_id == event_id)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    return tuple_(SORT_KEY, Membership.id) > tuple_(last_key, last_id)
 
 
 def list_groups_by_member(membership_ids: list[UUID]) -> dict[UUID, list[GroupReferenceOutput]]:

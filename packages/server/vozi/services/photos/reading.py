@@ -3,7 +3,7 @@
 from base64 import b64encode
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from vozi.database import db, release_connection
 from vozi.errors.requests import NotFoundError
@@ -13,6 +13,7 @@ from vozi.models.memberships import Membership
 from vozi.models.photos import Photo
 from vozi.models.stops import Stop
 from vozi.schemas.photos import PhotoOutput
+from vozi.services.queries import has_row
 
 
 def read_photo(user_id: UUID, photo_id: UUID) -> PhotoOutput:
@@ -33,7 +34,6 @@ def can_read_photo(user_id: UUID, photo: Photo) -> bool:
         owner_event_ids = select(Stop.event_id).filter_by(id=photo.stop_id)
     else:
         owner_event_ids = select(Membership.event_id).filter_by(user_id=photo.user_id)
-    shares_event = exists().where(
+    return has_row(
         Membership.user_id == user_id, Membership.active, Membership.event_id.in_(owner_event_ids)
     )
-    return db.session.scalars(select(shares_event)).one()

@@ -6,28 +6,23 @@ from sqlalchemy import exists, func, select
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
-from vozi.models.memberships import Group, GroupMember, Membership, Role
+from vozi.models.memberships import Membership, Role
 from vozi.models.rides import OPEN_STATUSES, Ride, RideAction, has_status
 from vozi.models.users import User
 from vozi.schemas.bookings import BookingInput, GuestInput, RiderOutput
 from vozi.schemas.event_changes import EventResource
 from vozi.schemas.rides import RideOutput
 from vozi.services.access import lock_actor_event
+from vozi.services.columns import select_group_names
 from vozi.services.event_changes import publish_event_change
-from vozi.services.participants.reading import SORT_KEY, build_search_conditions
+from vozi.services.participants.reading import SEARCH_TEXTS, SORT_KEY
+from vozi.services.queries import build_search_conditions
 from vozi.services.rides.changes import RideChange, find_replayed_ride
 from vozi.services.rides.requests import create_ride
 
 MAX_RESULT_COUNT = 30
 
 IS_ACTIVE_RIDER = Membership.active & (Membership.role == Role.RIDER)
-GROUP_NAMES = (
-    select(Group.name)
-    .join(GroupMember)
-    .where(GroupMember.membership_id == Membership.id)
-    .order_by(Group.name)
-    .scalar_subquery()
-)
 HAS_OPEN_RIDE = exists().where(
     Ride.rider_membership_id == Membership.id, has_status(*OPEN_STATUSES)
 )
@@ -37,7 +32,7 @@ RIDER_OUTPUTS = (
         func.coalesce(User.display_name, Membership.name).label("name"),
         func.coalesce(User.phone, Membership.phone).label("phone"),
         User.photo_id,
-        func.array(GROUP_NAMES).label("group_names"),
+        select_group_names(Membership.id).label("group_names"),
         HAS_OPEN_RIDE.label("has_open_ride"),
     )
     .outerjoin(Membership.user)
@@ -48,7 +43,7 @@ RIDER_OUTPUTS = (
 
 
 def search_riders(event_id: UUID, search: str) -> list[RiderOutput]:
-    conditions = build_search_conditions(search)
+    conditions = build_search_conditions(search, *SEARCH_TEXTS)
     rows = db.session.execute(RIDER_OUTPUTS.where(Membership.event_id == event_id, *conditions))
     return [RiderOutput.model_validate(row) for row in rows]
 
@@ -80,5 +75,5 @@ def get_active_rider(event_id: UUID, membership_id: UUID | None) -> Membership:
         select(Membership).filter_by(id=membership_id, event_id=event_id).where(IS_ACTIVE_RIDER)
     )
     if rider is None:
-        raise NotFoundError(resource=Membership.__name__)
+        raise NotFoundError(resource="Membership")
     return rider

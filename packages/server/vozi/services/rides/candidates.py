@@ -17,10 +17,17 @@ from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services import fleet
 from vozi.services.drivers import IS_ACTIVE_DRIVER
 from vozi.services.estimates import get_event_speed_kmh
+from vozi.services.fleet import (
+    DEFAULT_DRIVER,
+    DUTY_DRIVER,
+    OPEN_DUTY_SESSIONS,
+    find_driver_vehicle_id,
+    read_vehicles,
+)
 from vozi.services.positions import is_recent, list_vehicle_positions
+from vozi.services.queries import build_search_conditions
 from vozi.services.rides.lookup import get_actor_ride
 from vozi.services.rides.ranking import Candidate, Trip, rank_vehicles
 from vozi.services.rides.reading import FROM_STOP, TO_STOP
@@ -45,14 +52,14 @@ OPEN_TRIPS: Select[*tuple[Any, ...]] = (
 )
 OFF_DUTY_DRIVER_IDS = select(Membership.id).where(
     IS_ACTIVE_DRIVER,
-    ~fleet.OPEN_DUTY_SESSIONS.where(DutySession.membership_id == Membership.id).exists(),
+    ~OPEN_DUTY_SESSIONS.where(DutySession.membership_id == Membership.id).exists(),
 )
 VEHICLE_SEARCH_TEXT = build_search_text(
     func.concat_ws(
         " ",
         Vehicle.label,
         Vehicle.plate,
-        func.coalesce(fleet.DUTY_DRIVER.name, fleet.DEFAULT_DRIVER.name),
+        func.coalesce(DUTY_DRIVER.name, DEFAULT_DRIVER.name),
     )
 )
 
@@ -89,7 +96,7 @@ def list_candidates(event_id: UUID, trips: list[Trip], query: RankingQuery) -> l
     }
     off_duty_ids = set(db.session.scalars(OFF_DUTY_DRIVER_IDS, {"event_id": event_id}))
     driver_id = query.driver_membership_id
-    named_vehicle_id = fleet.find_driver_vehicle_id(driver_id) if driver_id else None
+    named_vehicle_id = find_driver_vehicle_id(driver_id) if driver_id else None
     return [
         Candidate(
             vehicle=vehicle,
@@ -98,15 +105,12 @@ def list_candidates(event_id: UUID, trips: list[Trip], query: RankingQuery) -> l
             trips=trips_by_vehicle[vehicle.id],
             has_named_driver=vehicle.id == named_vehicle_id,
         )
-        for vehicle in fleet.read_vehicles(build_vehicle_condition(event_id, query.search))
+        for vehicle in read_vehicles(build_vehicle_condition(event_id, query.search))
     ]
 
 
 def build_vehicle_condition(event_id: UUID, search: str) -> ColumnElement[bool]:
-    return and_(
-        Vehicle.event_id == event_id,
-        *(func.strpos(VEHICLE_SEARCH_TEXT, build_search_text(word)) > 0 for word in search.split()),
-    )
+    return and_(Vehicle.event_id == event_id, *build_search_conditions(search, VEHICLE_SEARCH_TEXT))
 
 
 def find_available_driver(vehicle: VehicleOutput, off_duty_ids: set[UUID]) -> PersonOutput | None:

@@ -3,11 +3,11 @@
 from sqlalchemy import ColumnElement, tuple_
 
 from vozi.clock import get_day_bounds
-from vozi.database import db
 from vozi.models.memberships import Membership, Role
 from vozi.models.rides import FINISHED_STATUSES, OPEN_STATUSES, Ride, has_status
 from vozi.schemas.pagination import PageQuery, decode_cursor, encode_cursor
 from vozi.schemas.rides import RideListQuery, RidePageOutput
+from vozi.services.queries import read_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs
 
 OLDEST_FIRST = RIDE_OUTPUTS.order_by(Ride.requested_for, Ride.id)
@@ -46,10 +46,6 @@ def read_ride_page(
         last_key = decode_cursor(page.cursor)
         statement = statement.where(last_key > SORT_KEY if newest_first else last_key < SORT_KEY)
 
-    # One extra row shows whether another page follows.
-    rows = db.session.execute(statement.limit(page.limit + 1)).all()
-    rides = build_ride_outputs(rows[: page.limit])
-    if len(rows) <= page.limit:
-        return RidePageOutput(items=rides, next_cursor=None)
-    next_cursor = encode_cursor(rides[-1].requested_for, rides[-1].id)
-    return RidePageOutput(items=rides, next_cursor=next_cursor)
+    rows, has_more = read_page(statement, page.limit)
+    next_cursor = encode_cursor(rows[-1].requested_for, rows[-1].id) if has_more else None
+    return RidePageOutput(items=build_ride_outputs(rows), next_cursor=next_cursor)

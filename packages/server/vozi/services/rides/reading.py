@@ -4,12 +4,12 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import aliased
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
-from vozi.models.memberships import DISPATCH_ROLES, Group, GroupMember, Membership, Role
+from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.models.rides import OPEN_STATUSES, Ride, RideStatus
 from vozi.models.stops import Stop
 from vozi.models.vehicles import Vehicle
@@ -17,24 +17,17 @@ from vozi.schemas.people import ContactOutput
 from vozi.schemas.rides import RideOutput
 from vozi.schemas.stops import StopOutput
 from vozi.schemas.vehicles import VehicleSummaryOutput
-from vozi.services.columns import PersonColumns, join_people, select_object
+from vozi.services.columns import PersonColumns, join_people, select_group_names, select_object
 
 FROM_STOP = aliased(Stop)
 TO_STOP = aliased(Stop)
 RIDER = PersonColumns(Ride.rider_membership_id)
 DRIVER = PersonColumns(Ride.driver_membership_id)
 
-RIDER_GROUP_NAMES = (
-    select(Group.name)
-    .join(GroupMember)
-    .where(GroupMember.membership_id == Ride.rider_membership_id)
-    .order_by(Group.name)
-    .scalar_subquery()
-)
 RIDE_OUTPUTS = join_people(
     select(
         *(column for column in Ride.__table__.columns if column.name in RideOutput.model_fields),
-        func.array(RIDER_GROUP_NAMES).label("rider_group_names"),
+        select_group_names(Ride.rider_membership_id).label("rider_group_names"),
         select_object("from_stop", FROM_STOP, StopOutput),
         select_object("to_stop", TO_STOP, StopOutput),
         select_object("rider", RIDER, ContactOutput),

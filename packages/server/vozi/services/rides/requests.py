@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from vozi.clock import truncate_to_minute
 from vozi.database import db
 from vozi.errors.rides import SameStopsError, TimeInPastError, TooManyPassengersError
 from vozi.models.events import Event
@@ -123,5 +124,5 @@ def check_passenger_limit(event: Event, passenger_count: int) -> None:
 def check_pickup_time(event: Event, requested_for: datetime, now: datetime) -> None:
     check_service_hours(event, requested_for)
     # Pickers have minute precision, so the current minute is not in the past.
-    if requested_for < now.replace(second=0, microsecond=0):
+    if requested_for < truncate_to_minute(now):
         raise TimeInPastError(requested_for=requested_for)
