@@ -5,6 +5,7 @@ import {
   getDutySwitch,
   getTab,
   LOCATED_PHONE,
+  unassignRide,
 } from './support/driver';
 import { API_PORT } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -142,4 +143,21 @@ test('a queued claim that lost is shown as failed until it is dismissed', async 
   await captureScreen(page, 'driver-claim-failed');
   await tapButton(notice, 'Dismiss');
   await expect(notice).toBeHidden();
+});
+
+test('a driver who was unassigned while offline is told on reconnection', async ({
+  openApp,
+}) => {
+  const event = await createEvent();
+  const driver = await createDriver(event);
+  const ride = await createAssignedRide(driver);
+  const page = await openApp(driver);
+  await expect(getButton(page, 'Open')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getText(page, /^Offline/)).toBeVisible();
+  await unassignRide(await createMember(event, 'coordinator'), ride);
+
+  await page.context().setOffline(false);
+
+  await expect(getText(page, 'A ride was taken off your list')).toBeVisible();
 });

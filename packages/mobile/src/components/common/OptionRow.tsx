@@ -1,6 +1,5 @@
 // One choice in an OptionSheet.
 import type { LucideIcon } from 'lucide-react-native';
-import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -12,7 +11,6 @@ export interface Option<Value> {
   label: string;
   subtitle?: string;
   icon?: LucideIcon;
-  isDisabled?: boolean;
 }
 
 interface OptionRowProps {
@@ -29,14 +27,13 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactNode {
   const { colors } = useDesignTokens();
-  const { label, subtitle, icon, isDisabled } = option;
+  const { label, subtitle, icon } = option;
   return (
     <AppPressable
       role={role}
       aria-label={label}
       accessibilityHint={subtitle}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
     >
       <ListRow
@@ -44,14 +41,7 @@ export function OptionRow({
         subtitle={subtitle}
         icon={icon}
         iconTone={isSelected ? 'primary' : 'neutral'}
-        isDisabled={isDisabled}
-        trailing={
-          isSelected ? (
-            <Check size={22} color={colors.primary} />
-          ) : (
-            isDisabled && <Ban size={20} color={colors.textSecondary} />
-          )
-        }
+        trailing={isSelected && <Check size={22} color={colors.primary} />}
       />
     </AppPressable>
   );

@@ -48,7 +48,7 @@ export function TextField({
   const { colors, isDark } = useDesignTokens();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength, multiline, editable } = inputProps;
+  const { value, maxLength, multiline } = inputProps;
   useImperativeHandle<TextInput | null, TextInput | null>(
     ref,
     () => inputRef.current,
@@ -56,12 +56,7 @@ export function TextField({
   );
 
   return (
-    <FieldFrame
-      hint={hint}
-      error={error}
-      isFocused={isFocused}
-      isDisabled={editable === false}
-    >
+    <FieldFrame hint={hint} error={error} isFocused={isFocused}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -91,6 +86,8 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
+          // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+          scrollEnabled={false}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -121,7 +118,6 @@ const useStyles = createStyles(({ colors, fonts, spacing, typography }) => ({
   },
   multiline: {
     minHeight: 60,
-    maxHeight: 180,
     paddingTop: 2,
     textAlignVertical: 'top',
   },
