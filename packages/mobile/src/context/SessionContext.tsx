@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { getLanguage } from '../i18n';
 import { removePersistedQueries } from '../services/api/queryClient';
 import type { Session } from '../services/api/types';
-import { watchDeviceState } from '../services/deviceState';
+import { retryInForeground, watchDeviceState } from '../services/deviceState';
 import {
   createSession,
   deleteStoredSession,
@@ -83,7 +83,10 @@ export function SessionProvider({
   useEffect(() => watchDeviceState(apiUrl), [apiUrl]);
 
   useEffect(() => {
-    void loadSession(secureStorage)
+    // Android cannot decrypt the session while the phone is locked.
+    void retryInForeground(() => loadSession(secureStorage))
+      // The next sign-in replaces a session that stays unreadable.
+      .catch(() => null)
       .then(activateSession)
       .finally(() => setIsRestored(true));
   }, [secureStorage, activateSession]);

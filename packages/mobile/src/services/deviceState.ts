@@ -6,6 +6,7 @@ import {
   BehaviorSubject,
   distinctUntilChanged,
   filter,
+  firstValueFrom,
   merge,
   skip,
   Subject,
@@ -21,6 +22,21 @@ export const retrySignal$ = merge(
   foreground$,
   hasNetwork$.pipe(distinctUntilChanged(), skip(1), filter(Boolean)),
 );
+
+/** Repeats an operation that failed in the background, after the return to the foreground. */
+export async function retryInForeground<Result>(
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (AppState.currentState === 'active') {
+      throw error;
+    }
+    await firstValueFrom(foreground$);
+    return operation();
+  }
+}
 
 /** Returns the stop function. */
 export function watchDeviceState(apiUrl: string): () => void {
