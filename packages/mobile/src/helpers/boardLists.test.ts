@@ -2,7 +2,7 @@ import { buildRide, buildStop } from '../../testing/buildRide';
 import { buildVehicle } from '../../testing/buildVehicle';
 import { groupRidesByDay, searchRides } from './boardLists';
 
-it.each(['kovac', 'AIRPORT', '4821'])('finds a ride by "%s"', query => {
+test.each(['kovac', 'AIRPORT', '4821'])('finds a ride by "%s"', query => {
   const ride = buildRide({
     toStop: buildStop('airport', 'airport'),
     vehicle: buildVehicle(),
@@ -13,7 +13,7 @@ it.each(['kovac', 'AIRPORT', '4821'])('finds a ride by "%s"', query => {
   ]);
 });
 
-it('starts a day at midnight in the event timezone, also when the clocks change', () => {
+test('starts a day at midnight in the event timezone, also when the clocks change', () => {
   const rides = [
     '2027-10-30T22:00:00Z',
     '2027-10-31T22:59:00Z',

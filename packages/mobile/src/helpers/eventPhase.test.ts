@@ -8,7 +8,7 @@ const event = {
 } as Event;
 
 describe('getEventPhase', () => {
-  it.each([
+  test.each([
     ['upcoming', '2027-10-27T21:59:00Z'],
     ['current', '2027-10-27T22:00:00Z'],
     ['current', '2027-10-31T22:59:00Z'],
@@ -22,7 +22,7 @@ describe('getEventPhase', () => {
 });
 
 describe('getEventProgress', () => {
-  it('counts both the first and the last day', () => {
+  test('counts both the first and the last day', () => {
     expect(getEventProgress(event, '2027-10-28T22:30:00Z')).toEqual({
       dayNumber: 2,
       dayCount: 4,

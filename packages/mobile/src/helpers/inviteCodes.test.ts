@@ -5,17 +5,17 @@ import {
 } from './inviteCodes';
 
 describe('normalizeInviteCode', () => {
-  it('ignores case, spaces and hyphens', () => {
+  test('ignores case, spaces and hyphens', () => {
     expect(normalizeInviteCode(' k7qm-2x fa')).toBe('K7QM2XFA');
   });
 
-  it('drops characters beyond the code length', () => {
+  test('drops characters beyond the code length', () => {
     expect(normalizeInviteCode('K7QM2XFA99')).toBe('K7QM2XFA');
   });
 });
 
 describe('formatInviteCode', () => {
-  it.each([
+  test.each([
     ['K7QM', 'K7QM'],
     ['K7QM2', 'K7QM 2'],
     ['K7QM2XFA', 'K7QM 2XFA'],
@@ -25,13 +25,13 @@ describe('formatInviteCode', () => {
 });
 
 describe('parseInviteLink', () => {
-  it('returns the code in upper case', () => {
+  test('returns the code in upper case', () => {
     expect(parseInviteLink('vozi://join/k7qm2xfa?source=mail')).toBe(
       'K7QM2XFA',
     );
   });
 
-  it.each([
+  test.each([
     'vozi://join/K7QM',
     'vozi://join/K7QM2XFA9',
     'vozi://rides/K7QM2XFA',

@@ -26,7 +26,7 @@ const FLEET = Array.from({ length: 1400 }, (_, index) =>
 );
 
 describe('clusterPoints', () => {
-  it.each([
+  test.each([
     [CLUSTER_RADIUS - 1, [2]],
     [CLUSTER_RADIUS + 1, [1, 1]],
   ])(
@@ -38,7 +38,7 @@ describe('clusterPoints', () => {
     },
   );
 
-  it('separates a cluster after zooming in', () => {
+  test('separates a cluster after zooming in', () => {
     const points = [buildPoint(0, 0), buildPoint(40, 0)];
 
     expect(listClusterSizes(points, buildViewport({ lngDelta: 0.2 }))).toEqual([
@@ -46,7 +46,7 @@ describe('clusterPoints', () => {
     ]);
   });
 
-  it('keeps a marker that is partly in view, and omits those beyond', () => {
+  test('keeps a marker that is partly in view, and omits those beyond', () => {
     const edgePoint = buildPoint(210, 0);
     const points = [edgePoint, buildPoint(-300, 0), buildPoint(0, 500)];
 
@@ -55,7 +55,7 @@ describe('clusterPoints', () => {
     ).toEqual([edgePoint]);
   });
 
-  it('puts each visible point in exactly one cluster', () => {
+  test('puts each visible point in exactly one cluster', () => {
     const points = clusterPoints(FLEET, buildViewport()).flatMap(
       cluster => cluster.points,
     );
@@ -63,7 +63,7 @@ describe('clusterPoints', () => {
     expect([points.length, new Set(points).size]).toEqual([1400, 1400]);
   });
 
-  it('returns no overlapping markers', () => {
+  test('returns no overlapping markers', () => {
     const anchors = clusterPoints(FLEET, buildViewport()).map(
       ({ anchor }) => anchor,
     );
@@ -77,7 +77,7 @@ describe('clusterPoints', () => {
     expect(Math.min(...distances)).toBeGreaterThanOrEqual(CLUSTER_RADIUS);
   });
 
-  it('stretches latitude away from the equator, as the map does', () => {
+  test('stretches latitude away from the equator, as the map does', () => {
     const points = [
       { lat: 60, lng: 0 },
       { lat: 60.04, lng: 0 },
@@ -88,7 +88,7 @@ describe('clusterPoints', () => {
     ]);
   });
 
-  it('groups points across the antimeridian', () => {
+  test('groups points across the antimeridian', () => {
     const points = [
       { lat: 0, lng: 179.99 },
       { lat: 0, lng: -179.99 },
@@ -99,7 +99,7 @@ describe('clusterPoints', () => {
 });
 
 describe('canZoomSeparate', () => {
-  it.each([
+  test.each([
     [0.0005, false],
     [0.01, true],
   ])('for points %d degrees apart is %s', (lat, expected) => {

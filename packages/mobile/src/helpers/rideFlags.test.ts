@@ -25,7 +25,7 @@ function buildAssignedRide(overrides: Partial<Ride> = {}) {
 }
 
 describe('a pending ride', () => {
-  it.each([
+  test.each([
     [9, null],
     [10, 'waitingTooLong'],
   ])('has after %d minutes the flag %s', (waitMinutes, expectedFlag) => {
@@ -34,7 +34,7 @@ describe('a pending ride', () => {
     expect(getRideFlag(ride, FLEET, NOW)).toBe(expectedFlag);
   });
 
-  it('is not waiting before its scheduled time', () => {
+  test('is not waiting before its scheduled time', () => {
     const ride = buildRide({
       createdAt: addMinutes(-300),
       requestedFor: addMinutes(30),
@@ -43,7 +43,7 @@ describe('a pending ride', () => {
     expect(getWaitMinutes(ride, NOW)).toBe(0);
   });
 
-  it('is flagged when the only large vehicle is out of service', () => {
+  test('is flagged when the only large vehicle is out of service', () => {
     const fleet = buildFleetState(
       [VAN, buildVehicle({ seats: 50, capacity: 0 })],
       [],
@@ -54,7 +54,7 @@ describe('a pending ride', () => {
     );
   });
 
-  it('is not flagged when a large enough vehicle is only full', () => {
+  test('is not flagged when a large enough vehicle is only full', () => {
     const fleet = buildFleetState([buildVehicle({ load: 8 })], []);
 
     expect(getRideFlag(buildRide({ passengers: 8 }), fleet, NOW)).toBeNull();
@@ -62,7 +62,7 @@ describe('a pending ride', () => {
 });
 
 describe('an active ride', () => {
-  it('is flagged when its driver was deactivated', () => {
+  test('is flagged when its driver was deactivated', () => {
     const ride = buildAssignedRide({
       status: 'picked_up',
       driver: { ...DRIVER, active: false },
@@ -73,7 +73,7 @@ describe('an active ride', () => {
     );
   });
 
-  it('is flagged when another driver took over only its vehicle', () => {
+  test('is flagged when another driver took over only its vehicle', () => {
     const fleet = buildFleetState(
       [buildVehicle({ dutyDriver: { ...DRIVER, membershipId: 'other' } })],
       [],
@@ -82,7 +82,7 @@ describe('an active ride', () => {
     expect(getRideFlag(buildAssignedRide(), fleet, NOW)).toBe('driverOffDuty');
   });
 
-  it.each([
+  test.each([
     ['assigned', 60, 'positionStale'],
     ['assigned', 61, null],
     ['picked_up', 61, 'positionStale'],
@@ -98,7 +98,7 @@ describe('an active ride', () => {
     },
   );
 
-  it.each([
+  test.each([
     [19, null],
     [20, 'pickupOverdue'],
   ])(
@@ -114,7 +114,7 @@ describe('an active ride', () => {
   );
 });
 
-it('does not flag a finished ride', () => {
+test('does not flag a finished ride', () => {
   expect(
     getRideFlag(buildAssignedRide({ status: 'arrived' }), STALE_FLEET, NOW),
   ).toBeNull();

@@ -19,24 +19,24 @@ const match = {
 };
 
 describe('buildMatchValues', () => {
-  it('leads to the venue one hour before the match', () => {
+  test('leads to the venue one hour before the match', () => {
     expect(buildMatchValues(match, [], NOW)).toMatchObject({
       toStopId: arena.id,
       requestedFor: '2027-07-13T13:30:00.000Z',
     });
   });
 
-  it('uses Now once the pickup time has passed', () => {
+  test('uses Now once the pickup time has passed', () => {
     const now = Date.parse('2027-07-13T13:31:00Z');
 
     expect(buildMatchValues(match, [], now).requestedFor).toBeNull();
   });
 
-  it('leaves the origin empty without an earlier ride', () => {
+  test('leaves the origin empty without an earlier ride', () => {
     expect(buildMatchValues(match, [], NOW).fromStopId).toBeNull();
   });
 
-  it('starts at the most used stop other than the venue', () => {
+  test('starts at the most used stop other than the venue', () => {
     const rides = [
       buildRide({ fromStop: hotel, toStop: arena }),
       buildRide({ fromStop: arena, toStop: campus }),
@@ -46,7 +46,7 @@ describe('buildMatchValues', () => {
     expect(buildMatchValues(match, rides, NOW).fromStopId).toBe(campus.id);
   });
 
-  it('starts at the hotel after a single transfer from the airport', () => {
+  test('starts at the hotel after a single transfer from the airport', () => {
     const rides = [buildRide({ fromStop: airport, toStop: hotel })];
 
     expect(buildMatchValues(match, rides, NOW).fromStopId).toBe(hotel.id);
@@ -54,7 +54,7 @@ describe('buildMatchValues', () => {
 });
 
 describe('buildRepeatValues', () => {
-  it('keeps the stops, the passenger count and the note', () => {
+  test('keeps the stops, the passenger count and the note', () => {
     const ride = buildRide({
       fromStop: airport,
       toStop: hotel,
@@ -71,7 +71,7 @@ describe('buildRepeatValues', () => {
     });
   });
 
-  it('keeps a scheduled time that is still ahead', () => {
+  test('keeps a scheduled time that is still ahead', () => {
     const ride = buildRide({
       isScheduled: true,
       requestedFor: '2027-07-13T15:00:00Z',
@@ -82,7 +82,7 @@ describe('buildRepeatValues', () => {
     );
   });
 
-  it('uses Now for a scheduled time that has passed', () => {
+  test('uses Now for a scheduled time that has passed', () => {
     const ride = buildRide({
       isScheduled: true,
       requestedFor: '2027-07-13T09:00:00Z',
@@ -91,7 +91,7 @@ describe('buildRepeatValues', () => {
     expect(buildRepeatValues(ride, 8, NOW).requestedFor).toBeNull();
   });
 
-  it('lowers the passenger count to the current limit', () => {
+  test('lowers the passenger count to the current limit', () => {
     expect(
       buildRepeatValues(buildRide({ passengers: 6 }), 4, NOW).passengers,
     ).toBe(4);
@@ -99,7 +99,7 @@ describe('buildRepeatValues', () => {
 });
 
 describe('getDefaultScheduledTime', () => {
-  it('rounds up to a quarter of an hour at least 30 minutes ahead', () => {
+  test('rounds up to a quarter of an hour at least 30 minutes ahead', () => {
     expect(getDefaultScheduledTime(Date.parse('2027-07-13T12:01:20Z'))).toBe(
       '2027-07-13T12:45:00.000Z',
     );

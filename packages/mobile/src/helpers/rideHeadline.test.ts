@@ -2,13 +2,13 @@ import { buildRide } from '../../testing/buildRide';
 import { getHeadlineKey } from './rideHeadline';
 
 describe('getHeadlineKey', () => {
-  it('distinguishes a scheduled request from one for now', () => {
+  test('distinguishes a scheduled request from one for now', () => {
     expect(
       getHeadlineKey(buildRide({ status: 'requested', isScheduled: true })),
     ).toBe('scheduled');
   });
 
-  it.each([
+  test.each([
     ['the rider', buildRide().rider?.membershipId, 'cancelledByRider'],
     ['another member', 'coordinator', 'cancelledByDispatch'],
     ['a queued tap', null, 'cancelled'],

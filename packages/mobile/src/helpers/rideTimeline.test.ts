@@ -11,7 +11,7 @@ function listStates(overrides: Partial<Ride>) {
 }
 
 describe('listRideSteps', () => {
-  it('marks the status of an open ride as the current step', () => {
+  test('marks the status of an open ride as the current step', () => {
     expect(listStates({ status: 'assigned', assignedAt })).toEqual([
       'done',
       'current',
@@ -20,7 +20,7 @@ describe('listRideSteps', () => {
     ]);
   });
 
-  it('marks every step of an arrived ride as done', () => {
+  test('marks every step of an arrived ride as done', () => {
     expect(
       listStates({
         status: 'arrived',
@@ -31,7 +31,7 @@ describe('listRideSteps', () => {
     ).toEqual(['done', 'done', 'done', 'done']);
   });
 
-  it('replaces the unreached steps with the no-show', () => {
+  test('replaces the unreached steps with the no-show', () => {
     expect(listStates({ status: 'no_show', assignedAt })).toEqual([
       'done',
       'done',
@@ -39,7 +39,7 @@ describe('listRideSteps', () => {
     ]);
   });
 
-  it('ends a cancelled ride at the time of the cancellation', () => {
+  test('ends a cancelled ride at the time of the cancellation', () => {
     const ride = buildRide({
       status: 'cancelled',
       assignedAt: null,

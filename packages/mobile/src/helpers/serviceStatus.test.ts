@@ -17,13 +17,13 @@ function getStatusAt(time: string) {
 }
 
 describe('getServiceStatus', () => {
-  it('is unrestricted for an event without service hours', () => {
+  test('is unrestricted for an event without service hours', () => {
     expect(getServiceStatus({ isRestricted: false, windows: [] }, 0)).toEqual({
       state: 'unrestricted',
     });
   });
 
-  it.each([firstWindow.startsAt, '2027-07-13T18:00:59Z'])(
+  test.each([firstWindow.startsAt, '2027-07-13T18:00:59Z'])(
     'runs until the end of the window at %s',
     time => {
       expect(getStatusAt(time)).toEqual({
@@ -33,14 +33,14 @@ describe('getServiceStatus', () => {
     },
   );
 
-  it('is paused until the next window starts', () => {
+  test('is paused until the next window starts', () => {
     expect(getStatusAt('2027-07-13T18:01:00Z')).toEqual({
       state: 'paused',
       changesAt: secondWindow.startsAt,
     });
   });
 
-  it('has ended after the last window', () => {
+  test('has ended after the last window', () => {
     expect(getStatusAt('2027-07-14T18:01:00Z')).toEqual({ state: 'ended' });
   });
 });

@@ -13,7 +13,7 @@ const TODAY = '2027-07-13';
 beforeEach(() => applyLanguage('en'));
 
 describe('formatDate', () => {
-  it.each([
+  test.each([
     ['en', 'Tue 13 July'],
     ['hr', 'uto. 13. srpnja'],
     ['de', 'Di., 13. Juli'],
@@ -25,7 +25,7 @@ describe('formatDate', () => {
 });
 
 describe('formatDateRange', () => {
-  it.each([
+  test.each([
     ['en', '12–18 July 2027'],
     ['hr', '12.–18. srpnja 2027.'],
     ['de', '12.–18. Juli 2027'],
@@ -35,7 +35,7 @@ describe('formatDateRange', () => {
     expect(formatDateRange('2027-07-12', '2027-07-18')).toBe(expectedText);
   });
 
-  it.each([
+  test.each([
     ['2027-07-12', '2027-07-12', '12 July 2027'],
     ['2027-07-30', '2027-08-02', '30 July – 2 August 2027'],
     ['2027-12-30', '2028-01-02', '30 December 2027 – 2 January 2028'],
@@ -45,7 +45,7 @@ describe('formatDateRange', () => {
 });
 
 describe('formatDayHeading', () => {
-  it.each([
+  test.each([
     ['2027-07-12', 'Yesterday'],
     [TODAY, 'Today · Tue 13 July'],
     ['2027-07-14', 'Tomorrow'],
@@ -56,7 +56,7 @@ describe('formatDayHeading', () => {
 });
 
 describe('formatDayAndTime', () => {
-  it('takes the day from the event’s timezone', () => {
+  test('takes the day from the event’s timezone', () => {
     const clock = { timezone: 'Europe/Zagreb', today: TODAY };
 
     expect(formatDayAndTime('2027-07-13T22:15:00Z', clock)).toBe(
@@ -66,7 +66,7 @@ describe('formatDayAndTime', () => {
 });
 
 describe('formatMinutes', () => {
-  it.each([
+  test.each([
     [45, '45 min'],
     [59.6, '1 h'],
     [65, '1 h 5 min'],
@@ -76,7 +76,7 @@ describe('formatMinutes', () => {
 });
 
 describe('formatFirstName', () => {
-  it.each([
+  test.each([
     ['Ana Marija Kovač', 'Ana'],
     [null, 'Unnamed participant'],
   ])('writes %s as %s', (name, expectedText) => {

@@ -1,7 +1,7 @@
 import { resolveLanguage } from './languages';
 
 describe('resolveLanguage', () => {
-  it.each([
+  test.each([
     ['de-AT', 'de'],
     ['hr_HR', 'hr'],
     ['DE', 'de'],
@@ -9,11 +9,11 @@ describe('resolveLanguage', () => {
     expect(resolveLanguage('device', deviceLocale)).toBe(expectedLanguage);
   });
 
-  it('uses English for an unsupported device locale', () => {
+  test('uses English for an unsupported device locale', () => {
     expect(resolveLanguage('device', 'fr-FR')).toBe('en');
   });
 
-  it('prefers the language chosen in Settings', () => {
+  test('prefers the language chosen in Settings', () => {
     expect(resolveLanguage('hr', 'de-DE')).toBe('hr');
   });
 });

@@ -29,6 +29,9 @@ function renderSheet({ options = OPTIONS, isMultiple = false } = {}) {
   return handlers;
 }
 
+// The list's batching timer would otherwise update it outside act.
+beforeEach(() => jest.useFakeTimers());
+
 test('a short list has no search field', async () => {
   renderSheet({ options: OPTIONS.slice(0, 8) });
 

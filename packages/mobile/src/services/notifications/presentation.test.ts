@@ -61,11 +61,16 @@ test.each([
   });
 });
 
-test('a cancellation replaces the assignment’s notification, but not the chat’s', () => {
+test('a cancellation replaces the assignment’s notification', () => {
   const { id } = buildLocalNotification({ ...message, kind: 'ride_cancelled' });
 
   expect(buildLocalNotification({ ...message, kind: 'ride_assigned' }).id).toBe(
     id,
   );
+});
+
+test('a cancellation leaves the chat’s notification', () => {
+  const { id } = buildLocalNotification({ ...message, kind: 'ride_cancelled' });
+
   expect(buildLocalNotification(message).id).not.toBe(id);
 });

@@ -107,6 +107,10 @@ async function renderBoard() {
     </QueryClientProvider>,
     { MapView: FakeMapView },
   );
+  // The map and the sheet mount once their container, an ancestor of this button, has a height.
+  fireEvent(screen.getByRole('button', { name: 'Settings' }), 'layout', {
+    nativeEvent: { layout: { height: 800 } },
+  });
   await advanceTime(SECOND_MS);
 
   async function receivePing(lat: number) {
@@ -128,7 +132,7 @@ beforeEach(() =>
 );
 afterEach(() => jest.useRealTimers());
 
-it('moves the marker for a ping', async () => {
+test('moves the marker for a ping', async () => {
   const { receivePing } = await renderBoard();
 
   await receivePing(45.81);
@@ -136,7 +140,7 @@ it('moves the marker for a ping', async () => {
   expect(screen.getByText('Van 4 · Marko at 45.81')).toBeOnTheScreen();
 });
 
-it.each(['Pending', 'Active'])(
+test.each(['Pending', 'Active'])(
   'renders no row of the %s list for a ping',
   async name => {
     const { receivePing } = await renderBoard();
@@ -150,7 +154,7 @@ it.each(['Pending', 'Active'])(
   },
 );
 
-it('sends no request for a ping', async () => {
+test('sends no request for a ping', async () => {
   const { receivePing, sendRequest } = await renderBoard();
   sendRequest.mockClear();
 
@@ -159,7 +163,7 @@ it('sends no request for a ping', async () => {
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-it('flags a ride after two minutes without a ping, until the next one', async () => {
+test('flags a ride after two minutes without a ping, until the next one', async () => {
   const { receivePing } = await renderBoard();
   await advanceTime(2.2 * MINUTE_MS);
   expect(screen.getByText('1 active ride needs attention')).toBeOnTheScreen();
