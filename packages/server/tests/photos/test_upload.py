@@ -122,3 +122,10 @@ def test_file_of_an_interrupted_upload_is_deleted_after_the_upload_timeout(
     run_periodic_task("delete_orphaned_photos")
 
     assert len(list_stored_files()) == expected_file_count
+
+
+def test_progressive_jpeg_over_32_megapixels_is_refused(rider):
+    response = upload_photo(rider, build_image((8000, 4001), mode="L", progressive=True))
+
+    assert get_error(response) == (422, "too_many_pixels")
+    assert response.json["details"] == {"maxMegapixels": 32}

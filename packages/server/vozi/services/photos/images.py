@@ -10,7 +10,8 @@ from vozi.errors.uploads import InvalidImageError, TooManyPixelsError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 64
-# The WebP decoder holds four copies of the pixels, so this needs the same memory.
+# These decoders hold several copies of the pixels, so they have lower limits.
+MAX_PROGRESSIVE_JPEG_MEGAPIXELS = 32
 MAX_WEBP_MEGAPIXELS = 16
 # JPEG's own limit. Pillow allocates memory per row, and a PNG can have millions of them.
 MAX_ORIGINAL_SIDE_PX = 65_535
@@ -32,11 +33,17 @@ def open_image(content: bytes) -> Iterator[Image.Image]:
 
 def check_image_header(content: bytes) -> None:
     with open_image(content) as image:
-        max_megapixels = MAX_WEBP_MEGAPIXELS if image.format == "WEBP" else MAX_MEGAPIXELS
+        max_megapixels = get_max_megapixels(image)
         if image.width * image.height > max_megapixels * 1_000_000:
             raise TooManyPixelsError(max_megapixels=max_megapixels)
         if max(image.size) > MAX_ORIGINAL_SIDE_PX:
             raise InvalidImageError
+
+
+def get_max_megapixels(image: Image.Image) -> int:
+    if image.format == "WEBP":
+        return MAX_WEBP_MEGAPIXELS
+    return MAX_PROGRESSIVE_JPEG_MEGAPIXELS if "progressive" in image.info else MAX_MEGAPIXELS
 
 
 def convert_to_jpeg(content: bytes, max_side_px: int) -> bytes:
