@@ -161,3 +161,13 @@ def test_rate_limit_counts_both_transports_for_each_user(ride, rider, driver):
     assert emit_message(socket, ride)["status"] == 429
     assert post_message(rider, ride).status_code == 429
     assert post_message(driver, ride).status_code == 201
+
+
+def test_message_does_not_reach_a_former_driver_who_is_now_a_rider(event, rider, driver):
+    ride = create_ride(event, rider, driver, status="arrived")
+    driver.role = Role.RIDER
+    socket = connect_member(save_row(driver))
+
+    post_message(rider, ride)
+
+    assert receive_events(socket) == []

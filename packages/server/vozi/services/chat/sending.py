@@ -18,7 +18,7 @@ from vozi.services.chat.reading import MESSAGE_OUTPUTS, get_last_sequence
 from vozi.services.notifications.messages import notify_conversation
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.recipients import list_membership_rooms, list_ride_recipients
-from vozi.services.rides.lookup import get_actor_ride
+from vozi.services.rides.lookup import get_actor_ride, has_ride_access
 
 # How long the chat of a finished ride stays writable, for example to ask about a lost bag.
 CHAT_GRACE_PERIOD = timedelta(hours=24)
@@ -45,7 +45,12 @@ def send_message(sender: Membership, ride_id: UUID, details: MessageInput) -> Me
     insert_message(sender, ride, details)
     row = db.session.execute(MESSAGE_BY_CLIENT_ID, parameters).one()
     message = MessageOutput.model_validate(row)
-    readers = list_ride_recipients(ride)
+    # The rider or driver of a finished ride may have another role by now.
+    readers = [
+        recipient
+        for recipient in list_ride_recipients(ride)
+        if has_ride_access(ride, recipient.membership_id, recipient.role)
+    ]
     publish_event(MessageCreated(message=message), list_membership_rooms(readers))
     notify_conversation(ride.event_id, message, readers)
     return message

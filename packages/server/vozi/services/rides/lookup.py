@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
 from vozi.errors.rides import NotRideDriverError, OpenRideExistsError
-from vozi.models.memberships import Membership, Role
+from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.models.rides import ACTIVE_STATUSES, OPEN_STATUSES, Ride, has_status
 from vozi.models.vehicles import Vehicle
 from vozi.services.access import get_event_record
@@ -24,11 +24,16 @@ OPEN_RIDE_BY_RIDER = select(Ride).where(
 def get_actor_ride(actor: Membership, ride_id: UUID) -> Ride:
     """Load a ride of which the actor is the rider, the driver or a dispatcher."""
     ride = get_event_record(Ride, actor.event_id, ride_id)
-    if actor.role is Role.RIDER and ride.rider_membership_id != actor.id:
-        raise NotFoundError(resource="Ride")
-    if actor.role is Role.DRIVER and ride.driver_membership_id != actor.id:
+    if has_ride_access(ride, actor.id, actor.role):
+        return ride
+    if actor.role is Role.DRIVER:
         raise NotRideDriverError(ride_id=ride.id)
-    return ride
+    raise NotFoundError(resource="Ride")
+
+
+def has_ride_access(ride: Ride, membership_id: UUID, role: Role) -> bool:
+    member_id = ride.driver_membership_id if role is Role.DRIVER else ride.rider_membership_id
+    return role in DISPATCH_ROLES or member_id == membership_id
 
 
 def find_open_ride(rider: Membership) -> Ride | None:
