@@ -1,10 +1,16 @@
 from datetime import timedelta
+from functools import partial
+from unittest.mock import patch
 
 import pytest
 
 from dev.factories import create_user
-from tests.support.clients import sign_in
+from tests.support.clients import get_error, sign_in
+from tests.support.locks import commit_during_request
 from tests.support.sockets import connect_member, receive_events
+from vozi.database import db
+from vozi.gateways.mail import MailServerError
+from vozi.models.mail import OutgoingMail
 
 
 def request_deletion(member):
@@ -65,3 +71,22 @@ def test_public_page_follows_the_browsers_language(client, accept_language, expe
     response = client.get("/data-deletion", headers={"Accept-Language": accept_language})
 
     assert f"<h1>{expected_heading}</h1>" in response.text
+
+
+def test_withdrawal_discards_the_unsent_notice(gateways):
+    client = sign_in(create_user(email="ana@example.com"))
+    with patch.object(gateways.mail, "open_connection", side_effect=MailServerError):
+        client.put("/me/deletion-request")
+
+    client.delete("/me/deletion-request")
+
+    assert db.session.query(OutgoingMail).count() == 0
+
+
+def test_withdrawal_that_waited_for_the_deletion_returns_401():
+    user = create_user()
+    send_request = partial(sign_in(user).delete, "/me/deletion-request")
+    db.session.delete(user)
+    db.session.flush()
+
+    assert get_error(commit_during_request(send_request)) == (401, "unauthenticated")

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from vozi.clock import get_now
 from vozi.database import db
@@ -13,7 +13,7 @@ from vozi.models.users import DELETION_DELAY, User, UserSession
 from vozi.schemas.accounts import AccountOutput
 from vozi.schemas.event_changes import EventResource
 from vozi.services.access import USER_MEMBERSHIPS, lock_event
-from vozi.services.accounts import get_user, publish_account, read_account
+from vozi.services.accounts import lock_user, publish_account, read_account
 from vozi.services.erasure import erase_membership
 from vozi.services.event_changes import publish_event_change
 from vozi.services.mail import queue_mails
@@ -21,18 +21,21 @@ from vozi.services.photos.uploads import discard_photos
 from vozi.services.sessions import revoke_sessions
 from vozi.services.tasks import enqueue_task
 
+REQUEST_TEMPLATE = "deletion_requested"
+
 
 def request_deletion(user_id: UUID) -> AccountOutput:
-    user = get_user(user_id)
+    user = lock_user(user_id)
     if user.deletion_requested_at is None:
         user.deletion_requested_at = get_now()
-        queue_notice(user, "deletion_requested", user.id, due_at=str(user.deletion_due_at))
+        queue_notice(user, REQUEST_TEMPLATE, user.id, due_at=str(user.deletion_due_at))
         publish_request_change(user_id)
     return read_account(user_id)
 
 
 def withdraw_deletion(user_id: UUID) -> AccountOutput:
-    get_user(user_id).deletion_requested_at = None
+    lock_user(user_id).deletion_requested_at = None
+    db.session.execute(delete(OutgoingMail).filter_by(user_id=user_id, template=REQUEST_TEMPLATE))
     publish_request_change(user_id)
     return read_account(user_id)
 

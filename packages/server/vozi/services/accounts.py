@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from vozi.database import db
+from vozi.errors.access import UnauthenticatedError
 from vozi.models.events import Event
 from vozi.models.memberships import Membership
 from vozi.models.users import Locale, User
@@ -18,6 +19,14 @@ from vozi.services.publishing.rooms import get_user_room
 
 def get_user(user_id: UUID) -> User:
     return db.session.get_one(User, user_id)
+
+
+def lock_user(user_id: UUID) -> User:
+    """Order a change of the user against other changes, and against the account's deletion."""
+    user = db.session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthenticatedError
+    return user
 
 
 def read_account(user_id: UUID) -> AccountOutput:
@@ -45,12 +54,12 @@ def publish_profile(user_id: UUID) -> None:
 
 
 def set_locale(user_id: UUID, locale: Locale) -> AccountOutput:
-    get_user(user_id).locale = locale
+    lock_user(user_id).locale = locale
     return read_account(user_id)
 
 
 def update_profile(user_id: UUID, profile: ProfileInput) -> AccountOutput:
-    user = get_user(user_id)
+    user = lock_user(user_id)
     user.display_name = profile.display_name
     user.phone = profile.phone
     publish_profile(user_id)
@@ -58,6 +67,6 @@ def update_profile(user_id: UUID, profile: ProfileInput) -> AccountOutput:
 
 
 def set_location_default(user_id: UUID, share_location_default: bool) -> AccountOutput:
-    get_user(user_id).share_location_default = share_location_default
+    lock_user(user_id).share_location_default = share_location_default
     publish_account(user_id)
     return read_account(user_id)
