@@ -3,12 +3,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextvars import Context
 from threading import Barrier
-from uuid import uuid4
 
 from flask import current_app
 from flask.testing import FlaskClient
 
-from vozi.clock import get_now
+from dev.samples.request import build_action
 from vozi.database import db
 from vozi.models.users import User
 from vozi.services.sessions import create_session
@@ -28,11 +27,6 @@ def sign_in(member):
     client = current_app.test_client()
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {session.token}"
     return client
-
-
-def build_action(**fields):
-    """Build the body of a ride action that is tapped now."""
-    return {"clientId": str(uuid4()), "occurredAt": get_now().isoformat()} | fields
 
 
 def post_action(member, ride, action, **fields):
