@@ -9,6 +9,7 @@ import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
+from dataclasses import replace
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -101,16 +102,17 @@ class Topology:
             self.environment["DATABASE_URL"], self.urls[0], self.identity_provider.issuer
         )
         settings.secret_key = SecretStr(self.environment["SECRET_KEY"])
-        return create_app(settings, build_dev_gateways(settings, self.directory))
+        gateways = build_dev_gateways(settings, self.directory)
+        return create_app(settings, replace(gateways, storage=self.create_storage()))
 
-    def create_bucket(self) -> None:
+    def create_storage(self) -> S3StorageGateway:
         settings = S3Settings(
             endpoint_url=self.environment["S3_ENDPOINT_URL"],
             bucket=self.environment["S3_BUCKET"],
             access_key_id=self.environment["S3_ACCESS_KEY_ID"],
             secret_access_key=self.environment["S3_SECRET_ACCESS_KEY"],
         )
-        S3StorageGateway(settings).client.create_bucket(Bucket=settings.bucket)
+        return S3StorageGateway(settings)
 
 
 @contextmanager
@@ -120,7 +122,7 @@ def run_topology(worker_counts: list[int], wsgi_app: str = "vozi.wsgi:app") -> I
         start_processes(cleanup, [topology.postgresql, topology.redis, topology.smtp])
         topology.s3.start()
         cleanup.callback(topology.s3.stop)
-        topology.create_bucket()
+        topology.create_storage().client.create_bucket(Bucket=topology.environment["S3_BUCKET"])
         migration = topology.run_command("alembic upgrade head")
         if migration.returncode != 0:
             raise RuntimeError(f"The migration failed:\n{migration.stderr}")
