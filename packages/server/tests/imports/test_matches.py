@@ -111,6 +111,14 @@ def test_unusable_start_names_its_cause(organizer, start, expected_problem):
     assert list_problems(preview) == [(2, *expected_problem)]
 
 
+def test_midnight_in_a_date_column_does_not_replace_a_missing_time(organizer):
+    content = "title;date;time;venue\nFinal;2027-07-13 00:00:00;;Arena Zagreb"
+
+    preview = preview_file(organizer, "matches", content)
+
+    assert list_problems(preview) == [(2, "missing_value", "time", "")]
+
+
 def test_one_unambiguous_date_decides_the_order(event, organizer):
     import_file(organizer, "matches", build_schedule("7/8/2027 12:00", "7/13/2027 12:00"))
 

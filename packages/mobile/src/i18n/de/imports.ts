@@ -71,6 +71,8 @@ export const imports = {
   uploading: 'Wird hochgeladen…',
   reading: 'Zeilen werden geprüft…',
   needsAnswer: 'Wartet auf Ihre Antwort',
+  answerFirst:
+    'Eine Angabe geht aus der Datei nicht hervor. Wählen Sie eine Antwort, um die Vorschau zu sehen.',
   needsConnection: 'Für den Import ist eine Verbindung nötig.',
   rowCount_one: '{{count}} Zeile',
   rowCount_other: '{{count}} Zeilen',

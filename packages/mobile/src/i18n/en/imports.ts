@@ -71,6 +71,8 @@ export const imports = {
   uploading: 'Uploading…',
   reading: 'Checking the rows…',
   needsAnswer: 'Needs your answer',
+  answerFirst:
+    'One thing isn’t clear from the file. Choose an answer to see the preview.',
   needsConnection: 'Importing needs a connection.',
   rowCount_one: '{{count}} row',
   rowCount_other: '{{count}} rows',

@@ -71,6 +71,8 @@ export const imports = {
   uploading: 'Prijenos…',
   reading: 'Provjera redaka…',
   needsAnswer: 'Čeka Vaš odgovor',
+  answerFirst:
+    'Jedan podatak nije jasan iz datoteke. Odaberite odgovor da biste vidjeli pregled.',
   needsConnection: 'Za uvoz je potrebna veza.',
   rowCount_one: '{{count}} redak',
   rowCount_few: '{{count}} retka',

@@ -6,8 +6,8 @@ import { Button, type ButtonProps } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import type { ImportControls, ImportUpload } from '../../hooks/useFileImport';
 import { useIsOffline } from '../../hooks/useSocket';
-import { describeError } from '../../services/api/errorMessages';
 import type { ImportKind } from '../../services/api/types';
+import { ErrorNotice } from '../shared/ErrorNotice';
 
 interface ImportFooterProps {
   kind: ImportKind;
@@ -26,7 +26,7 @@ export function ImportFooter({
 }: ImportFooterProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const error = hasFailed ? null : describeError(controls.error);
+  const error = hasFailed ? null : controls.error;
 
   function buildAction(): ButtonProps {
     if (upload.retryUpload) {
@@ -53,7 +53,7 @@ export function ImportFooter({
 
   return (
     <>
-      {error !== null && <Notice tone="danger" message={error} />}
+      <ErrorNotice error={error} />
       {error === null && isOffline && (
         <Notice tone="warning" message={t('imports.needsConnection')} />
       )}

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
-import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { useShareImportTemplate } from '../../hooks/useFileImport';
-import { describeError } from '../../services/api/errorMessages';
 import type { ImportKind } from '../../services/api/types';
+import { ErrorNotice } from '../shared/ErrorNotice';
 
 const COLUMNS = {
   participants: {
@@ -68,9 +67,7 @@ export function ImportGuide({ kind }: { kind: ImportKind }): ReactNode {
         isLoading={template.isPending}
         onPress={() => template.mutate()}
       />
-      {template.error && (
-        <Notice tone="danger" message={describeError(template.error)} />
-      )}
+      <ErrorNotice error={template.error} />
       {renderColumns('required')}
       {renderColumns('optional')}
     </>

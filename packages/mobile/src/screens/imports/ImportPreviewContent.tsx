@@ -46,7 +46,11 @@ export function ImportPreviewContent({
 
   return (
     <>
-      {countRows(preview) > 0 && <ImportMetrics counts={preview} />}
+      {countRows(preview) > 0 ? (
+        <ImportMetrics counts={preview} />
+      ) : (
+        <Notice message={t('imports.answerFirst')} />
+      )}
       {preview.questions.map(question => (
         <QuestionField
           key={question.id}
@@ -61,12 +65,23 @@ export function ImportPreviewContent({
       )}
       {ignoredHeaders.length > 0 && (
         <Notice
-          tone="warning"
+          tone="neutral"
           message={t('imports.ignoredColumns', {
             count: ignoredHeaders.length,
             headers: ignoredHeaders.join(', '),
           })}
         />
+      )}
+      {invitationCount > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title={t('imports.sendInvitations')}
+            subtitle={t('imports.inviteeCount', { count: invitationCount })}
+            value={sendsInvitations}
+            isDisabled={isBusy}
+            onChange={onSendsInvitationsChange}
+          />
+        </RowGroup>
       )}
       {SECTIONS.map(section => (
         <PreviewSection
@@ -82,17 +97,6 @@ export function ImportPreviewContent({
           title={t('imports.newGroups', { count: newGroupCount })}
           message={newGroupNames.join(', ') + groupEllipsis}
         />
-      )}
-      {invitationCount > 0 && (
-        <RowGroup>
-          <SwitchRow
-            title={t('imports.sendInvitations')}
-            subtitle={t('imports.inviteeCount', { count: invitationCount })}
-            value={sendsInvitations}
-            isDisabled={isBusy}
-            onChange={onSendsInvitationsChange}
-          />
-        </RowGroup>
       )}
     </>
   );

@@ -43,13 +43,15 @@ export function PreviewRow({
     return <ListRow title={label} subtitle={lines.join('\n')} />;
   }
   const role = changes.find(({ column }) => column === 'role');
+  const groups = changes.find(({ column }) => column === 'groups');
+  const details = changes
+    .filter(change => change !== role && change !== groups)
+    .map(({ column, value }) => formatValue(column, value, timezone))
+    .join(' · ');
   return (
     <ListRow
       title={label}
-      subtitle={changes
-        .filter(change => change !== role)
-        .map(({ column, value }) => formatValue(column, value, timezone))
-        .join(' · ')}
+      subtitle={[details, groups?.value].filter(Boolean).join('\n')}
       trailing={role && <RolePill role={role.value as Role} />}
     />
   );

@@ -15,6 +15,8 @@ from vozi.services.imports.tables import Table
 from vozi.services.imports.times import WrittenDate, infer_day_first, parse_time, split_date
 
 ISO_TIMESTAMP = re.compile(r"\d{4}-\d\d-\d\d(T| \d\d:\d\d:\d\d)")
+# Databases export a plain date with this time.
+MIDNIGHT_SUFFIX = re.compile(r"[T ]0?0:00(:00)?$")
 
 
 @dataclass(frozen=True)
@@ -48,7 +50,8 @@ def read_start_times(
 
 
 def split_start(row: ImportRow) -> WrittenStart:
-    texts = [row.get_text(column) for column in (Column.DATE, Column.STARTS_AT, Column.TIME)]
+    date_text = MIDNIGHT_SUFFIX.sub("", row.get_text(Column.DATE))
+    texts = [date_text, row.get_text(Column.STARTS_AT), row.get_text(Column.TIME)]
     parts = [split_date(text) for text in texts if text]
     return WrittenStart(
         date=next((date for date, _ in parts if date), None),
