@@ -107,7 +107,7 @@ test('a busy board', async ({ openApp }) => {
   await tapButton(page, 'End duty');
   await captureScreen(page, 'dispatch-end-duty');
   await tapButton(page.getByRole('dialog'), 'End duty');
-  await expect(getText(page, 'Usual driver')).toBeVisible();
+  await expect(getText(page, 'Default driver')).toBeVisible();
   await captureScreen(page, 'dispatch-vehicle-off-duty');
   await tapButton(page, 'Back');
   await openBoardTab(page, 'Active');

@@ -16,7 +16,7 @@ export const auth = {
   codeIncomplete: 'Geben Sie alle 8 Zeichen ein.',
   join: 'Veranstaltung beitreten',
   signedInAs: 'Angemeldet als {{account}}',
-  yourEvents: 'Ihre Events',
+  yourEvents: 'Veranstaltungen',
   enterCode: 'Einladungscode eingeben',
   eventDay: 'Tag {{dayNumber}} von {{dayCount}}',
   phases: {

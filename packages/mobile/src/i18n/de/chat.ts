@@ -2,7 +2,7 @@ export const chat = {
   title: 'Chat',
   dispatch: 'Disposition',
   dispatchHint: 'Fragen zu dieser Fahrt?',
-  cannotCall: 'Dieses Gerät kann nicht telefonieren',
+  cannotCall: 'Anrufe sind auf diesem Gerät nicht möglich',
   message: 'Nachricht',
   send: 'Senden',
   sending: 'Wird gesendet …',

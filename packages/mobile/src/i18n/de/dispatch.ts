@@ -41,7 +41,7 @@ export const dispatch = {
   flags: {
     noVehicleLargeEnough: {
       title: 'Kein Fahrzeug groß genug',
-      body: 'Verringern Sie die Personenzahl und buchen Sie für die übrigen eine zweite Fahrt.',
+      body: 'Verringern Sie die Personenzahl und buchen Sie für die Übrigen eine zweite Fahrt.',
     },
     waitingTooLong: {
       title: 'Wartet zu lange',
@@ -144,7 +144,7 @@ export const dispatch = {
   },
   vehicle: {
     seenJustNow: 'Gerade geortet',
-    seenSecondsAgo: 'Vor {{seconds}} s geortet',
+    seenSecondsAgo: 'Vor {{seconds}} Sek. geortet',
     dutyStart: 'Dienstbeginn: {{time}}',
     defaultDriver: 'Stammfahrer',
     availability: 'Verfügbarkeit',

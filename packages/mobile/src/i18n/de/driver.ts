@@ -1,10 +1,10 @@
 export const driver = {
   duty: {
     on: 'Im Dienst',
-    off: 'Außer Dienst',
+    off: 'Nicht im Dienst',
     offHint: 'Standort wird nicht geteilt',
     since: 'Seit {{time}}',
-    needsConnection: 'Dienstwechsel nur mit Verbindung',
+    needsConnection: 'Ändern nur mit Verbindung',
     start: 'Dienst beginnen',
     end: 'Dienst beenden',
     stay: 'Im Dienst bleiben',
@@ -15,7 +15,7 @@ export const driver = {
     assignedTitle_one: 'Ihnen ist noch {{count}} Fahrt zugewiesen',
     assignedTitle_other: 'Ihnen sind noch {{count}} Fahrten zugewiesen',
     assignedBody:
-      'Fahrten bleiben Ihnen zugewiesen, bis die Disposition sie neu vergibt. Dort ist zu sehen, dass Sie außer Dienst sind.',
+      'Fahrten bleiben Ihnen zugewiesen, bis die Disposition sie neu vergibt. Dort ist zu sehen, dass Sie nicht im Dienst sind.',
   },
   location: {
     title: 'Standort im Dienst teilen',
@@ -56,7 +56,7 @@ export const driver = {
   },
   handover: {
     title: '{{label}} übernehmen?',
-    body: 'Dieses Fahrzeug ist bei {{names}}. Mit der Übernahme endet der bisherige Dienst darin.',
+    body: 'Dieses Fahrzeug wird von {{names}} genutzt. Mit der Übernahme endet der bisherige Dienst darin.',
     takeRides_one: 'Auch {{count}} zugewiesene Fahrt übernehmen',
     takeRides_other: 'Auch {{count}} zugewiesene Fahrten übernehmen',
     takeRidesHint: 'Sonst muss die Disposition einen Fahrer finden.',
@@ -67,7 +67,7 @@ export const driver = {
     available: 'Verfügbar',
     finished: 'Beendete Fahrten',
     showAvailable: 'Verfügbare Fahrten',
-    offDutyTitle: 'Sie sind außer Dienst',
+    offDutyTitle: 'Sie sind nicht im Dienst',
     offDutyBody:
       'Beginnen Sie den Dienst, um Fahrten zu sehen und zu übernehmen.',
     noAssignedTitle: 'Keine Fahrten zugewiesen',

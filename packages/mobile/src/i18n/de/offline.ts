@@ -1,6 +1,6 @@
 export const offline = {
-  changesPending: 'Offline — Änderungen ausstehend',
-  lastKnownData: 'Offline — gespeicherte Daten',
+  changesPending: 'Offline – Änderungen ausstehend',
+  lastKnownData: 'Offline – gespeicherte Daten',
   waitingToSync: 'Noch nicht gesendet',
   blocked:
     'Das Senden schlägt immer wieder fehl und hält Ihre späteren Änderungen auf.',

@@ -39,7 +39,7 @@ export const organizer = {
       'Die Karte ist nicht verfügbar. Geben Sie die Koordinaten in Dezimalgrad ein.',
     lat: 'Breitengrad',
     lng: 'Längengrad',
-    meetingNote: 'Wo warten? (optional)',
+    meetingNote: 'Beschreibung (optional)',
     meetingNoteExample: 'z. B. Haupteingang, bei den Fahnen',
     photo: 'Foto',
     photoHint: 'Fahrgast und Fahrer sehen Hinweis und Foto bei ihrer Fahrt.',

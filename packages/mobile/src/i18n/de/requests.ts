@@ -18,7 +18,7 @@ export const requestErrors = {
     'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es erneut.',
   internal_error: 'Bei uns ist etwas schiefgelaufen. Versuchen Sie es erneut.',
   service_unavailable:
-    'Der Dienst ist kurz nicht erreichbar. Versuchen Sie es gleich noch einmal.',
+    'Vozi ist gerade nicht erreichbar. Versuchen Sie es gleich noch einmal.',
   malformed_body: incompatibleRequest,
   method_not_allowed: incompatibleRequest,
   unsupported_content_type: incompatibleRequest,

@@ -35,7 +35,7 @@ export const ride = {
     toRequired: 'Wählen Sie das Ziel.',
     passengers: 'Fahrgäste',
     limit: 'Bis zu {{limit}}',
-    ownLimit: 'Einschließlich Ihnen, bis zu {{limit}}',
+    ownLimit: 'Mit Ihnen bis zu {{limit}}',
     now: 'Jetzt',
     schedule: 'Planen',
     pickup: 'Abholung',

@@ -48,7 +48,8 @@ export const settings = {
     accountDetail:
       'Name, Telefon, E-Mail, Foto und der Zugang zu allen Veranstaltungen',
     activity: 'Geteiltes wird gelöscht',
-    activityDetail: 'Nachrichten, Durchsagen, Fahrtnotizen und Standorte',
+    activityDetail:
+      'Nachrichten, Durchsagen, Hinweise zu Fahrten und Standorte',
     rides: 'Fahrten bleiben, ohne Namen',
     ridesDetail: 'Eine Fahrt, auf die Sie noch warten, wird storniert',
     organizerWarning:

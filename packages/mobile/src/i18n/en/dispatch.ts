@@ -144,7 +144,7 @@ export const dispatch = {
     seenJustNow: 'Seen just now',
     seenSecondsAgo: 'Seen {{seconds}} s ago',
     dutyStart: 'Duty began: {{time}}',
-    defaultDriver: 'Usual driver',
+    defaultDriver: 'Default driver',
     availability: 'Availability',
     rides: 'Rides',
     noRides: 'No rides are assigned to this vehicle.',

@@ -49,7 +49,7 @@ export const driver = {
     seatCount_one: '{{count}} seat',
     seatCount_other: '{{count}} seats',
     usedBy: 'On duty: {{name}}',
-    usualDriver: 'Usual driver: {{name}}',
+    usualDriver: 'Default driver: {{name}}',
     unused: 'Not in use',
     noVehicles: 'This event has no vehicles yet. Ask the organizer to add one.',
   },
@@ -69,7 +69,8 @@ export const driver = {
     offDutyTitle: 'You’re off duty',
     offDutyBody: 'Go on duty to see and claim rides.',
     noAssignedTitle: 'No rides assigned',
-    noAssignedBody: 'Rides that you claim or get from dispatch appear here.',
+    noAssignedBody:
+      'Rides that you claim, and those that dispatch gives you, appear here.',
     noAvailableTitle: 'No rides to claim',
     noAvailableBody:
       'New requests that fit your free seats appear here as they come in.',

@@ -59,7 +59,7 @@ export const dispatch = {
       body: 'Vozač možda neće na vrijeme vidjeti ovu vožnju.',
     },
     positionStale: {
-      title: 'Nema svježe lokacije',
+      title: 'Lokacija nije ažurna',
       body: 'Vozačev telefon ne šalje lokaciju.',
     },
     pickupOverdue: {

@@ -46,12 +46,12 @@ export const driver = {
     chooseAnother: 'Odaberi drugo vozilo',
     change: 'Promijeni vozilo: {{label}}, {{plate}}, {{seats}}',
     freeSeats: 'Slobodno {{freeSeatCount}} od {{capacity}}',
-    outOfService: 'Izvan uporabe',
+    outOfService: 'Izvan upotrebe',
     seatCount_one: '{{count}} mjesto',
     seatCount_few: '{{count}} mjesta',
     seatCount_other: '{{count}} mjesta',
     usedBy: 'Na dužnosti: {{name}}',
-    usualDriver: 'Obično vozi: {{name}}',
+    usualDriver: 'Stalni vozač: {{name}}',
     unused: 'Slobodno',
     noVehicles:
       'Ovaj događaj još nema vozila. Zamolite organizatora da ih doda.',
@@ -82,7 +82,7 @@ export const driver = {
     noSeatsBody: 'Zahtjevi će se ponovno pojaviti čim u vozilu bude mjesta.',
     noFinishedTitle: 'Još nema završenih vožnji',
     noFinishedBody:
-      'Razgovor završene vožnje ostaje otvoren 24 sata, za slučaj da nešto ostane u vozilu.',
+      'Razgovor o završenoj vožnji ostaje otvoren 24 sata, za slučaj da nešto ostane u vozilu.',
   },
   headlines: {
     requested: 'Prihvatite ovu vožnju',
@@ -118,7 +118,7 @@ export const driver = {
   },
   unavailable: {
     taken: {
-      title: 'Vožnja je već preuzeta',
+      title: 'Vožnja je već dodijeljena',
       body: 'Ovu vožnju ima drugi vozač.',
     },
     cancelled: {
@@ -127,7 +127,7 @@ export const driver = {
     },
     revoked: {
       title: 'Vožnja Vam više nije dodijeljena',
-      body: 'Uklonjena je s Vašeg popisa i ne trebate je odvoziti.',
+      body: 'Uklonjena je s Vašeg popisa i ne trebate je obaviti.',
     },
     unknown: {
       title: 'Vožnja više nije dostupna',
@@ -137,7 +137,7 @@ export const driver = {
 };
 
 export const driverErrors = {
-  not_on_duty: 'Započnite dužnost da biste preuzimali vožnje.',
+  not_on_duty: 'Započnite dužnost da biste prihvaćali vožnje.',
   vehicle_in_use: 'Drugi vozač ima putnike u ovom vozilu.',
   handover_required: 'Ovo vozilo koristi drugi vozač.',
   passengers_on_board: 'Dužnost se ne može završiti dok su putnici u vozilu.',

@@ -1,6 +1,6 @@
 export const notifications = {
   titles: {
-    ride_booked: 'Za Vas je naručena vožnja',
+    ride_booked: 'Za Vas je rezervirana vožnja',
     driver_assigned: 'Imate vozača',
     driver_changed: 'Imate novog vozača',
     driver_unassigned: 'Tražimo Vam drugog vozača',
@@ -13,6 +13,6 @@ export const notifications = {
     message: 'Nova poruka',
     announcement: 'Objava',
   },
-  reminderTitle: 'Podsjetnik: vožnja naručena za {{time}}',
+  reminderTitle: 'Podsjetnik: vožnja rezervirana za {{time}}',
   reminderBody: '{{route}}. Dodirnite za trenutačni status.',
 };

@@ -1,6 +1,6 @@
 export const offline = {
-  changesPending: 'Izvan mreže — promjene na čekanju',
-  lastKnownData: 'Izvan mreže — spremljeni podaci',
+  changesPending: 'Izvan mreže – promjene na čekanju',
+  lastKnownData: 'Izvan mreže – spremljeni podaci',
   waitingToSync: 'Čeka slanje',
   blocked: 'Slanje stalno ne uspijeva i zadržava Vaše kasnije promjene.',
   dismiss: 'Ukloni',

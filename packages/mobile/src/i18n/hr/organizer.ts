@@ -52,8 +52,7 @@ export const organizer = {
   vehicles: {
     title: 'Vozila',
     emptyTitle: 'Još nema vozila',
-    emptyBody:
-      'Dodajte automobile, kombije i autobuse kojima voze vaši vozači.',
+    emptyBody: 'Dodajte automobile, kombije i autobuse koje voze Vaši vozači.',
     add: 'Dodaj vozilo',
     new: 'Novo vozilo',
     edit: 'Uredi vozilo',
@@ -62,14 +61,14 @@ export const organizer = {
     plate: 'Registracija',
     seats: 'Broj sjedala',
     seatsHint: 'Bez vozačeva sjedala.',
-    seatCount_one: '{{count}} sjedalo',
-    seatCount_few: '{{count}} sjedala',
-    seatCount_other: '{{count}} sjedala',
+    seatCount_one: '{{count}} mjesto',
+    seatCount_few: '{{count}} mjesta',
+    seatCount_other: '{{count}} mjesta',
     overrideNotice:
       'Dispečer je postavio kapacitet na {{capacity}}. On vrijedi umjesto broja sjedala.',
-    driver: 'Zadani vozač',
+    driver: 'Stalni vozač',
     driverHint: 'Dužnost u ovom vozilu može započeti i svaki drugi vozač.',
-    noDriver: 'Bez zadanog vozača',
+    noDriver: 'Bez stalnog vozača',
     deactivatedDriver: 'Deaktivirani vozač',
     delete: 'Izbriši vozilo',
     deleteBody:

@@ -3,7 +3,7 @@ export const participants = {
   count_one: '{{count}} sudionik',
   count_few: '{{count}} sudionika',
   count_other: '{{count}} sudionika',
-  search: 'Traži ime ili e-adresu',
+  search: 'Ime ili e-adresa',
   noResults: 'Nitko ne odgovara ovoj pretrazi i filtrima.',
   showEveryone: 'Prikaži sve',
   emptyTitle: 'Zasad ste samo Vi ovdje',
@@ -91,7 +91,7 @@ export const participants = {
     title: 'Grupe',
     emptyTitle: 'Još nema grupa',
     emptyBody:
-      'Dodajte momčadi, službene osobe ili volontere kako bi svatko vidio svoje utakmice i objave.',
+      'Dodajte ekipe, službene osobe ili volontere kako bi svatko vidio svoje utakmice i objave.',
     add: 'Dodaj grupu',
     edit: 'Uredi grupu',
     name: 'Naziv grupe',

@@ -3,8 +3,8 @@ export const photos = {
   replace: 'Zamijeni sliku',
   remove: 'Ukloni sliku',
   uploading: 'Prijenos slike',
-  meetingPoint: 'Mjesto sastanka',
-  showMeetingPoint: 'Prikaži sliku mjesta sastanka',
+  meetingPoint: 'Mjesto susreta',
+  showMeetingPoint: 'Prikaži sliku mjesta susreta',
 };
 
 export const photosErrors = {

@@ -47,7 +47,7 @@ export const ride = {
       'U {{time}} nema prijevoza. Sljedeći termin: {{date}}, {{start}}–{{end}}.',
     useWindow: 'Odaberi {{weekday}} u {{start}}',
     leaveNow: 'Kreni odmah',
-    serviceEnded: 'Prijevoz za ovaj događaj je završio.',
+    serviceEnded: 'Prijevoz za ovaj događaj više nije dostupan.',
     note: 'Napomena vozaču (neobavezno)',
     notePlaceholder: 'Prtljaga, oprema, invalidska kolica…',
     noStopsTitle: 'Još nema stajališta',
@@ -64,7 +64,7 @@ export const rideErrors = {
   time_in_past: 'To je vrijeme već prošlo.',
   open_ride_exists:
     'Već postoji otvorena vožnja. Najprije je treba završiti ili otkazati.',
-  ride_already_taken: 'Vožnja je već preuzeta',
+  ride_already_taken: 'Vožnja je već dodijeljena',
   invalid_ride_status: 'Status vožnje se promijenio pa to više nije moguće.',
   invalid_ride_status_cancelled: 'Ova je vožnja otkazana.',
   not_ride_driver: 'Ova Vam vožnja više nije dodijeljena.',

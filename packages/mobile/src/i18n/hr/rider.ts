@@ -13,7 +13,7 @@ export const rider = {
   openRideBody: 'Novu vožnju možete zatražiti kad trenutačna završi.',
   service: {
     unrestricted: 'Prijevoz je dostupan od 0 do 24 h',
-    ended: 'Prijevoz za ovaj događaj je završio',
+    ended: 'Prijevoz za ovaj događaj više nije dostupan',
     running: {
       today: 'Prijevoz je dostupan do {{time}}',
       tomorrow: 'Prijevoz je dostupan do sutra u {{time}}',
