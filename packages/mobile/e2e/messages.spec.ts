@@ -92,6 +92,22 @@ test('the unread count rises live, and clears when the chat is read', async ({
   await expect(getButton(page, 'Open chat')).toBeVisible();
 });
 
+test('a driver who claims a ride sees its earlier messages as unread', async ({
+  openApp,
+}) => {
+  const event = await createEvent();
+  const rider = await createMember(event, 'rider');
+  await postMessage(rider, await requestRide(rider), 'We are in the lobby.');
+  const { prepare, connected } = watchSocket();
+  const page = await openApp(await createDriver(event), { prepare });
+  await connected;
+  await tapButton(page, 'See available rides');
+
+  await tapButton(page, 'Claim');
+
+  await expect(getButton(page, 'Open chat, 1 unread')).toBeVisible();
+});
+
 test('a long chat follows new messages, and pages back to its first one', async ({
   openApp,
 }) => {

@@ -3,10 +3,16 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useMembership } from '../context/ActiveEventContext';
 import type { ApiClient } from '../services/api/client';
 import { getEventKey } from '../services/api/queryKeys';
-import type { UnreadMessages } from '../services/api/types';
+import type { RideAction, UnreadMessages } from '../services/api/types';
 import { updateQueryData } from '../services/api/updateQueryData';
 import { useEventServices } from './useEventServices';
 import { useSocketEvent } from './useSocket';
+
+const DRIVER_CHANGE_ACTIONS: (RideAction | null)[] = [
+  'claim',
+  'assign',
+  'reassign',
+];
 
 function buildUnreadQuery(api: ApiClient, eventId: string) {
   return queryOptions({
@@ -36,7 +42,19 @@ export function useUnreadCountSync(): void {
   const { api, eventId } = useEventServices();
   const membershipId = useMembership().id;
   const updateSequences = useUpdateUnreadSequences();
-  useQuery({ ...buildUnreadQuery(api, eventId), notifyOnChangeProps: [] });
+  const { refetch } = useQuery({
+    ...buildUnreadQuery(api, eventId),
+    notifyOnChangeProps: [],
+  });
+  // A ride's new driver received no event for its earlier messages.
+  useSocketEvent('ride.updated', ({ ride, action }) => {
+    if (
+      ride.driver?.membershipId === membershipId &&
+      DRIVER_CHANGE_ACTIONS.includes(action)
+    ) {
+      void refetch();
+    }
+  });
   useSocketEvent('message.new', ({ message }) => {
     if (message.sender.membershipId !== membershipId) {
       updateSequences(message.rideId, sequences => [
