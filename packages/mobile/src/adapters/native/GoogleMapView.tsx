@@ -19,7 +19,7 @@ import { GoogleMapPath } from './GoogleMapPath';
 import { fromLatLng, fromRegion, getBounds, toRegion } from './mapGeometry';
 
 // Added to the map's padding, so that the outermost markers show whole.
-const FIT_PADDING = { top: 32, right: 72, bottom: 32, left: 72 };
+const FIT_PADDING = { top: 56, right: 72, bottom: 32, left: 72 };
 
 export function GoogleMapView({
   ref,

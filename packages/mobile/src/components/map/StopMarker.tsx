@@ -1,4 +1,4 @@
-// A stop's name on the map.
+// A stop on the map. Its name is above the point, so that a vehicle at the stop does not cover it.
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
@@ -21,6 +21,7 @@ export const StopMarker = memo(function StopMarker({
   const Icon = STOP_ICONS[kind];
   return (
     <View collapsable={false} style={styles.root}>
+      <View style={styles.stem} />
       <View style={styles.label}>
         <Icon size={14} color={colors.text} />
         <AppText
@@ -32,6 +33,7 @@ export const StopMarker = memo(function StopMarker({
           {name}
         </AppText>
       </View>
+      <View style={styles.point} />
     </View>
   );
 });
@@ -40,11 +42,28 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
   // The native map crops a marker whose root has no fixed size.
   root: {
     width: 176,
-    height: 44,
+    height: 104,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  point: {
+    width: 14,
+    height: 14,
+    borderWidth: 3,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
+  stem: {
+    position: 'absolute',
+    top: 32,
+    width: 2,
+    height: 20,
+    backgroundColor: colors.text,
+  },
   label: {
+    position: 'absolute',
+    top: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
