@@ -8,8 +8,6 @@ from typing import NamedTuple
 from flask import Flask
 from sqlalchemy import select
 
-from dev.accounts import TEST_ACCOUNTS
-from dev.demo.people import VEHICLES
 from vozi.clock import get_now
 from vozi.database import commit_transaction, db
 from vozi.models.memberships import Membership
@@ -34,16 +32,21 @@ SPEED_KMH = 30
 STEP_KM = SPEED_KMH * PING_INTERVAL_SECONDS / 3600
 WAYPOINT_INTERVAL_SECONDS = 240
 CITY_CENTRE = Point(45.792, 15.965)
-CITY_RADIUS_DEGREES = 0.025
+WAYPOINT_RADIUS_DEGREES = 0.006
 
-SIMULATED_DRIVER_NAMES = {name for _, _, _, name, _ in VEHICLES} - {
-    account.name for account in TEST_ACCOUNTS
+# The simulated drivers start here, and return here when idle.
+BASE_POINTS_BY_DRIVER = {
+    "Josip Vuković": Point(45.772, 16.035),
+    "Dino Matić": Point(45.812, 16.02),
+    "Luka Šarić": Point(45.748, 15.972),
+    "Sara Knežević": Point(45.746, 15.982),
+    "Goran Pavić": Point(45.802, 16.068),
 }
 SIMULATED_DRIVERS = (
     select(User.id, Membership)
     .join_from(DutySession, Membership)
     .join(User)
-    .where(DutySession.ended_at.is_(None), User.display_name.in_(SIMULATED_DRIVER_NAMES))
+    .where(DutySession.ended_at.is_(None), User.display_name.in_(BASE_POINTS_BY_DRIVER))
 )
 
 
@@ -66,7 +69,7 @@ def move_vehicles() -> None:
 
 def compute_next_position(driver: Membership) -> Point:
     positions = read_vehicle_positions(DutySession.membership_id == driver.id)
-    start: Coordinates = positions[0] if positions else generate_point(str(driver.name))
+    start: Coordinates = positions[0] if positions else get_base_point(driver)
     return advance_position(start, choose_destination(driver))
 
 
@@ -74,12 +77,13 @@ def choose_destination(driver: Membership) -> Coordinates:
     """Return the next stop of the driver's first ride, else a periodically changing waypoint."""
     if rides := list_driver_rides(driver):
         return rides[0].to_stop if rides[0].status is RideStatus.PICKED_UP else rides[0].from_stop
-    return generate_point(f"{driver.name}/{get_now().timestamp() // WAYPOINT_INTERVAL_SECONDS}")
+    random = Random(f"{driver.name}/{get_now().timestamp() // WAYPOINT_INTERVAL_SECONDS}")
+    base_point = get_base_point(driver)
+    return Point(*(value + WAYPOINT_RADIUS_DEGREES * random.uniform(-1, 1) for value in base_point))
 
 
-def generate_point(seed: str) -> Point:
-    random = Random(seed)
-    return Point(*(value + CITY_RADIUS_DEGREES * random.uniform(-1, 1) for value in CITY_CENTRE))
+def get_base_point(driver: Membership) -> Point:
+    return BASE_POINTS_BY_DRIVER.get(str(driver.name), CITY_CENTRE)
 
 
 def advance_position(start: Coordinates, end: Coordinates) -> Point:

@@ -1,6 +1,7 @@
 """Demo rides in every status, with their history."""
 
 from datetime import datetime, time, timedelta
+from itertools import cycle
 from random import Random
 
 from dev import factories
@@ -17,7 +18,7 @@ ROUTES = (
     ("Zagreb Airport", "Hotel Central"),
     ("Dom sportova", "Hotel Central"),
     ("Hotel Park", "Dom sportova"),
-    ("Hotel Central", "Accreditation Centre"),
+    ("Hotel Central", "Media Centre"),
 )
 ACTIONS_BY_STATUS = {
     RideStatus.REQUESTED: [],
@@ -38,6 +39,7 @@ ACTION_DELAYS = {
 FINISHED_RIDES_PER_DAY = 40
 
 random = Random(1)
+passenger_counts = cycle((2, 1, 3, 1, 4))
 
 
 def create_rides(tournament: Tournament, people: People) -> None:
@@ -106,7 +108,7 @@ def create_ride(
         status=status,
         from_stop=tournament.stops[route[0]],
         to_stop=tournament.stops[route[1]],
-        passengers=random.randint(1, 3),
+        passengers=next(passenger_counts),
         note=random.choice(["", "", "", "Two large kit bags"]),
         requested_for=requested_for,
         is_scheduled=requested_for > get_now(),

@@ -20,7 +20,7 @@ STOPS = (
     ("Arena Zagreb", StopKind.VENUE, 45.7713, 15.9434, "Team entrance, Gate B"),
     ("Dom sportova", StopKind.VENUE, 45.8078, 15.9519, "Car park behind the ice rink"),
     ("Zagreb Airport", StopKind.AIRPORT, 45.7408, 16.0675, "Arrivals, at the welcome desk"),
-    ("Accreditation Centre", StopKind.OTHER, 45.7797, 15.9697, ""),
+    ("Media Centre", StopKind.OTHER, 45.7797, 15.9697, ""),
 )
 # Days from today, start, title, stop and groups.
 MATCHES = (
