@@ -3,6 +3,7 @@ import './liveReload';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { applyLanguage } from '../src/i18n';
+import { enableMapSheetScrolling } from './browser/mapSheetScrolling';
 import { createBrowserDependencies } from './browserDependencies';
 import { DevApp } from './DevApp';
 
@@ -10,6 +11,10 @@ const apiUrl = document.querySelector('meta[name="api-url"]').content;
 
 // The screenshot run changes the language without leaving the current screen.
 window.applyLanguage = applyLanguage;
+
+if (!matchMedia('(pointer: coarse)').matches) {
+  enableMapSheetScrolling();
+}
 
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {

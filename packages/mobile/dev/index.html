@@ -34,6 +34,12 @@
       #root {
         display: flex;
       }
+      #root:empty::after {
+        content: 'Building the preview…';
+        margin: auto;
+        font: 16px Inter-Medium;
+        color: #7b818c;
+      }
       /* A phone has no focus ring on inputs and scrims, no scrollbar and no shrinking icon. */
       input,
       textarea,
@@ -68,14 +74,27 @@
       .in-frame [style*='safe-area-inset'] {
         padding: 40px 0 20px !important;
       }
-      #system-bars {
+      .system-toast {
+        position: fixed;
+        inset: 104px 24px auto;
+        z-index: 10001;
+        padding: 12px 16px;
+        border-radius: 14px;
+        font: 14px/20px Inter-Medium;
+        color: white;
+        background: #3c4048;
+        white-space: pre-line;
+        overflow-wrap: anywhere;
+        pointer-events: none;
+      }
+      #status-bar {
         display: none;
       }
       /* The blend mode gives the bars contrast in either appearance. */
-      .in-frame #system-bars {
+      .in-frame #status-bar {
         position: fixed;
-        inset: 0;
-        z-index: 10000;
+        inset: 0 0 auto;
+        z-index: 1000;
         display: flex;
         justify-content: space-between;
         padding: 14px 30px 0 40px;
@@ -84,24 +103,30 @@
         mix-blend-mode: difference;
         pointer-events: none;
       }
-      #system-bars::after {
+      .in-frame::after {
         content: '';
-        position: absolute;
+        position: fixed;
+        z-index: 10000;
         inset: auto 33% 7px;
         height: 5px;
         border-radius: 3px;
-        background: currentColor;
+        background: white;
+        mix-blend-mode: difference;
+        pointer-events: none;
       }
       @media (prefers-color-scheme: dark) {
         body.framed {
           background: #303238;
+        }
+        body.in-frame {
+          background: #0f1012;
         }
       }
     </style>
   </head>
   <body>
     <div id="root"></div>
-    <div id="system-bars" aria-hidden="true">
+    <div id="status-bar" aria-hidden="true">
       <time></time>
       <svg width="52" height="18" fill="currentColor">
         <path d="M0 11h3v4H0zM5 9h3v6H5zM10 6h3v9h-3zM15 3h3v12h-3z" />

@@ -1,5 +1,6 @@
-// Stands in for links: other apps open in a new tab, and `?link=` is the launch URL.
+// Stands in for links: directions open in a new tab, and `?link=` is the launch URL.
 import type { Links } from '../../src/adapters/dependencies';
+import { showSystemToast } from './systemToast';
 
 function openTab(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -7,11 +8,12 @@ function openTab(url: string): Promise<void> {
 }
 
 export const browserLinks: Links = {
-  openDialer: phone => openTab(`tel:${phone}`),
+  openDialer: phone =>
+    Promise.resolve(showSystemToast(`A phone dials ${phone} here.`)),
   openDirections: ({ lat, lng }) =>
     openTab(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`),
   openSystemSettings: () => {
-    window.alert(
+    showSystemToast(
       'A phone opens its settings here. In the preview, use the site permissions beside the address bar.',
     );
     return Promise.resolve();
