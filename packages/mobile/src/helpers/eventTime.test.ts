@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   formatEventTime,
+  formatPeriodEnd,
   getEventDate,
   getTimezoneCity,
   parseEventTime,
@@ -25,6 +26,15 @@ afterEach(() => jest.restoreAllMocks());
 
 it('runs on a device that is west of UTC', () => {
   expect(new Date().getTimezoneOffset()).toBeGreaterThan(0);
+});
+
+describe('formatPeriodEnd', () => {
+  it.each([
+    ['00:00', '24:00'],
+    ['00:30', '00:30'],
+  ])('formats %s as %s', (time, expected) => {
+    expect(formatPeriodEnd(time)).toBe(expected);
+  });
 });
 
 describe('parseEventTime', () => {

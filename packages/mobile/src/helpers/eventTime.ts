@@ -16,6 +16,11 @@ export function formatEventTime(instant: Instant, timezone: string): string {
   return dayjs(instant).tz(timezone).format('HH:mm');
 }
 
+/** Formats the `HH:mm` end of a period, so that a whole day reads 00:00–24:00. */
+export function formatPeriodEnd(time: string): string {
+  return time === '00:00' ? '24:00' : time;
+}
+
 /** Returns `YYYY-MM-DD`, the form of every `date` parameter here. */
 export function getEventDate(instant: Instant, timezone: string): string {
   return dayjs(instant).tz(timezone).format(DATE_FORMAT);

@@ -4,6 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesignTokens } from '../context/AppearanceContext';
 import { useAvailableRides } from '../hooks/useAvailableRides';
@@ -21,12 +22,14 @@ export type DriverTabParams = {
 
 const Tabs = createBottomTabNavigator<DriverTabParams>();
 
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 42;
 
 export function DriverTabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { colors, typography } = useDesignTokens();
   const insets = useSafeAreaInsets();
+  const labelHeight =
+    typography.captionStrong.lineHeight * useWindowDimensions().fontScale;
   const dutyFlow = useDutyFlow();
   const assignedRides = useOpenRides();
   const availableRides = useAvailableRides();
@@ -37,12 +40,15 @@ export function DriverTabNavigator(): ReactNode {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors.textSecondary,
+          tabBarAllowFontScaling: true,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: {
             ...typography.captionStrong,
             fontWeight: 'normal',
           },
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarStyle: {
+            height: ICON_AREA_HEIGHT + labelHeight + insets.bottom,
+          },
         }}
       >
         <Tabs.Screen

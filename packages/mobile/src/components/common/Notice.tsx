@@ -82,10 +82,11 @@ export function Notice({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   notice: {
     flexDirection: 'row',
     gap: 10,
+    minHeight: sizes.touchTarget,
     padding: spacing.md,
     borderRadius: radii.field,
   },

@@ -1,10 +1,14 @@
 // A match on the rider's schedule.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
+
+// In a narrower window, relative to the font scale, a time column breaks the title's words.
+const MIN_TIME_COLUMN_WINDOW_WIDTH = 280;
 
 interface MatchRowProps {
   title: string;
@@ -22,15 +26,19 @@ export function MatchRow({
 }: MatchRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WINDOW_WIDTH;
 
   return (
     <ListRow
       title={title}
-      subtitle={venueName}
+      subtitle={hasTimeColumn ? venueName : `${timeText} · ${venueName}`}
       leading={
-        <AppText variant="bodyStrong" style={styles.time}>
-          {timeText}
-        </AppText>
+        hasTimeColumn && (
+          <AppText variant="bodyStrong" style={styles.time}>
+            {timeText}
+          </AppText>
+        )
       }
       trailing={
         onRequestRide && (

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { Pill } from '../../components/common/Pill';
 import { useMembership } from '../../context/ActiveEventContext';
+import { formatPeriodEnd } from '../../helpers/eventTime';
 import { addDaysWithoutService } from '../../helpers/eventSetup';
 import { useServiceDays } from '../../hooks/useServiceDays';
 import { formatDate } from '../../i18n/formats';
@@ -37,7 +38,8 @@ export function ServiceHoursScreen({
       : t('organizer.serviceHours.duringEvent');
   }
 
-  function formatWindow({ start, end }: ClockWindow): string {
+  function formatWindow({ start, end: endTime }: ClockWindow): string {
+    const end = formatPeriodEnd(endTime);
     return end <= start
       ? t('organizer.serviceHours.overnightWindow', { start, end })
       : `${start}–${end}`;

@@ -24,7 +24,13 @@ export function RiderHomeScreen(): ReactNode {
   const refresh = usePullToRefresh(refetch);
 
   return (
-    <Screen header={<EventHomeHeader />} isScrollable {...refresh}>
+    // The key resets the scroll offset, so that a new ride's card is in view.
+    <Screen
+      key={openRidesQuery.data?.[0]?.id}
+      header={<EventHomeHeader />}
+      isScrollable
+      {...refresh}
+    >
       <QueueFailureNotices />
       <QueryContent
         query={{ ...openRidesQuery, refetch }}

@@ -15,12 +15,15 @@ interface RideContactRowProps {
   contact: Contact | null;
   /** Text, or an element such as a PlateBadge. */
   subtitle?: ReactNode;
+  /** False where another row already opens the ride's chat. */
+  hasChatButton?: boolean;
 }
 
 export function RideContactRow({
   ride,
   contact,
   subtitle,
+  hasChatButton = true,
 }: RideContactRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,6 +31,7 @@ export function RideContactRow({
   const photoSource = usePhotoSource(contact?.photoId ?? null);
   const unreadCount = useUnreadCount(ride.id);
   const phone = contact?.phone;
+  const openChat = () => navigation.navigate('Chat', { rideId: ride.id });
 
   return (
     <ContactRow
@@ -36,7 +40,7 @@ export function RideContactRow({
       subtitle={subtitle ?? (contact === null && t('chat.dispatchHint'))}
       unreadCount={unreadCount}
       onCall={phone ? () => openDialer(phone) : undefined}
-      onChat={() => navigation.navigate('Chat', { rideId: ride.id })}
+      onChat={hasChatButton ? openChat : undefined}
     />
   );
 }

@@ -72,7 +72,9 @@ export function RiderFields({
             hint={t('dispatch.booking.guestPhoneHint')}
             value={guest.phone}
             error={
-              guest.phone === refusedPhone ? t('validation.invalid') : null
+              guest.phone === refusedPhone
+                ? t('settings.profile.phoneInvalid')
+                : null
             }
             inputMode="tel"
             maxLength={LIMITS.phone.maxLength}

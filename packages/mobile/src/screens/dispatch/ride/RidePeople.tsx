@@ -22,6 +22,7 @@ export function RidePeople({ ride }: { ride: Ride }): ReactNode {
         <RideContactRow
           ride={ride}
           contact={ride.driver}
+          hasChatButton={false}
           subtitle={<PlateBadge plate={ride.vehicle.plate} />}
         />
       )}

@@ -3,7 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
-import { formatEventTime, getEventDate } from '../../../helpers/eventTime';
+import {
+  formatEventTime,
+  formatPeriodEnd,
+  getEventDate,
+} from '../../../helpers/eventTime';
 import { useNow } from '../../../hooks/ui/useNow';
 import { useEventClock } from '../../../hooks/useEventClock';
 import { formatDate } from '../../../i18n/formats';
@@ -68,7 +72,7 @@ export function PickupTimeRefusal({
         time: formatEventTime(requestedFor, timezone),
         date: formatDate(date),
         start,
-        end: formatEventTime(nextWindow.endsAt, timezone),
+        end: formatPeriodEnd(formatEventTime(nextWindow.endsAt, timezone)),
       })}
       actionPlacement="beneath"
       action={hasWindowStarted ? leaveNowAction : acceptWindowAction}
