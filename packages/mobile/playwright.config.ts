@@ -9,6 +9,9 @@ import {
   SCREENSHOT_MODE,
 } from './e2e/support/environment';
 
+// A release bundle renders several times faster. The screenshot run keeps React's warnings.
+const PREVIEW_IS_DEV = String(!!SCREENSHOT_MODE);
+
 export default defineConfig({
   testDir: 'e2e',
   // A *.screens.ts file only reaches states for `npm run screenshots`.
@@ -29,7 +32,14 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        // Chromium would spend a second of CPU on the address bar of each window.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI',
+      ],
+    },
   },
   webServer: [
     {
@@ -41,9 +51,9 @@ export default defineConfig({
     },
     {
       command: `npm run preview -- --port ${PREVIEW_PORT}`,
-      env: { API_PORT },
+      env: { API_PORT, PREVIEW_IS_DEV },
       // Requesting the bundle builds it before the first test.
-      url: `${PREVIEW_URL}/dev/browserEntry.bundle?platform=web&dev=true`,
+      url: `${PREVIEW_URL}/dev/browserEntry.bundle?platform=web&dev=${PREVIEW_IS_DEV}`,
       reuseExistingServer: !process.env.CI,
       timeout: 600_000,
     },

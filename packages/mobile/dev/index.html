@@ -155,7 +155,7 @@
         document.body.replaceChildren(frame);
       } else {
         const script = document.createElement('script');
-        script.src = '/dev/browserEntry.bundle?platform=web&dev=true';
+        script.src = '/dev/browserEntry.bundle?platform=web&dev=%IS_DEV%';
         document.body.append(script);
       }
     </script>

@@ -10,7 +10,8 @@ const apiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 function renderPage() {
   return fs
     .readFileSync(path.join(__dirname, 'index.html'), 'utf8')
-    .replace('%API_URL%', apiUrl);
+    .replace('%API_URL%', apiUrl)
+    .replace('%IS_DEV%', process.env.PREVIEW_IS_DEV ?? 'true');
 }
 
 function resolveRequest(context, moduleName, platform) {

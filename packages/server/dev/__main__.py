@@ -30,6 +30,7 @@ def cli() -> None:
 @port_option
 def serve_demo(host: str, port: int) -> None:
     """Serve the API with the demo tournament."""
+    logging.getLogger("dev").setLevel(logging.INFO)
     database_url = get_database_url()
     prepare_database(database_url, is_reset=False)
     app = create_dev_app(database_url, port)
@@ -82,7 +83,6 @@ def prepare_database(database_url: str, *, is_reset: bool) -> None:
 
 def run_server(app: Flask, host: str, port: int) -> None:
     logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s")
-    logging.getLogger("dev").setLevel(logging.INFO)
     # Werkzeug's access log would record the socket token in the query string.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     start_delivery_loops(app)
