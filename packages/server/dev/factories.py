@@ -18,7 +18,7 @@ from vozi.models.rides import Ride, RideStatus
 from vozi.models.stops import Match, Stop, StopKind
 from vozi.models.users import User
 from vozi.models.vehicles import DutySession, Vehicle
-from vozi.services.fleet import find_driver_vehicle_id
+from vozi.services.fleet.vehicle_state import find_driver_vehicle_id
 from vozi.services.invite_codes import generate_code
 from vozi.settings import get_settings
 

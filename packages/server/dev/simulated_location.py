@@ -11,8 +11,8 @@ from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideStatus
 from vozi.models.vehicles import DutySession
 from vozi.routes.authorization import allow_anonymous
-from vozi.services.estimates import Coordinates
-from vozi.services.positions import read_vehicle_positions
+from vozi.services.location.estimates import Coordinates
+from vozi.services.location.positions import read_vehicle_positions
 from vozi.services.rides.lookup import find_open_ride
 
 # About 200 m, so that the stop's marker does not cover the rider's.

@@ -12,7 +12,7 @@ from vozi.database import commit_transaction, db
 from vozi.errors.requests import convert_validation_error
 from vozi.models.events import Event
 from vozi.schemas.events import EventInput
-from vozi.services import events
+from vozi.services.setup import events
 
 event_commands = AppGroup("events", help="Create events and grant organizer access.")
 

@@ -16,9 +16,9 @@ from vozi.models.users import User
 from vozi.models.vehicles import DutySession
 from vozi.realtime.delivery import run_operation
 from vozi.schemas.positions import PingInput
-from vozi.services.estimates import Coordinates, get_distance_km
-from vozi.services.pings import record_ping
-from vozi.services.positions import read_vehicle_positions
+from vozi.services.location.estimates import Coordinates, get_distance_km
+from vozi.services.location.pings import record_ping
+from vozi.services.location.positions import read_vehicle_positions
 from vozi.services.rides.lookup import list_driver_rides
 
 

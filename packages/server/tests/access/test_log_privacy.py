@@ -9,7 +9,7 @@ from tests.support.rides import build_ride_request
 from tests.support.sockets import open_socket
 from vozi.database import db
 from vozi.models.rides import Ride
-from vozi.services import accounts
+from vozi.services.accounts import profiles
 
 NOTE = "Room 412"
 
@@ -51,7 +51,7 @@ def test_database_error_is_logged_without_row_values(
     event, rider, monkeypatch, caplog, statement, expected_diagnostic
 ):
     create_ride(event, note=NOTE)
-    monkeypatch.setattr(accounts, "read_account", lambda _user_id: db.session.execute(statement))
+    monkeypatch.setattr(profiles, "read_account", lambda _user_id: db.session.execute(statement))
 
     response = sign_in(rider).get("/me")
 

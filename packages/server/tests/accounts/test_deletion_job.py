@@ -29,8 +29,8 @@ from vozi.models.imports import FileImport, ImportKind, ImportStatus
 from vozi.models.memberships import Role
 from vozi.models.rides import RideStatus
 from vozi.models.users import DELETION_DELAY, User
-from vozi.services.account_deletion import delete_account
-from vozi.services.fleet import find_driver_duty_session
+from vozi.services.accounts.deletion import delete_account
+from vozi.services.fleet.vehicle_state import find_driver_duty_session
 
 PROFILE = {
     "display_name": "Đurđica Šimunović",

@@ -7,7 +7,7 @@ from tests.support.times import NOW
 from vozi.models.rides import RideStatus
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.rides.ranking import Candidate, Trip, Waypoint, rank_vehicles
+from vozi.services.dispatch.ranking import Candidate, Trip, Waypoint, rank_vehicles
 
 SPEED_KMH = 20
 HOTEL = Waypoint(uuid4(), 45.80, 15.96)

@@ -11,7 +11,7 @@ from tests.support.imports import (
     list_problems,
     preview_file,
 )
-from vozi.services.matches import list_matches
+from vozi.services.setup.matches import list_matches
 
 CLEAN_FILE = """title,start,stop,groups
 Croatia – Germany,2027-07-13 16:30,Arena Zagreb,"Croatia, Germany"

@@ -14,7 +14,7 @@ from tests.support.times import NOW
 from vozi.models.memberships import Role
 from vozi.models.rides import RideStatus
 from vozi.models.stops import Stop
-from vozi.services.estimates import (
+from vozi.services.location.estimates import (
     DEFAULT_SPEED_KMH,
     SPEED_CACHE_SECONDS,
     get_distance_km,

@@ -9,8 +9,8 @@ from tests.support.sockets import connect_member, receive_events
 from vozi.database import commit_transaction, db
 from vozi.models.rides import RideStatus
 from vozi.schemas.positions import LocationSharingInput, PingInput
-from vozi.services.pings import record_ping
-from vozi.services.rides.sharing import set_location_sharing
+from vozi.services.location.pings import record_ping
+from vozi.services.location.sharing import set_location_sharing
 
 IS_BLOCKING = text(
     "SELECT EXISTS (SELECT FROM pg_locks"

@@ -29,7 +29,7 @@ def test_parallel_workers_send_each_mail_once(app, event, gateways):
 
 
 def test_mail_beyond_the_batch_size_waits_for_the_next_run(event, gateways, monkeypatch):
-    monkeypatch.setattr("vozi.services.mail_delivery.MAX_BATCH_SIZE", 2)
+    monkeypatch.setattr("vozi.services.mail.delivery.MAX_BATCH_SIZE", 2)
     expected_recipients = store_mails(event, 3)
 
     send_due_mail()
@@ -40,7 +40,7 @@ def test_mail_beyond_the_batch_size_waits_for_the_next_run(event, gateways, monk
 
 
 def test_new_mail_precedes_a_backlog(event, organizer, gateways, monkeypatch, time_machine):
-    monkeypatch.setattr("vozi.services.mail_delivery.MAX_BATCH_SIZE", 1)
+    monkeypatch.setattr("vozi.services.mail.delivery.MAX_BATCH_SIZE", 1)
     store_mails(event, 2)
     time_machine.shift(timedelta(seconds=1))
 

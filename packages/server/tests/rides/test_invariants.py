@@ -23,7 +23,7 @@ from vozi.models.memberships import Membership, Role
 from vozi.models.rides import Ride, RideAuditEntry
 from vozi.models.vehicles import DutySession, Vehicle
 from vozi.services.access import lock_event
-from vozi.services.memberships import deactivate_membership
+from vozi.services.participants.memberships import deactivate_membership
 
 # A status without an entry is final.
 NEXT_STATUSES = {

@@ -13,7 +13,7 @@ from vozi.database import db
 from vozi.models.events import Event, ServiceHours
 from vozi.models.memberships import Role
 from vozi.schemas.events import list_timezones
-from vozi.services.events import delete_event
+from vozi.services.setup.events import delete_event
 
 EVENT_BODY = {
     "name": "Split Open",

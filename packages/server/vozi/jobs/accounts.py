@@ -4,17 +4,18 @@ from datetime import timedelta
 from uuid import UUID
 
 from vozi.jobs import define_task
-from vozi.services import account_deletion, sessions
+from vozi.services import sessions
+from vozi.services.accounts import deletion
 
 
 @define_task(interval=timedelta(minutes=10))
 def enqueue_due_deletions() -> None:
-    account_deletion.enqueue_due_deletions()
+    deletion.enqueue_due_deletions()
 
 
 @define_task()
 def delete_account(user_id: str) -> None:
-    account_deletion.delete_account(UUID(user_id))
+    deletion.delete_account(UUID(user_id))
 
 
 @define_task(interval=timedelta(hours=1))

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from vozi.jobs import define_task
-from vozi.services import stale_duty
+from vozi.services.fleet import stale_duty
 
 
 @define_task(interval=timedelta(minutes=5))

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from vozi.jobs import define_task
-from vozi.services.mail_delivery import send_mail_batch
+from vozi.services.mail.delivery import send_mail_batch
 
 
 @define_task(interval=timedelta(seconds=10))

@@ -5,7 +5,7 @@ from datetime import timedelta
 from vozi.clock import get_now
 from vozi.jobs import define_task
 from vozi.models.pings import PING_RETENTION
-from vozi.services.pings import delete_pings_before
+from vozi.services.location.pings import delete_pings_before
 
 JOB_INTERVAL = timedelta(minutes=1)
 

@@ -3,7 +3,7 @@
 from vozi.extensions import limit_ping_rate
 from vozi.realtime.handlers import handle_client_event
 from vozi.schemas.positions import PingInput, PingResultOutput
-from vozi.services.pings import record_ping
+from vozi.services.location.pings import record_ping
 from vozi.services.sessions import Principal
 
 

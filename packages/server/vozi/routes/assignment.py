@@ -8,7 +8,7 @@ from vozi.models.memberships import DISPATCH_ROLES, Membership
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.rides import AssignmentInput, ReassignmentInput, RideOutput, VersionedActionInput
-from vozi.services.rides import assignment
+from vozi.services.dispatch import assignment
 
 blueprint = Blueprint("assignment", __name__)
 

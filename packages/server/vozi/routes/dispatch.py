@@ -14,8 +14,7 @@ from vozi.schemas.drivers import DriverListOutput
 from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
 from vozi.schemas.rides import RideOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services import capacity, drivers
-from vozi.services.rides import bookings, candidates
+from vozi.services.dispatch import bookings, candidates, capacity, drivers
 
 blueprint = Blueprint("dispatch", __name__)
 

@@ -8,7 +8,7 @@ from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.duty import DutyEndInput, DutyOutput, DutyStartInput
-from vozi.services import duty
+from vozi.services.fleet import duty
 
 blueprint = Blueprint("duty", __name__)
 

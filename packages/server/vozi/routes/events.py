@@ -15,9 +15,9 @@ from vozi.schemas.events import (
     EventSummaryOutput,
     TimezoneListOutput,
 )
-from vozi.services import events
-from vozi.services.event_summary import read_event_summary
-from vozi.services.timezones import list_timezone_cities
+from vozi.services.setup import events
+from vozi.services.setup.summary import read_event_summary
+from vozi.services.setup.timezones import list_timezone_cities
 
 blueprint = Blueprint("events", __name__)
 

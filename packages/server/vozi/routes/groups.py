@@ -9,7 +9,7 @@ from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.groups import GroupInput, GroupListOutput, GroupOutput
-from vozi.services import groups
+from vozi.services.participants import groups
 
 blueprint = Blueprint("groups", __name__, url_prefix="/events/<uuid:event_id>/groups")
 

@@ -9,7 +9,7 @@ from vozi.routes.api import define_operation
 from vozi.routes.authorization import get_principal
 from vozi.schemas.accounts import InviteCodeInput, MembershipOutput
 from vozi.services.invite_codes import lock_code_attempts
-from vozi.services.redemption import redeem_code
+from vozi.services.participants.redemption import redeem_code
 
 blueprint = Blueprint("invites", __name__)
 

@@ -9,7 +9,7 @@ from vozi.models.memberships import Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.matches import MatchInput, MatchListOutput, MatchOutput
-from vozi.services import matches
+from vozi.services.setup import matches
 
 blueprint = Blueprint("matches", __name__)
 

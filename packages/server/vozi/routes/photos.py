@@ -12,7 +12,7 @@ from vozi.routes.authorization import get_principal, require_role
 from vozi.routes.uploads import limit_file_size
 from vozi.schemas.photos import MAX_PHOTO_BYTES, PhotoInput, PhotoOutput, PhotoUploadOutput
 from vozi.services.access import get_event_record
-from vozi.services.accounts import get_user
+from vozi.services.accounts.profiles import get_user
 from vozi.services.photos.reading import read_photo
 from vozi.services.photos.uploads import remove_photo, upload_photo
 

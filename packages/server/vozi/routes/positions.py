@@ -17,9 +17,8 @@ from vozi.schemas.positions import (
     VehiclePositionListOutput,
 )
 from vozi.schemas.rides import RideOutput
-from vozi.services import pings, positions
-from vozi.services.rides import sharing
-from vozi.services.rides.tracking import read_ride_tracking
+from vozi.services.location import pings, positions, sharing
+from vozi.services.location.tracking import read_ride_tracking
 
 blueprint = Blueprint("positions", __name__)
 

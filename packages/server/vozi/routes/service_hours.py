@@ -11,8 +11,8 @@ from vozi.schemas.service_hours import (
     ServiceDayQuery,
     ServiceScheduleOutput,
 )
-from vozi.services import service_hours
-from vozi.services.service_windows import read_service_schedule
+from vozi.services.setup import service_hours
+from vozi.services.setup.service_windows import read_service_schedule
 
 blueprint = Blueprint("service_hours", __name__)
 

@@ -9,7 +9,7 @@ from vozi.models.memberships import Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.stops import StopInput, StopListOutput, StopOutput
-from vozi.services import stops
+from vozi.services.setup import stops
 
 blueprint = Blueprint("stops", __name__)
 

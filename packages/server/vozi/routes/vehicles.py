@@ -9,7 +9,8 @@ from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.vehicles import VehicleInput, VehicleListOutput, VehicleOutput
-from vozi.services import fleet, vehicles
+from vozi.services.fleet import vehicle_state
+from vozi.services.setup import vehicles
 
 blueprint = Blueprint("vehicles", __name__)
 
@@ -19,7 +20,7 @@ blueprint = Blueprint("vehicles", __name__)
 @define_operation()
 def list_vehicles(actor: Membership) -> VehicleListOutput:
     """List the event's vehicles with their load and drivers."""
-    return VehicleListOutput(items=fleet.list_vehicles(actor.event_id))
+    return VehicleListOutput(items=vehicle_state.list_vehicles(actor.event_id))
 
 
 @blueprint.post("/events/<uuid:event_id>/vehicles")

@@ -1,1 +1,1 @@
-"""The management of an event's participants by its organizers."""
+"""An event's members: their invitations, roles, groups and erasure."""

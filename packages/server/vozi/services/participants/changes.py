@@ -9,7 +9,7 @@ from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.event_changes import EventResource
 from vozi.schemas.rides import RideUpdated
 from vozi.services.event_changes import publish_event_change
-from vozi.services.fleet import vehicle_changes
+from vozi.services.fleet.vehicle_state import vehicle_changes
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.recipients import list_membership_rooms, list_ride_recipients
 from vozi.services.rides.reading import read_ride

@@ -6,14 +6,14 @@ from vozi.database import db
 from vozi.models.memberships import Membership
 from vozi.schemas.participants import NewParticipantInput, ParticipantDetailOutput, ParticipantInput
 from vozi.services.access import lock_actor_event
-from vozi.services.accounts import publish_account
-from vozi.services.erasure import erase_membership
-from vozi.services.groups import set_member_groups
+from vozi.services.accounts.profiles import publish_account
 from vozi.services.invite_codes import create_invitation
-from vozi.services.mail import delete_unsent_mail
-from vozi.services.memberships import change_role, deactivate_membership
+from vozi.services.mail.outbox import delete_unsent_mail
 from vozi.services.participants.changes import publish_participant_change
+from vozi.services.participants.erasure import erase_membership
+from vozi.services.participants.groups import set_member_groups
 from vozi.services.participants.invitations import change_email, check_pending
+from vozi.services.participants.memberships import change_role, deactivate_membership
 from vozi.services.participants.reading import get_participant, read_participant
 
 

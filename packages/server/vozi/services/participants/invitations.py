@@ -23,7 +23,7 @@ from vozi.services.invite_codes import (
     find_unredeemed_invitation,
     format_code,
 )
-from vozi.services.mail import delete_unsent_mail, queue_mails
+from vozi.services.mail.outbox import delete_unsent_mail, queue_mails
 from vozi.services.participants.reading import get_participant
 
 INVITATION_TEMPLATE = "invitation"

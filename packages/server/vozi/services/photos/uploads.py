@@ -13,7 +13,7 @@ from vozi.models.photos import Photo
 from vozi.models.stops import Stop
 from vozi.models.users import User
 from vozi.schemas.event_changes import EventResource
-from vozi.services.accounts import publish_profile
+from vozi.services.accounts.profiles import publish_profile
 from vozi.services.event_changes import publish_event_change
 from vozi.services.photos.images import check_image_header
 from vozi.services.tasks import enqueue_task

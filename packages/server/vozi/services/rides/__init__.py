@@ -1,1 +1,1 @@
-"""Rules for requesting, assigning, driving and reading rides."""
+"""Rules for requesting, driving and reading rides."""

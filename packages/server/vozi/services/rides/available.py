@@ -8,7 +8,7 @@ from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideStatus, has_status
 from vozi.schemas.pagination import PageQuery
 from vozi.schemas.rides import AvailableRidesChanged, RidePageOutput
-from vozi.services.fleet import count_free_seats, find_driver_duty_session
+from vozi.services.fleet.vehicle_state import count_free_seats, find_driver_duty_session
 from vozi.services.publishing.batches import Batch, Delivery
 from vozi.services.publishing.rooms import list_on_duty_driver_rooms
 from vozi.services.rides.lists import read_ride_page

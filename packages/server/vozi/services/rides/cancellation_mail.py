@@ -6,7 +6,7 @@ from vozi.database import db
 from vozi.models.mail import OutgoingMail
 from vozi.models.memberships import Membership
 from vozi.models.rides import Ride
-from vozi.services.mail import queue_mails
+from vozi.services.mail.outbox import queue_mails
 
 
 def mail_cancellation(ride: Ride) -> None:

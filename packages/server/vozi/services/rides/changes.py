@@ -14,7 +14,7 @@ from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideAction, RideAuditEntry, RideStatus
 from vozi.schemas.notifications import NotificationKind
 from vozi.schemas.rides import RideActionInput, RideOutput, RideRevoked, RideUpdated
-from vozi.services.fleet import vehicle_changes
+from vozi.services.fleet.vehicle_state import vehicle_changes
 from vozi.services.notifications.rides import notify_ride_member, notify_ride_members
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.recipients import (

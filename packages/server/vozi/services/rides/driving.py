@@ -7,7 +7,7 @@ from vozi.models.memberships import Membership
 from vozi.models.rides import ACTIVE_STATUSES, Ride, RideAction, RideStatus
 from vozi.schemas.rides import RideActionInput, RideOutput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.fleet import check_capacity, find_driver_duty_session
+from vozi.services.fleet.vehicle_state import check_capacity, find_driver_duty_session
 from vozi.services.rides.changes import RideChange, find_replayed_ride
 from vozi.services.rides.lookup import get_actor_ride
 from vozi.services.rides.reading import read_ride

@@ -13,12 +13,12 @@ from vozi.models.stops import Stop
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.rides import RideActionInput, RideEditInput, RideInput, RideOutput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.fleet import check_capacity
+from vozi.services.fleet.vehicle_state import check_capacity
 from vozi.services.rides.cancellation_mail import mail_cancellation
 from vozi.services.rides.changes import RideChange, RideSnapshot, find_replayed_ride, record_change
 from vozi.services.rides.lookup import check_no_open_ride, get_actor_ride
 from vozi.services.rides.transitions import apply_status, check_status, check_version
-from vozi.services.service_windows import check_service_hours
+from vozi.services.setup.service_windows import check_service_hours
 
 
 def request_ride(rider: Membership, details: RideInput) -> RideOutput:

@@ -23,7 +23,7 @@ from vozi.services.imports.rows import ImportRow, Values
 from vozi.services.imports.start_times import read_start_times, require_start_columns
 from vozi.services.imports.tables import Table
 from vozi.services.imports.text import build_key
-from vozi.services.stops import list_stops
+from vozi.services.setup.stops import list_stops
 
 MAX_STOP_QUESTION_COUNT = 50
 DEFAULTS: Values = dict.fromkeys((Column.TITLE, Column.STOP, Column.STARTS_AT, Column.CALENDAR_UID))

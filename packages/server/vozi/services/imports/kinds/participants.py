@@ -23,7 +23,7 @@ from vozi.services.imports.tables import Table
 from vozi.services.imports.text import build_key, index_terms
 from vozi.services.imports.vocabulary import LOCALE_TERMS, ROLE_TERMS
 from vozi.services.invite_codes import normalize_code
-from vozi.services.memberships import complete_role_changes, list_role_in_use_ids
+from vozi.services.participants.memberships import complete_role_changes, list_role_in_use_ids
 from vozi.services.participants.reading import PARTICIPANT_ROWS
 
 ROLES_BY_NAME = index_terms(ROLE_TERMS)

@@ -16,7 +16,7 @@ from vozi.schemas.imports import ImportColumn as Column
 from vozi.schemas.imports import ImportProblemCause as Cause
 from vozi.schemas.vehicles import VehicleInput
 from vozi.services.event_changes import publish_event_change
-from vozi.services.fleet import vehicle_changes
+from vozi.services.fleet.vehicle_state import vehicle_changes
 from vozi.services.imports.bulk import read_records, save_rows
 from vozi.services.imports.kinds.base import Importer
 from vozi.services.imports.matching import RecordMatcher, build_key_function

@@ -8,7 +8,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from vozi.gateways.mail import RenderedMail
 from vozi.models.mail import OutgoingMail
 
-TEMPLATE_DIRECTORY = Path(__file__).parent.parent / "templates" / "mail"
+TEMPLATE_DIRECTORY = Path(__file__).parents[2] / "templates" / "mail"
 
 
 def format_time(iso_time: str, pattern: str) -> str:

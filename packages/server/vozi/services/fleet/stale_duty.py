@@ -9,7 +9,7 @@ from vozi.database import commit_transaction, db
 from vozi.models.rides import RideStatus
 from vozi.models.vehicles import DutySession
 from vozi.services.access import lock_event
-from vozi.services.duty import close_duty_session
+from vozi.services.fleet.duty import close_duty_session
 from vozi.services.rides.lookup import list_driver_rides
 
 MAX_DUTY_DURATION = timedelta(hours=16)

@@ -13,7 +13,7 @@ from vozi.schemas.event_changes import EventResource
 from vozi.schemas.service_hours import ClockWindow, ServiceDayInput, ServiceDayOutput
 from vozi.services.access import lock_actor_event
 from vozi.services.event_changes import publish_event_change
-from vozi.services.service_windows import EVENT_SERVICE_HOURS
+from vozi.services.setup.service_windows import EVENT_SERVICE_HOURS
 
 
 def list_service_days(event_id: UUID) -> list[ServiceDayOutput]:

@@ -6,7 +6,7 @@ from vozi.models.memberships import Membership
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.vehicles import VehicleOutput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.fleet import read_vehicles, vehicle_changes
+from vozi.services.fleet.vehicle_state import read_vehicles, vehicle_changes
 
 
 def set_capacity_override(

@@ -14,8 +14,12 @@ from vozi.models.rides import ACTIVE_STATUSES, Ride, has_status
 from vozi.models.vehicles import DutySession
 from vozi.schemas.positions import PositionOutput, PositionsChanged, RideTrackingOutput
 from vozi.services.columns import select_object
-from vozi.services.estimates import RIDE_ROUTES, estimate_travel_minutes, get_event_speed_kmh
-from vozi.services.positions import (
+from vozi.services.location.estimates import (
+    RIDE_ROUTES,
+    estimate_travel_minutes,
+    get_event_speed_kmh,
+)
+from vozi.services.location.positions import (
     LATEST_POSITIONS,
     RETAINED_POSITIONS,
     VEHICLE_POSITIONS,

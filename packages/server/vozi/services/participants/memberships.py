@@ -17,9 +17,9 @@ from vozi.models.rides import (
     has_status,
 )
 from vozi.models.vehicles import DutySession, Vehicle
-from vozi.services.accounts import publish_account
-from vozi.services.duty import close_duty_session
-from vozi.services.fleet import find_driver_duty_session, vehicle_changes
+from vozi.services.accounts.profiles import publish_account
+from vozi.services.fleet.duty import close_duty_session
+from vozi.services.fleet.vehicle_state import find_driver_duty_session, vehicle_changes
 from vozi.services.queries import has_row
 from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
 from vozi.services.rides.lookup import find_open_ride, list_driver_rides

@@ -9,7 +9,7 @@ from tests.support.clients import get_error, sign_in
 from tests.support.locks import commit_during_request
 from tests.support.pings import build_ping
 from vozi.services.access import lock_event
-from vozi.services.erasure import erase_membership
+from vozi.services.participants.erasure import erase_membership
 
 
 def post_during_erasure(member, path, body):

@@ -14,7 +14,7 @@ from vozi.schemas.event_changes import EventResource
 from vozi.schemas.matches import MatchInput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
-from vozi.services.groups import get_groups
+from vozi.services.participants.groups import get_groups
 
 UPCOMING_MATCH_LIMIT = 20
 

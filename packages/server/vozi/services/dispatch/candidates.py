@@ -17,19 +17,19 @@ from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.drivers import IS_ACTIVE_DRIVER
-from vozi.services.estimates import get_event_speed_kmh
-from vozi.services.fleet import (
+from vozi.services.dispatch.drivers import IS_ACTIVE_DRIVER
+from vozi.services.dispatch.ranking import Candidate, Trip, rank_vehicles
+from vozi.services.fleet.vehicle_state import (
     DEFAULT_DRIVER,
     DUTY_DRIVER,
     OPEN_DUTY_SESSIONS,
     find_driver_vehicle_id,
     read_vehicles,
 )
-from vozi.services.positions import is_recent, list_vehicle_positions
+from vozi.services.location.estimates import get_event_speed_kmh
+from vozi.services.location.positions import is_recent, list_vehicle_positions
 from vozi.services.queries import build_search_conditions
 from vozi.services.rides.lookup import get_actor_ride
-from vozi.services.rides.ranking import Candidate, Trip, rank_vehicles
 from vozi.services.rides.reading import FROM_STOP, TO_STOP
 
 MAX_RESULT_COUNT = 20

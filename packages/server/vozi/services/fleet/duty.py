@@ -20,7 +20,7 @@ from vozi.schemas.duty import DutyOutput, DutyUpdated, Handover
 from vozi.schemas.people import PersonOutput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.columns import PersonColumns, join_people, select_object
-from vozi.services.fleet import (
+from vozi.services.fleet.vehicle_state import (
     check_capacity,
     find_driver_duty_session,
     find_driver_vehicle_id,

@@ -12,7 +12,7 @@ from vozi.models.rides import RideStatus
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.ranking import RankedVehicleOutput, RankingReason
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.estimates import Coordinates, estimate_travel_minutes
+from vozi.services.location.estimates import Coordinates, estimate_travel_minutes
 
 # Rides on one route can share a vehicle if their pickup times differ by at most this.
 SHARED_PICKUP_WINDOW = timedelta(minutes=15)

@@ -12,11 +12,15 @@ from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.event_changes import EventResource
 from vozi.schemas.vehicles import VehicleInput, VehicleOutput
 from vozi.services.access import get_event_record, lock_actor_event
+from vozi.services.dispatch.assignment import get_active_driver
 from vozi.services.event_changes import publish_event_change
-from vozi.services.fleet import find_vehicle_duty_session, read_vehicles, vehicle_changes
+from vozi.services.fleet.vehicle_state import (
+    find_vehicle_duty_session,
+    read_vehicles,
+    vehicle_changes,
+)
 from vozi.services.queries import has_row, is_text_taken
-from vozi.services.rides.assignment import get_active_driver
-from vozi.services.usage import check_not_used_by_open_ride
+from vozi.services.setup.usage import check_not_used_by_open_ride
 
 
 def create_vehicle(organizer: Membership, details: VehicleInput) -> VehicleOutput:

@@ -15,7 +15,7 @@ from vozi.schemas.stops import StopInput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
 from vozi.services.queries import has_row, is_text_taken
-from vozi.services.usage import check_not_used_by_open_ride
+from vozi.services.setup.usage import check_not_used_by_open_ride
 
 
 def list_stops(event_id: UUID) -> Sequence[Stop]:

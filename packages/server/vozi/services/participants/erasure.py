@@ -13,9 +13,9 @@ from vozi.models.rides import Ride
 from vozi.services.announcements import withdraw_announcement
 from vozi.services.exports.lifecycle import discard_event_exports
 from vozi.services.imports.lifecycle import discard_imports
-from vozi.services.mail import delete_unsent_mail
-from vozi.services.memberships import clear_default_drivers, revoke_access
+from vozi.services.mail.outbox import delete_unsent_mail
 from vozi.services.participants.changes import publish_participant_change
+from vozi.services.participants.memberships import clear_default_drivers, revoke_access
 
 
 def erase_membership(actor: Membership | None, membership: Membership) -> None:

@@ -10,7 +10,7 @@ from vozi.database import commit_transaction, db
 from vozi.gateways import get_gateways
 from vozi.gateways.mail import MailRefusedError, MailServerError, SendMail
 from vozi.models.mail import OutgoingMail
-from vozi.services.mail_rendering import render_mail
+from vozi.services.mail.rendering import render_mail
 
 logger = logging.getLogger(__name__)
 

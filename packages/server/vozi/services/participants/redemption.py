@@ -17,12 +17,12 @@ from vozi.models.rides import Ride, RideAction, RideAuditEntry
 from vozi.models.users import User
 from vozi.models.vehicles import Vehicle
 from vozi.services.access import find_membership, lock_event
-from vozi.services.accounts import publish_account
-from vozi.services.duty import publish_duty
-from vozi.services.groups import get_group_ids, set_member_groups
+from vozi.services.accounts.profiles import publish_account
+from vozi.services.fleet.duty import publish_duty
 from vozi.services.invite_codes import find_code_event_id, normalize_code
-from vozi.services.memberships import change_role
 from vozi.services.participants.changes import publish_participant_change
+from vozi.services.participants.groups import get_group_ids, set_member_groups
+from vozi.services.participants.memberships import change_role
 from vozi.services.queries import has_row
 from vozi.services.rides.changes import RideChange, RideSnapshot, record_change
 from vozi.services.rides.lookup import check_no_open_ride, find_open_ride, list_driver_rides

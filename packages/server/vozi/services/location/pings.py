@@ -14,8 +14,8 @@ from vozi.models.pings import LatestPing, LocationPing
 from vozi.models.rides import OPEN_STATUSES, Ride, has_status
 from vozi.models.vehicles import DutySession
 from vozi.schemas.positions import PingInput, PingResultOutput
-from vozi.services.positions import is_recent
-from vozi.services.rides.tracking import position_changes
+from vozi.services.location.positions import is_recent
+from vozi.services.location.tracking import position_changes
 
 CLOCK_TOLERANCE = timedelta(seconds=5)
 

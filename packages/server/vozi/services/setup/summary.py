@@ -11,7 +11,7 @@ from vozi.models.rides import Ride, RideStatus, has_status
 from vozi.models.stops import Match, Stop
 from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.events import EventSummaryOutput
-from vozi.services.service_hours import list_service_days
+from vozi.services.setup.service_hours import list_service_days
 
 
 def select_count(

@@ -8,7 +8,11 @@ from vozi.models.rides import ACTIVE_STATUSES, RideAction, RideStatus
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.rides import AssignmentInput, ReassignmentInput, RideOutput, VersionedActionInput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.fleet import check_capacity, find_driver_vehicle_id, find_vehicle_driver_id
+from vozi.services.fleet.vehicle_state import (
+    check_capacity,
+    find_driver_vehicle_id,
+    find_vehicle_driver_id,
+)
 from vozi.services.rides.changes import RideChange, find_replayed_ride
 from vozi.services.rides.lookup import get_actor_ride
 from vozi.services.rides.transitions import (

@@ -9,8 +9,8 @@ from vozi.errors.access import LastOrganizerError, NoAccessError, RoleForbiddenE
 from vozi.models.memberships import Membership, Role
 from vozi.models.rides import RideStatus
 from vozi.services.access import lock_actor_event
-from vozi.services.fleet import find_driver_duty_session
-from vozi.services.memberships import change_role, deactivate_membership
+from vozi.services.fleet.vehicle_state import find_driver_duty_session
+from vozi.services.participants.memberships import change_role, deactivate_membership
 
 
 def commit_deactivation(organizer, member):

@@ -13,10 +13,10 @@ from vozi.models.users import DELETION_DELAY, User, UserSession
 from vozi.schemas.accounts import AccountOutput
 from vozi.schemas.event_changes import EventResource
 from vozi.services.access import USER_MEMBERSHIPS, lock_event
-from vozi.services.accounts import lock_user, publish_account, read_account
-from vozi.services.erasure import erase_membership
+from vozi.services.accounts.profiles import lock_user, publish_account, read_account
 from vozi.services.event_changes import publish_event_change
-from vozi.services.mail import queue_mails
+from vozi.services.mail.outbox import queue_mails
+from vozi.services.participants.erasure import erase_membership
 from vozi.services.photos.uploads import discard_photos
 from vozi.services.sessions import revoke_sessions
 from vozi.services.tasks import enqueue_task

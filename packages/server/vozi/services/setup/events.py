@@ -13,7 +13,7 @@ from vozi.models.rides import Ride
 from vozi.schemas.event_changes import EventResource
 from vozi.schemas.events import EventCodeOutput, EventInput
 from vozi.services.access import lock_actor_event
-from vozi.services.accounts import publish_account
+from vozi.services.accounts.profiles import publish_account
 from vozi.services.event_changes import publish_event_change, publish_event_deletion
 from vozi.services.imports.lifecycle import discard_imports
 from vozi.services.invite_codes import build_join_url, create_invitation, generate_code

@@ -1,0 +1,1 @@
+"""A user's own profile, and the deletion of their account."""

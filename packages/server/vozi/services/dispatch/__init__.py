@@ -1,0 +1,1 @@
+"""What dispatchers do: assignment, ranking, bookings and capacity."""

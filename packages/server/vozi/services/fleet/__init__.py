@@ -1,0 +1,1 @@
+"""Vehicles in operation: their load, and the duty of their drivers."""

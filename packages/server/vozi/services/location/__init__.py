@@ -1,0 +1,1 @@
+"""Location pings, positions and arrival estimates."""

@@ -1,0 +1,1 @@
+"""Storing, rendering and sending mail."""
