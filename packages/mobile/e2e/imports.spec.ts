@@ -19,7 +19,7 @@ async function listMatches({ api, event }: TestMember) {
   ]);
 }
 
-test('a Croatian Excel file adds its participants and their groups', async ({
+test('a Croatian Excel file adds participants and groups, and the invitations go out later', async ({
   openApp,
 }) => {
   const page = await openApp(
@@ -44,6 +44,16 @@ test('a Croatian Excel file adds its participants and their groups', async ({
   await expect(getText(page, '5 participants')).toBeVisible();
   await expect(getButton(page, /Đuro Šimić/)).toContainText('Driver');
   await expect(getButton(page, /Željka Čačić/)).toContainText('Croatia');
+  await expect(getButton(page, /Đuro Šimić/)).toContainText('Not emailed');
+  await captureScreen(page, 'participants-unsent');
+
+  await tapButton(page, 'Send now');
+  await expect(getText(page, 'Send 3 invitations?')).toBeVisible();
+  await captureScreen(page, 'participants-send-unsent');
+  await tapButton(page.getByRole('dialog'), 'Send');
+
+  await expect(getButton(page, /Đuro Šimić/)).toContainText('Invited');
+  await expect(getButton(page, 'Send now')).toBeHidden();
 });
 
 test('a German workbook adds its matches in the event timezone', async ({

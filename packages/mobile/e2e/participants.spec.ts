@@ -55,7 +55,7 @@ test('search without diacritics and filters narrow the list', async ({
   await page.getByRole('radio', { name: 'Croatia' }).tap();
 
   await expect(getText(page, '1 participant')).toBeVisible();
-  await expect(getButton(page, /Đuro Šimić.*Invited/)).toBeVisible();
+  await expect(getButton(page, /Đuro Šimić.*Not emailed/)).toBeVisible();
 });
 
 test('an invitation that is repeated after a lost response adds one participant', async ({

@@ -43,6 +43,29 @@ async function createRoster() {
   return organizer;
 }
 
+test('an invitation that could not be delivered', async ({ openApp }) => {
+  const organizer = await createMember(await createEvent(), 'organizer');
+  await inviteParticipant(organizer, 'Đuro Šimić', {
+    email: 'duro@example.com',
+  });
+  const page = await openApp(organizer);
+  // The development mail gateway refuses no address.
+  await page.route(/\/events\/.+\/participants/, async route => {
+    const response = await route.fetch();
+    const body = await response.text();
+    await route.fulfill({
+      response,
+      body: body.replace('"invited"', '"undeliverable"'),
+    });
+  });
+  await tapButton(page, /^Participants/);
+  await expect(getText(page, 'Email not delivered')).toBeVisible();
+  await captureScreen(page, 'participants-undeliverable-row');
+  await tapButton(page, /Đuro Šimić/);
+  await expect(getText(page, /refused the email to duro@/)).toBeVisible();
+  await captureScreen(page, 'participants-undeliverable');
+});
+
 test('full lists, long names and refusals', async ({ openApp }) => {
   const page = await openApp(await createRoster());
   await tapButton(page, /^Participants/);

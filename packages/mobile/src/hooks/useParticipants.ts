@@ -23,6 +23,7 @@ import { useSetupMutation } from './useSetupMutation';
 
 const PARTICIPANTS_PATH = '/events/{event_id}/participants';
 const PARTICIPANT_PATH = `${PARTICIPANTS_PATH}/{membership_id}` as const;
+const UNSENT_PATH = `${PARTICIPANTS_PATH}/unsent-invitations` as const;
 
 export type ParticipantFilters = Pick<
   ParticipantListQuery,
@@ -112,6 +113,26 @@ export function useParticipantAction(
     api.post(`${PARTICIPANT_PATH}/${action}`, {
       path: { ...path, membership_id: participantId },
     }),
+  );
+}
+
+export function useUnsentInvitationCount(): number {
+  const { api, eventId, path } = useEventServices();
+  const query = useQuery({
+    queryKey: getEventKey(eventId, 'participants', 'unsentInvitations'),
+    queryFn: () => api.get(UNSENT_PATH, { path }),
+  });
+  return query.data?.invitationCount ?? 0;
+}
+
+export function useSendUnsentInvitations(): UseMutationResult<
+  unknown,
+  Error,
+  void
+> {
+  const { api, path } = useEventServices();
+  return useSetupMutation('participants', () =>
+    api.post(`${UNSENT_PATH}/send`, { path }),
   );
 }
 

@@ -112,6 +112,8 @@ PEOPLE_SAMPLES: SampleBuilders = {
     "issue_invitation": lambda data: SampleRequest(data.organizer, [data.pending_member.id]),
     "resend_invitation": lambda data: SampleRequest(data.organizer, [data.pending_member.id]),
     "revoke_invitation": lambda data: SampleRequest(data.organizer, [data.pending_member.id]),
+    "count_unsent_invitations": lambda data: SampleRequest(data.organizer),
+    "send_unsent_invitations": lambda data: SampleRequest(data.organizer),
     "list_groups": lambda data: SampleRequest(data.organizer),
     "create_group": lambda data: SampleRequest(data.organizer, json={"name": uuid4().hex}),
     "rename_group": lambda data: SampleRequest(

@@ -277,6 +277,11 @@ def upgrade() -> None:
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("redeemed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "mail_status",
+            sa.Enum("unsent", "sent", "undeliverable", name="mailstatus"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["membership_id"],
             ["memberships.id"],
@@ -802,6 +807,7 @@ def downgrade() -> None:
     op.execute("DROP TYPE importkind")
     op.execute("DROP TYPE importstatus")
     op.execute("DROP TYPE locale")
+    op.execute("DROP TYPE mailstatus")
     op.execute("DROP TYPE quickreply")
     op.execute("DROP TYPE rideaction")
     op.execute("DROP TYPE ridestatus")

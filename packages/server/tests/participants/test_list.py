@@ -70,7 +70,7 @@ def test_search_matches_the_name_in_the_profile(event, organizer):
 @pytest.mark.parametrize(
     ("status", "expected_statuses"),
     [
-        ("invited", ["invited"]),
+        ("code_revoked", ["code_revoked"]),
         ("joined", ["joined", "deletion_requested"]),
         ("deactivated", ["deactivated"]),
         ("deletion_requested", ["deletion_requested"]),

@@ -20,7 +20,7 @@ def export_column(organizer, header):
     return {row["Name"]: row[header] for row in export_records(organizer, "participants")}
 
 
-def test_invited_participant_has_their_details_and_code(event, organizer):
+def test_pending_participant_has_their_details_and_code(event, organizer):
     member = create_member(
         event,
         Role.DRIVER,
@@ -41,7 +41,7 @@ def test_invited_participant_has_their_details_and_code(event, organizer):
         "Grupe": "Njemačka, Volonteri",
         "Jezik": "Njemački",
         "Kod": "ABCD 2345",
-        "Status": "Pozvan",
+        "Status": "E-poruka nije poslana",
     }
 
 

@@ -62,6 +62,14 @@ class GroupMember(Base):
     )
 
 
+class MailStatus(StrEnum):
+    """`SENT` includes a mail that still waits for delivery."""
+
+    UNSENT = auto()
+    SENT = auto()
+    UNDELIVERABLE = auto()
+
+
 class Invitation(Base):
     """A single-use code for one membership. Revoking it deletes the row."""
 
@@ -72,5 +80,6 @@ class Invitation(Base):
         ForeignKey("memberships.id", ondelete="CASCADE"), index=True
     )
     redeemed_at: Mapped[datetime | None]
+    mail_status: Mapped[MailStatus] = mapped_column(default=MailStatus.UNSENT)
 
     membership: Mapped[Membership] = relationship()

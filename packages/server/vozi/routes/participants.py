@@ -9,13 +9,14 @@ from vozi.models.memberships import Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.participants import (
+    InvitationCountOutput,
     NewParticipantInput,
     ParticipantDetailOutput,
     ParticipantInput,
     ParticipantListQuery,
     ParticipantPageOutput,
 )
-from vozi.services.participants import editing, invitations, reading
+from vozi.services.participants import bulk_mail, editing, invitations, reading
 
 blueprint = Blueprint("participants", __name__, url_prefix="/events/<uuid:event_id>/participants")
 
@@ -34,6 +35,23 @@ def list_participants(actor: Membership, query: ParticipantListQuery) -> Partici
 def invite_participant(actor: Membership, json: NewParticipantInput) -> ParticipantDetailOutput:
     """Add a pending participant with a personal code, and mail it if they have an address."""
     return editing.invite_participant(actor, json)
+
+
+@blueprint.get("/unsent-invitations")
+@require_role(Role.ORGANIZER)
+@define_operation()
+def count_unsent_invitations(actor: Membership) -> InvitationCountOutput:
+    """Count the active, pending participants with an address whose code has not been mailed."""
+    invitation_count = bulk_mail.count_unsent_invitations(actor.event_id)
+    return InvitationCountOutput(invitation_count=invitation_count)
+
+
+@blueprint.post("/unsent-invitations/send")
+@require_role(Role.ORGANIZER)
+@define_operation()
+def send_unsent_invitations(actor: Membership) -> InvitationCountOutput:
+    """Mail every unsent invitation, and count those that this request mailed."""
+    return InvitationCountOutput(invitation_count=bulk_mail.send_unsent_invitations(actor))
 
 
 @blueprint.get("/<uuid:membership_id>")

@@ -24,7 +24,10 @@ MAX_PARTICIPANT_GROUP_COUNT = 200
 
 
 class ParticipantStatus(StrEnum):
+    NOT_MAILED = auto()
     INVITED = auto()
+    UNDELIVERABLE = auto()
+    CODE_REVOKED = auto()
     JOINED = auto()
     DEACTIVATED = auto()
     DELETION_REQUESTED = auto()
@@ -75,6 +78,10 @@ class ParticipantPageOutput(Schema):
 class InvitationOutput(Schema):
     code: str
     url: str
+
+
+class InvitationCountOutput(Schema):
+    invitation_count: int
 
 
 class ParticipantUserOutput(Schema):

@@ -199,7 +199,7 @@ export const imports = {
     invitations_one: '{{count}} Einladung wird gesendet.',
     invitations_other: '{{count}} Einladungen werden gesendet.',
     noInvitations:
-      'Es wurden keine Einladungen gesendet. Den Code finden Sie beim jeweiligen Teilnehmer.',
+      'Es wurden keine Einladungen gesendet. Sie können sie später in der Teilnehmerliste senden.',
   },
 };
 

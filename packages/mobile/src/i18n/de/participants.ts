@@ -22,7 +22,10 @@ export const participants = {
     account: 'Angemeldet als',
   },
   statuses: {
+    not_mailed: 'Keine E-Mail gesendet',
     invited: 'Eingeladen',
+    undeliverable: 'E-Mail unzustellbar',
+    code_revoked: 'Code widerrufen',
     joined: 'Beigetreten',
     deactivated: 'Deaktiviert',
     deletion_requested: 'Löschung beantragt',
@@ -58,8 +61,12 @@ export const participants = {
     share: 'Code teilen',
     shareText:
       'Ihre Einladung: {{eventName}}\nPersönlicher Code für die Vozi-App: {{code}}\n{{url}}',
+    send: 'E-Mail senden',
     resend: 'E-Mail erneut senden',
     resent: 'Die Einladung ist unterwegs',
+    undeliverableTitle: 'Die Einladung konnte nicht zugestellt werden',
+    undeliverableBody:
+      'Der Mailserver hat die E-Mail an {{email}} abgelehnt. Korrigieren Sie die Adresse, senden Sie die E-Mail erneut oder geben Sie den Code selbst weiter.',
     revoke: 'Code widerrufen',
     revokeTitle: 'Code {{code}} widerrufen?',
     revokeBody:
@@ -67,6 +74,17 @@ export const participants = {
     missingTitle: 'Kein gültiger Code',
     missingBody: 'Diese Person braucht zum Beitreten einen neuen Code.',
     issue: 'Neuen Code erstellen',
+  },
+  unsent: {
+    count_one: '{{count}} Einladung wurde noch nicht gesendet.',
+    count_other: '{{count}} Einladungen wurden noch nicht gesendet.',
+    send: 'Senden',
+    confirmTitle_one: '{{count}} Einladung senden?',
+    confirmTitle_other: '{{count}} Einladungen senden?',
+    confirmBody:
+      'Alle Teilnehmer mit E-Mail-Adresse, denen ihr persönlicher Code noch nicht gesendet wurde, erhalten ihn jetzt.',
+    confirm: 'Jetzt senden',
+    sent: 'Die Einladungen sind unterwegs',
   },
   access: {
     deactivate: 'Deaktivieren',

@@ -192,7 +192,7 @@ export const imports = {
     invitations_one: '{{count}} invitation is on its way.',
     invitations_other: '{{count}} invitations are on their way.',
     noInvitations:
-      'No invitations were sent. Each participant’s page has their code.',
+      'No invitations were sent. You can send them later from the participant list.',
   },
 };
 

@@ -22,7 +22,10 @@ export const participants = {
     account: 'Signed in as',
   },
   statuses: {
+    not_mailed: 'Not emailed',
     invited: 'Invited',
+    undeliverable: 'Email not delivered',
+    code_revoked: 'Code revoked',
     joined: 'Joined',
     deactivated: 'Deactivated',
     deletion_requested: 'Deletion requested',
@@ -58,8 +61,12 @@ export const participants = {
     share: 'Share code',
     shareText:
       'Your invitation: {{eventName}}\nPersonal code for the Vozi app: {{code}}\n{{url}}',
+    send: 'Send email',
     resend: 'Resend email',
     resent: 'The invitation is on its way',
+    undeliverableTitle: 'The invitation could not be delivered',
+    undeliverableBody:
+      'The mail server refused the email to {{email}}. Correct the address, resend the email or share the code yourself.',
     revoke: 'Revoke code',
     revokeTitle: 'Revoke the code {{code}}?',
     revokeBody:
@@ -67,6 +74,17 @@ export const participants = {
     missingTitle: 'No valid code',
     missingBody: 'This person needs a new code to join.',
     issue: 'Issue new code',
+  },
+  unsent: {
+    count_one: '{{count}} invitation has not been emailed yet.',
+    count_other: '{{count}} invitations have not been emailed yet.',
+    send: 'Send now',
+    confirmTitle_one: 'Send {{count}} invitation?',
+    confirmTitle_other: 'Send {{count}} invitations?',
+    confirmBody:
+      'Everyone in the event who has an address and has not been emailed their personal code gets it now.',
+    confirm: 'Send',
+    sent: 'The invitations are on their way',
   },
   access: {
     deactivate: 'Deactivate',

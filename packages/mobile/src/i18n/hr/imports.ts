@@ -208,7 +208,7 @@ export const imports = {
     invitations_few: 'Šalju se {{count}} pozivnice.',
     invitations_other: 'Šalje se {{count}} pozivnica.',
     noInvitations:
-      'Pozivnice nisu poslane. Kod svakog sudionika nalazi se na njegovoj stranici.',
+      'Pozivnice nisu poslane. Možete ih poslati poslije, s popisa sudionika.',
   },
 };
 

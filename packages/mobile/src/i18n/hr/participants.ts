@@ -23,7 +23,10 @@ export const participants = {
     account: 'Korisnički račun',
   },
   statuses: {
+    not_mailed: 'E-poruka nije poslana',
     invited: 'Pozvan',
+    undeliverable: 'E-poruka nije isporučena',
+    code_revoked: 'Kod opozvan',
     joined: 'Pridružen',
     deactivated: 'Deaktiviran',
     deletion_requested: 'Zatraženo brisanje',
@@ -59,8 +62,12 @@ export const participants = {
     share: 'Podijeli kod',
     shareText:
       'Vaša pozivnica: {{eventName}}\nOsobni kod za aplikaciju Vozi: {{code}}\n{{url}}',
+    send: 'Pošalji e-poruku',
     resend: 'Ponovno pošalji e-poruku',
     resent: 'Pozivnica je na putu',
+    undeliverableTitle: 'Pozivnicu nije bilo moguće isporučiti',
+    undeliverableBody:
+      'Poslužitelj e-pošte odbio je poruku za {{email}}. Ispravite adresu, ponovno pošaljite poruku ili sami proslijedite kod.',
     revoke: 'Opozovi kod',
     revokeTitle: 'Opozvati kod {{code}}?',
     revokeBody:
@@ -68,6 +75,19 @@ export const participants = {
     missingTitle: 'Nema važećeg koda',
     missingBody: 'Ovoj je osobi za pridruživanje potreban novi kod.',
     issue: 'Izdaj novi kod',
+  },
+  unsent: {
+    count_one: '{{count}} pozivnica još nije poslana.',
+    count_few: '{{count}} pozivnice još nisu poslane.',
+    count_other: '{{count}} pozivnica još nije poslano.',
+    send: 'Pošalji',
+    confirmTitle_one: 'Poslati {{count}} pozivnicu?',
+    confirmTitle_few: 'Poslati {{count}} pozivnice?',
+    confirmTitle_other: 'Poslati {{count}} pozivnica?',
+    confirmBody:
+      'Svi sudionici s e-adresom kojima osobni kod još nije poslan sada će ga dobiti.',
+    confirm: 'Pošalji sada',
+    sent: 'Pozivnice su na putu',
   },
   access: {
     deactivate: 'Deaktiviraj',

@@ -9,6 +9,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useShowBanner } from '../../context/BannerContext';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -20,7 +21,7 @@ import { ErrorNotice } from '../shared/ErrorNotice';
 import { RevokeCodeButton } from './RevokeCodeButton';
 
 export function InvitationSection({
-  participant: { id, email, invitation, locale },
+  participant: { id, email, invitation, locale, status },
 }: {
   participant: ParticipantDetail;
 }): ReactNode {
@@ -79,6 +80,13 @@ export function InvitationSection({
 
   return (
     <Card style={styles.card}>
+      {status === 'undeliverable' && (
+        <Notice
+          tone="danger"
+          title={t('participants.invitation.undeliverableTitle')}
+          message={t('participants.invitation.undeliverableBody', { email })}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant="secondaryMedium" color="textSecondary">
           {t('participants.invitation.code')}
@@ -102,7 +110,11 @@ export function InvitationSection({
             <Button
               variant="neutral"
               size="small"
-              label={t('participants.invitation.resend')}
+              label={
+                status === 'not_mailed'
+                  ? t('participants.invitation.send')
+                  : t('participants.invitation.resend')
+              }
               isLoading={sending.isPending}
               onPress={handleSend}
             />

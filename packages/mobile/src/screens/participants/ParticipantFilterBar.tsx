@@ -8,7 +8,10 @@ import type { ParticipantStatus } from '../../services/api/types';
 import { useGroupOptions, useRoleOptions } from './participantOptions';
 
 const STATUSES: ParticipantStatus[] = [
+  'not_mailed',
   'invited',
+  'undeliverable',
+  'code_revoked',
   'joined',
   'deactivated',
   'deletion_requested',

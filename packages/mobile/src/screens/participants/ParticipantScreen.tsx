@@ -57,7 +57,7 @@ export function ParticipantScreen({
         {participant => (
           <>
             <ParticipantHeading participant={participant} />
-            {participant.status === 'invited' && (
+            {participant.active && participant.user === null && (
               <InvitationSection participant={participant} />
             )}
             <ParticipantDetails participant={participant} />

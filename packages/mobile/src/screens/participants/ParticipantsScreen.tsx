@@ -17,6 +17,7 @@ import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { ListScreen } from '../shared/ListScreen';
 import { ParticipantFilterBar } from './ParticipantFilterBar';
 import { ParticipantRow } from './ParticipantRow';
+import { UnsentInvitationsNotice } from './UnsentInvitationsNotice';
 
 export function ParticipantsScreen({
   navigation,
@@ -91,6 +92,7 @@ export function ParticipantsScreen({
         onChangeText={setSearch}
       />
       <ParticipantFilterBar filters={filters} onChange={setFilters} />
+      {search === '' && <UnsentInvitationsNotice />}
     </ListScreen>
   );
 }

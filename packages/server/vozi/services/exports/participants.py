@@ -33,10 +33,17 @@ WIDTHS_BY_COLUMN = {
     Column.GROUPS: 28,
     Column.LOCALE: 12,
     Column.CODE: 14,
-    Column.STATUS: 20,
+    Column.STATUS: 24,
 }
 STATUS_TERMS = {
+    ParticipantStatus.NOT_MAILED: Term(
+        "Not emailed", "E-poruka nije poslana", "Keine E-Mail gesendet"
+    ),
     ParticipantStatus.INVITED: Term("Invited", "Pozvan", "Eingeladen"),
+    ParticipantStatus.UNDELIVERABLE: Term(
+        "Email not delivered", "E-poruka nije isporučena", "E-Mail unzustellbar"
+    ),
+    ParticipantStatus.CODE_REVOKED: Term("Code revoked", "Kod opozvan", "Code widerrufen"),
     ParticipantStatus.JOINED: Term("Joined", "Pridružen", "Beigetreten"),
     ParticipantStatus.DEACTIVATED: Term("Deactivated", "Deaktiviran", "Deaktiviert"),
     ParticipantStatus.DELETION_REQUESTED: Term(
@@ -64,7 +71,7 @@ def define_participant_sheet(event: Event, locale: Locale) -> ExportSheet:
 
 
 def build_participant_cells(participant: ResultRow, locale: Locale) -> list[CellValue]:
-    has_usable_code = participant.code and participant.status == ParticipantStatus.INVITED
+    has_usable_code = participant.code and participant.active
     return [
         participant.name,
         participant.email,

@@ -1,7 +1,6 @@
 """The personal codes of imported participants, and their mail."""
 
 from collections.abc import Sequence
-from uuid import uuid4
 
 from sqlalchemy import delete
 
@@ -13,7 +12,7 @@ from vozi.schemas.imports import ImportColumn as Column
 from vozi.services.imports.bulk import insert_records
 from vozi.services.imports.rows import ImportRow, Values
 from vozi.services.invite_codes import generate_code
-from vozi.services.participants.invitations import INVITATION_TEMPLATE, build_invitation_context
+from vozi.services.participants.bulk_mail import Invitee, store_invitation_mails
 from vozi.services.tasks import enqueue_task
 
 
@@ -44,22 +43,20 @@ def save_invitations(
     )
     if sends_mail:
         codes = {row.record_id: row.record[Column.CODE] for row in rows if row.record} | new_codes
-        mails = [
-            build_mail_record(event, row.merge_values(defaults), codes[row.record_id])
+        invitees = [
+            build_invitee(row.merge_values(defaults), codes[row.record_id])
             for row in filter(is_invitee, rows)
         ]
-        insert_records(OutgoingMail, mails)
+        store_invitation_mails(event, invitees)
         enqueue_task("send_due_mail")
 
 
-def build_mail_record(event: Event, participant: Values, code: str) -> Values:
-    return {
-        "id": uuid4(),
-        "membership_id": participant["id"],
-        "recipient": participant[Column.EMAIL],
-        "locale": participant[Column.LOCALE],
-        "template": INVITATION_TEMPLATE,
-        "context": build_invitation_context(
-            event, participant[Column.NAME], participant[Column.ROLE], code
-        ),
-    }
+def build_invitee(participant: Values, code: str) -> Invitee:
+    return Invitee(
+        membership_id=participant["id"],
+        name=participant[Column.NAME],
+        email=participant[Column.EMAIL],
+        locale=participant[Column.LOCALE],
+        role=participant[Column.ROLE],
+        code=code,
+    )

@@ -11,6 +11,7 @@ from vozi.gateways import get_gateways
 from vozi.gateways.mail import MailRefusedError, MailServerError, SendMail
 from vozi.models.mail import OutgoingMail
 from vozi.services.mail.rendering import render_mail
+from vozi.services.participants.invitations import mark_undeliverable
 
 logger = logging.getLogger(__name__)
 
@@ -66,11 +67,13 @@ def get_retry_delay(previous_attempt_count: int) -> timedelta:
 
 def deliver_mail(mail: OutgoingMail, send_mail: SendMail) -> None:
     """Send a claimed mail, and delete it unless a later attempt can succeed."""
+    mail_id = mail.id
     try:
         send_mail(render_mail(mail))
     except MailRefusedError as error:
-        logger.warning("Mail %s was refused with SMTP code %d.", mail.id, error.smtp_code)
+        logger.warning("Mail %s was refused with SMTP code %d.", mail_id, error.smtp_code)
         if not error.is_permanent and mail.attempt_count < MAX_ATTEMPT_COUNT:
             return
-    db.session.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
+        mark_undeliverable(mail_id)
+    db.session.execute(delete(OutgoingMail).where(OutgoingMail.id == mail_id))
     commit_transaction()

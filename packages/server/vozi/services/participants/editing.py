@@ -8,11 +8,10 @@ from vozi.schemas.participants import NewParticipantInput, ParticipantDetailOutp
 from vozi.services.access import lock_actor_event
 from vozi.services.accounts.profiles import publish_account
 from vozi.services.invite_codes import create_invitation
-from vozi.services.mail.outbox import delete_unsent_mail
 from vozi.services.participants.changes import publish_participant_change
 from vozi.services.participants.erasure import erase_membership
 from vozi.services.participants.groups import set_member_groups
-from vozi.services.participants.invitations import change_email, check_pending
+from vozi.services.participants.invitations import cancel_unsent_mail, change_email, check_pending
 from vozi.services.participants.memberships import change_role, deactivate_membership
 from vozi.services.participants.reading import get_participant, read_participant
 
@@ -51,7 +50,7 @@ def deactivate_participant(organizer: Membership, membership_id: UUID) -> None:
     event = lock_actor_event(organizer)
     membership = get_participant(event.id, membership_id)
     deactivate_membership(organizer, membership)
-    delete_unsent_mail(membership_id)
+    cancel_unsent_mail(membership_id)
     publish_participant_change(membership)
 
 

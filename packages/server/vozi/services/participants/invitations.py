@@ -1,9 +1,8 @@
 """Issuing, mailing and revoking personal codes."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, delete, select, update
 
 from vozi.database import db
 from vozi.errors.participants import (
@@ -13,9 +12,9 @@ from vozi.errors.participants import (
 )
 from vozi.models.events import Event
 from vozi.models.mail import OutgoingMail
-from vozi.models.memberships import Invitation, Membership, Role
+from vozi.models.memberships import Invitation, MailStatus, Membership, Role
 from vozi.schemas.event_changes import EventResource
-from vozi.services.access import lock_actor_event
+from vozi.services.access import lock_actor_event, lock_event
 from vozi.services.event_changes import publish_event_change
 from vozi.services.invite_codes import (
     build_join_url,
@@ -27,6 +26,7 @@ from vozi.services.mail.outbox import delete_unsent_mail, queue_mails
 from vozi.services.participants.reading import get_participant
 
 INVITATION_TEMPLATE = "invitation"
+IS_INVITATION_MAIL = OutgoingMail.template == INVITATION_TEMPLATE
 
 
 def issue_invitation(organizer: Membership, membership_id: UUID) -> None:
@@ -35,7 +35,7 @@ def issue_invitation(organizer: Membership, membership_id: UUID) -> None:
     membership = get_participant(event.id, membership_id)
     check_invitable(membership)
     delete_invitation(membership)
-    mail_invitations(event, [create_invitation(membership)])
+    mail_invitation(event, create_invitation(membership))
     publish_event_change(event.id, EventResource.PARTICIPANTS)
 
 
@@ -47,7 +47,8 @@ def resend_invitation(organizer: Membership, membership_id: UUID) -> None:
     if invitation is None or membership.email is None:
         raise InvitationNotSendableError(membership_id=membership.id)
     delete_unsent_mail(membership.id)
-    mail_invitations(event, [invitation])
+    mail_invitation(event, invitation)
+    publish_event_change(event.id, EventResource.PARTICIPANTS)
 
 
 def revoke_invitation(organizer: Membership, membership_id: UUID) -> None:
@@ -69,17 +70,42 @@ def change_email(membership: Membership, email: str | None) -> None:
     if previous_email is not None:
         delete_invitation(membership)
         invitation = create_invitation(membership)
-    mail_invitations(membership.event, [invitation])
+    mail_invitation(membership.event, invitation)
 
 
-def mail_invitations(event: Event, invitations: Sequence[Invitation]) -> None:
-    """Queue a mail for each invitation whose membership is active and has an email address."""
-    queue_mails(
-        [
-            build_invitation_mail(event, invitation)
-            for invitation in invitations
-            if invitation.membership.active and invitation.membership.email is not None
-        ]
+def mail_invitation(event: Event, invitation: Invitation) -> None:
+    """Queue a mail if the invitation's membership is active and has an email address."""
+    if invitation.membership.active and invitation.membership.email is not None:
+        invitation.mail_status = MailStatus.SENT
+        queue_mails([build_invitation_mail(event, invitation)])
+
+
+def cancel_unsent_mail(membership_id: UUID) -> None:
+    """An invitation whose mail is cancelled counts as unsent again."""
+    set_mail_status(OutgoingMail.membership_id == membership_id, MailStatus.UNSENT)
+    delete_unsent_mail(membership_id)
+
+
+def mark_undeliverable(mail_id: UUID) -> None:
+    """A mail that a resend or a new code has replaced no longer exists, and marks nothing."""
+    event_id = db.session.scalar(
+        select(Membership.event_id)
+        .join(OutgoingMail)
+        .where(OutgoingMail.id == mail_id, IS_INVITATION_MAIL)
+    )
+    if event_id is not None:
+        lock_event(event_id)
+        set_mail_status(OutgoingMail.id == mail_id, MailStatus.UNDELIVERABLE)
+        publish_event_change(event_id, EventResource.PARTICIPANTS)
+
+
+def set_mail_status(mail_condition: ColumnElement[bool], mail_status: MailStatus) -> None:
+    """Update the invitations that have a stored mail matching `mail_condition`."""
+    membership_ids = select(OutgoingMail.membership_id).where(mail_condition, IS_INVITATION_MAIL)
+    db.session.execute(
+        update(Invitation)
+        .where(Invitation.membership_id.in_(membership_ids))
+        .values(mail_status=mail_status)
     )
 
 

@@ -3,11 +3,11 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, case, exists, func, or_, select, tuple_
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
-from vozi.models.memberships import Group, GroupMember, Membership
+from vozi.models.memberships import Group, GroupMember, Invitation, MailStatus, Membership
 from vozi.models.users import User
 from vozi.schemas.groups import GroupReferenceOutput
 from vozi.schemas.participants import (
@@ -25,11 +25,22 @@ from vozi.services.queries import build_search_conditions, read_page
 IS_PARTICIPANT = or_(
     Membership.active, Membership.user_id.is_not(None), Membership.name.is_not(None)
 )
+IS_ACTIVE_PENDING = Membership.active & Membership.user_id.is_(None)
+HAS_INVITATION = exists().where(Invitation.membership_id == Membership.id)
+
+
+def has_mail_status(mail_status: MailStatus) -> ColumnElement[bool]:
+    return IS_ACTIVE_PENDING & HAS_INVITATION.where(Invitation.mail_status == mail_status)
+
+
 # A participant shows the first status that applies; a filter matches every one that applies.
 STATUS_CONDITIONS: dict[ParticipantStatus, ColumnElement[bool]] = {
     ParticipantStatus.DELETION_REQUESTED: User.deletion_requested_at.is_not(None),
     ParticipantStatus.DEACTIVATED: ~Membership.active,
-    ParticipantStatus.INVITED: Membership.active & Membership.user_id.is_(None),
+    ParticipantStatus.NOT_MAILED: has_mail_status(MailStatus.UNSENT),
+    ParticipantStatus.INVITED: has_mail_status(MailStatus.SENT),
+    ParticipantStatus.UNDELIVERABLE: has_mail_status(MailStatus.UNDELIVERABLE),
+    ParticipantStatus.CODE_REVOKED: IS_ACTIVE_PENDING & ~HAS_INVITATION,
     ParticipantStatus.JOINED: Membership.active & Membership.user_id.is_not(None),
 }
 PARTICIPANT_ROWS = (
