@@ -12,9 +12,7 @@ const apiUrl = document.querySelector('meta[name="api-url"]').content;
 // The screenshot run changes the language without leaving the current screen.
 window.applyLanguage = applyLanguage;
 
-if (!matchMedia('(pointer: coarse)').matches) {
-  enableMapSheetScrolling();
-}
+enableMapSheetScrolling();
 
 AppRegistry.registerComponent(appName, () => DevApp);
 AppRegistry.runApplication(appName, {
