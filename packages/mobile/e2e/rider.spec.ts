@@ -189,7 +189,7 @@ test('a cold start without the server shows the ride, the matches and the past r
   await requestRide(rider);
   const page = await openApp(rider);
   await page.waitForFunction(() =>
-    ['Germany', 'cancelled', '"requested"'].every(text =>
+    ['Germany', '"cancelled"', '"requested"'].every(text =>
       Object.values(localStorage).join().includes(text),
     ),
   );

@@ -24,12 +24,12 @@ const WALL_CLOCK_TIMES = [
 
 afterEach(() => jest.restoreAllMocks());
 
-it('runs on a device that is west of UTC', () => {
+test('runs on a device that is west of UTC', () => {
   expect(new Date().getTimezoneOffset()).toBeGreaterThan(0);
 });
 
 describe('formatPeriodEnd', () => {
-  it.each([
+  test.each([
     ['00:00', '24:00'],
     ['00:30', '00:30'],
   ])('formats %s as %s', (time, expected) => {
@@ -38,17 +38,17 @@ describe('formatPeriodEnd', () => {
 });
 
 describe('parseEventTime', () => {
-  it.each(WALL_CLOCK_TIMES)('reads %s %s as %s', (date, time, instant) => {
+  test.each(WALL_CLOCK_TIMES)('reads %s %s as %s', (date, time, instant) => {
     expect(parseEventTime(date, time, ZAGREB)).toBe(instant);
   });
 
-  it('moves a time that the clocks skip one hour ahead', () => {
+  test('moves a time that the clocks skip one hour ahead', () => {
     expect(
       formatEventTime(parseEventTime('2027-03-28', '02:30', ZAGREB), ZAGREB),
     ).toBe('03:30');
   });
 
-  it('keeps the wall clock of a time that occurs twice', () => {
+  test('keeps the wall clock of a time that occurs twice', () => {
     expect(
       formatEventTime(parseEventTime('2027-10-31', '02:30', ZAGREB), ZAGREB),
     ).toBe('02:30');
@@ -56,14 +56,14 @@ describe('parseEventTime', () => {
 });
 
 describe('formatEventTime and getEventDate', () => {
-  it.each(WALL_CLOCK_TIMES)('show %s %s for %s', (date, time, instant) => {
+  test.each(WALL_CLOCK_TIMES)('show %s %s for %s', (date, time, instant) => {
     expect([
       getEventDate(instant, ZAGREB),
       formatEventTime(instant, ZAGREB),
     ]).toEqual([date, time]);
   });
 
-  it('keeps the minute when the formatter labels the digit of GMT+2 as a minute, as Hermes on iOS does', () => {
+  test('keeps the minute when the formatter labels the digit of GMT+2 as a minute, as Hermes on iOS does', () => {
     const { prototype } = Intl.DateTimeFormat;
     const formatToParts = Reflect.get(prototype, 'formatToParts');
     jest.spyOn(prototype, 'formatToParts').mockImplementation(function (
@@ -82,17 +82,17 @@ describe('formatEventTime and getEventDate', () => {
 });
 
 describe('calendar arithmetic', () => {
-  it('adds a day that has 25 hours', () => {
+  test('adds a day that has 25 hours', () => {
     expect(addDays('2027-10-31', 1)).toBe('2027-11-01');
   });
 
-  it('counts days that have 23 hours', () => {
+  test('counts days that have 23 hours', () => {
     expect(countDaysBetween('2027-03-13', '2027-03-29')).toBe(16);
   });
 });
 
 describe('getTimezoneCity', () => {
-  it('returns the last segment with spaces', () => {
+  test('returns the last segment with spaces', () => {
     expect(getTimezoneCity('America/Argentina/Buenos_Aires')).toBe(
       'Buenos Aires',
     );

@@ -34,7 +34,7 @@ export const rider = {
     cancelled: 'Vožnja je otkazana',
     cancelledByRider: 'Otkazali ste ovu vožnju',
     cancelledByDispatch: 'Dispečer je otkazao vožnju',
-    no_show: 'Vozač Vas nije pronašao',
+    no_show: '{{name}} Vas ne može pronaći',
   },
   estimates: {
     pickup: '{{name}} stiže za oko {{duration}}',
