@@ -1,10 +1,11 @@
 """An organizer's requests about an import. None of them reads the file."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from vozi.database import db, release_connection
+from vozi.clock import get_now
+from vozi.database import commit_transaction, db
 from vozi.errors.imports import ImportNotReadyError
 from vozi.errors.requests import NotFoundError
 from vozi.gateways import get_gateways
@@ -21,16 +22,25 @@ IS_UNCONFIRMED = FileImport.status != ImportStatus.APPLYING
 def upload_import(organizer: Membership, kind: ImportKind, content: bytes) -> FileImportOutput:
     """Store the file for its preview. It replaces the organizer's previous file of `kind`."""
     file_import = FileImport(
-        id=uuid4(), event_id=organizer.event_id, organizer_id=organizer.id, kind=kind, revision=0
+        event_id=organizer.event_id,
+        organizer_id=organizer.id,
+        kind=kind,
+        status=ImportStatus.READING,
+        attempt_count=0,
+        enqueued_at=get_now(),
     )
-    release_connection()
+    # The row is committed before the file exists, so that a crash leaves no file without a row.
+    db.session.add(file_import)
+    commit_transaction()
     get_gateways().storage.put_file(file_import.storage_key, content)
+
     discard_imports(
-        FileImport.organizer_id == organizer.id, FileImport.kind == kind, IS_UNCONFIRMED
+        FileImport.organizer_id == organizer.id,
+        FileImport.kind == kind,
+        FileImport.id != file_import.id,
+        IS_UNCONFIRMED,
     )
     start_processing(file_import, ImportStatus.READING)
-    db.session.add(file_import)
-    db.session.flush()
     return build_output(file_import)
 
 
