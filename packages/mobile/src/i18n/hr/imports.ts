@@ -87,9 +87,9 @@ export const imports = {
   unchanged_other: '{{count}} redaka već je ažurno.',
   timezone:
     'Za vremena bez zone vrijedi vremenska zona događaja: {{timezone}}.',
-  ignoredColumns_one: 'Ne uvozi se {{count}} stupac: {{headers}}',
-  ignoredColumns_few: 'Ne uvoze se {{count}} stupca: {{headers}}',
-  ignoredColumns_other: 'Ne uvozi se {{count}} stupaca: {{headers}}',
+  ignoredColumns_one: 'Stupci koji se ne uvoze: {{headers}}',
+  ignoredColumns_few: 'Stupci koji se ne uvoze: {{headers}}',
+  ignoredColumns_other: 'Stupci koji se ne uvoze: {{headers}}',
   newGroups_one: '{{count}} nova grupa',
   newGroups_few: '{{count}} nove grupe',
   newGroups_other: '{{count}} novih grupa',
