@@ -29,6 +29,7 @@ jest.mock('../../../context/ActiveEventContext', () => ({
   }),
 }));
 
+const START_TIME = '2027-07-13T12:00:00Z';
 const REGION = { lat: 45.8, lng: 16, latDelta: 0.2, lngDelta: 0.1 };
 const VAN = buildVehicle({ load: 1 });
 const RIDES = [
@@ -64,7 +65,10 @@ function getResponse(template: string) {
   const itemsByTemplate: Record<string, unknown[]> = {
     '/events/{event_id}/rides': RIDES,
     '/events/{event_id}/vehicles': [VAN],
-    '/events/{event_id}/vehicle-positions': [buildPosition(REGION.lat)],
+    // The periodic refetch comes at a random time, and must not renew the position.
+    '/events/{event_id}/vehicle-positions': [
+      { ...buildPosition(REGION.lat), at: START_TIME },
+    ],
   };
   return Promise.resolve({
     items: itemsByTemplate[template] ?? [],
@@ -127,9 +131,7 @@ async function renderBoard() {
   return { sendRequest, receivePing };
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ now: Date.parse('2027-07-13T12:00:00Z') }),
-);
+beforeEach(() => jest.useFakeTimers({ now: Date.parse(START_TIME) }));
 afterEach(() => jest.useRealTimers());
 
 test('moves the marker for a ping', async () => {
