@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateTimePickerProps } from '../../src/adapters/dependencies';
 import { Button } from '../../src/components/common/Button';
-import { ModalSheet } from '../../src/components/common/ModalSheet';
+import { ModalSheet } from '../../src/components/sheets/ModalSheet';
 import { useDesignTokens } from '../../src/context/AppearanceContext';
 
 export function PreviewDateTimePicker({

@@ -3,9 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { Avatar } from '../../src/components/common/Avatar';
-import { ListRow } from '../../src/components/common/ListRow';
-import { ModalSheet } from '../../src/components/common/ModalSheet';
-import { RowGroup } from '../../src/components/common/RowGroup';
+import { ListRow } from '../../src/components/lists/ListRow';
+import { RowGroup } from '../../src/components/lists/RowGroup';
+import { ModalSheet } from '../../src/components/sheets/ModalSheet';
 import { AppearanceProvider } from '../../src/context/AppearanceContext';
 import type { TestAccount } from './devIdentityApi';
 

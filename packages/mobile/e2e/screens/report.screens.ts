@@ -1,5 +1,5 @@
 // States of the report that the end-to-end tests do not reach.
-import { formatHour } from '../../src/helpers/hourlyChart';
+import { formatHour } from '../../src/helpers/organizer/hourlyChart';
 import { expect, test } from '../support/fixtures';
 import { getText, tapButton } from '../support/locators';
 import { createPastDuty, type PastRide } from '../support/report';

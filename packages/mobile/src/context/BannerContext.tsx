@@ -5,7 +5,7 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { SlideInBanner } from '../components/common/SlideInBanner';
+import { SlideInBanner } from '../components/feedback/SlideInBanner';
 import { createRequiredContext } from './createRequiredContext';
 
 type Banner = Omit<ComponentProps<typeof SlideInBanner>, 'onDismiss'>;

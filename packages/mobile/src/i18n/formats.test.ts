@@ -1,6 +1,6 @@
 import { applyLanguage } from '.';
 import {
-  formatDate,
+  formatLocalizedDate,
   formatDateRange,
   formatDayAndTime,
   formatDayHeading,
@@ -12,7 +12,7 @@ const TODAY = '2027-07-13';
 
 beforeEach(() => applyLanguage('en'));
 
-describe('formatDate', () => {
+describe('formatLocalizedDate', () => {
   test.each([
     ['en', 'Tue 13 July'],
     ['hr', 'uto. 13. srpnja'],
@@ -20,7 +20,7 @@ describe('formatDate', () => {
   ] as const)('writes a date in %s as %s', (language, expectedText) => {
     applyLanguage(language);
 
-    expect(formatDate(TODAY)).toBe(expectedText);
+    expect(formatLocalizedDate(TODAY)).toBe(expectedText);
   });
 });
 

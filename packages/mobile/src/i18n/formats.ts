@@ -1,7 +1,6 @@
 // Dates, durations and names in the current language. Dates are `YYYY-MM-DD`.
 import 'dayjs/locale/de';
 import 'dayjs/locale/hr';
-import { getLanguage, i18next } from '.';
 import {
   countDaysBetween,
   formatCalendarDate,
@@ -9,6 +8,7 @@ import {
   getEventDate,
   type Instant,
 } from '../helpers/eventTime';
+import { getLanguage, i18next } from '.';
 import type { time } from './en/time';
 
 type DateStyle = keyof typeof time.patterns;
@@ -19,7 +19,7 @@ const RELATIVE_DAY_KEYS = new Map([
   [1, 'time.tomorrow'],
 ] as [number, `time.${'yesterday' | 'today' | 'tomorrow'}`][]);
 
-export function formatDate(
+export function formatLocalizedDate(
   date: string,
   style: DateStyle = 'weekdayDayMonth',
 ): string {
@@ -33,13 +33,15 @@ export function formatDate(
 /** Returns "Today", "Tomorrow", "Yesterday" or "Tue 13 July". */
 export function formatRelativeDay(date: string, today: string): string {
   const key = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date));
-  return key ? i18next.t(key) : formatDate(date);
+  return key ? i18next.t(key) : formatLocalizedDate(date);
 }
 
 /** Like `formatRelativeDay`, but today also shows its date: "Today · Tue 13 July". */
 export function formatDayHeading(date: string, today: string): string {
   const relativeDay = formatRelativeDay(date, today);
-  return date === today ? `${relativeDay} · ${formatDate(date)}` : relativeDay;
+  return date === today
+    ? `${relativeDay} · ${formatLocalizedDate(date)}`
+    : relativeDay;
 }
 
 /** Returns "Today, 14:30" or "Tue 13 July, 14:30". */
@@ -53,15 +55,15 @@ export function formatDayAndTime(
 
 /** Omits what both dates share, as in "12–18 July 2027". */
 export function formatDateRange(startDate: string, endDate: string): string {
-  const end = formatDate(endDate, 'full');
+  const end = formatLocalizedDate(endDate, 'full');
   if (startDate === endDate) {
     return end;
   }
   if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
-    return `${formatDate(startDate, 'day')}–${end}`;
+    return `${formatLocalizedDate(startDate, 'day')}–${end}`;
   }
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${formatDate(startDate, isSameYear ? 'dayMonth' : 'full')} – ${end}`;
+  return `${formatLocalizedDate(startDate, isSameYear ? 'dayMonth' : 'full')} – ${end}`;
 }
 
 /** Returns "45 min", "2 h" or "1 h 5 min". */

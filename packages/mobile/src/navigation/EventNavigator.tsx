@@ -1,11 +1,11 @@
 // The opened event: its live subscription, and the stack of the member's role.
 import type { ComponentType, ReactNode } from 'react';
 import { useMembership } from '../context/ActiveEventContext';
-import { useAnnouncementSync } from '../hooks/useAnnouncements';
-import { useEventChanges } from '../hooks/useEventChanges';
-import { useNotificationPermissionPrompt } from '../hooks/useNotificationPermissionPrompt';
-import { useEventSubscription } from '../hooks/useSocket';
-import { useUnreadCountSync } from '../hooks/useUnreadCounts';
+import { useEventChanges } from '../hooks/connection/useEventChanges';
+import { useEventSubscription } from '../hooks/connection/useSocket';
+import { useAnnouncementSync } from '../hooks/messages/useAnnouncements';
+import { useUnreadCountSync } from '../hooks/messages/useUnreadCounts';
+import { useNotificationPermissionPrompt } from '../hooks/notifications/useNotificationPermissionPrompt';
 import type { Role } from '../services/api/types';
 import { DispatchNavigator } from './DispatchNavigator';
 import { DriverNavigator } from './DriverNavigator';

@@ -2,12 +2,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { RenderErrorBoundary } from '../components/common/RenderErrorBoundary';
+import { RenderErrorBoundary } from '../components/feedback/RenderErrorBoundary';
 import { ActiveEventProvider } from '../context/ActiveEventContext';
 import { useDesignTokens } from '../context/AppearanceContext';
 import { BannerProvider } from '../context/BannerContext';
 import { useSession } from '../context/SessionContext';
-import { useAccount } from '../hooks/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ConnectionBanner } from '../screens/shared/ConnectionBanner';

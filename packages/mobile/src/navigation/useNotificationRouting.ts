@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { NotificationTarget } from '../adapters/dependencies';
 import { useActiveEvent } from '../context/ActiveEventContext';
 import { useDependencies } from '../context/DependenciesContext';
-import { useIncomingNotifications } from '../hooks/useIncomingNotifications';
+import { useIncomingNotifications } from '../hooks/notifications/useIncomingNotifications';
 import type { Role } from '../services/api/types';
 import type { RootStackParams } from './types';
 

@@ -6,8 +6,12 @@ import type { ExportInput, FileExport, SharedFile } from './api/types';
 
 const EXPORTS_PATH = '/events/{event_id}/exports';
 const EXPORT_PATH = `${EXPORTS_PATH}/{export_id}` as const;
-const POLL_INTERVAL_MS = SECOND_MS;
-const POLL_RETRY = { count: 3, delay: POLL_INTERVAL_MS, resetOnSuccess: true };
+const EXPORT_POLL_INTERVAL_MS = SECOND_MS;
+const POLL_RETRY = {
+  count: 3,
+  delay: EXPORT_POLL_INTERVAL_MS,
+  resetOnSuccess: true,
+};
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 interface ExportRequest {
@@ -28,7 +32,7 @@ export async function fetchExportFile(
   });
   const options = { path: { event_id: eventId, export_id: id }, signal };
   const { status } = await firstValueFrom(
-    timer(0, POLL_INTERVAL_MS).pipe(
+    timer(0, EXPORT_POLL_INTERVAL_MS).pipe(
       exhaustMap(() => api.get(EXPORT_PATH, options)),
       retry(POLL_RETRY),
       tap(onProgress),

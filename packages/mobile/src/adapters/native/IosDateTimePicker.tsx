@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { ModalSheet } from '../../components/common/ModalSheet';
+import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import type { DateTimePickerProps } from '../dependencies';
 import { buildPickerOptions, formatPickerValue } from './pickerValues';

@@ -8,9 +8,9 @@ import type { Membership } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { PillRow } from '../dispatch/PillRow';
+import { PillRow } from '../common/PillRow';
+import { ListRow } from '../lists/ListRow';
 
 const PHASE_TONES = {
   current: 'primary',

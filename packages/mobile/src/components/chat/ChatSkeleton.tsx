@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
-import { Skeleton } from '../common/Skeleton';
+import { Skeleton } from '../feedback/Skeleton';
 
 export function ChatSkeleton(): ReactNode {
   const styles = useStyles();

@@ -5,8 +5,8 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { NoSearchResults } from '../common/NoSearchResults';
+import { EmptyState } from '../feedback/EmptyState';
+import { NoSearchResults } from '../feedback/NoSearchResults';
 
 const LIST_ICONS = { pending: CircleCheck, active: Route, vehicles: BusFront };
 

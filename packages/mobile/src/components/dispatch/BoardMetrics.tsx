@@ -1,7 +1,7 @@
 // The three figures at the top of the board. A figure whose data has not loaded shows a dash.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getWaitMinutes, getWaitTone } from '../../helpers/rideFlags';
+import { getWaitMinutes, getWaitTone } from '../../helpers/dispatch/rideFlags';
 import { formatMinutes } from '../../i18n/formats';
 import type { Ride, Vehicle } from '../../services/api/types';
 import { MetricRow } from '../common/MetricRow';

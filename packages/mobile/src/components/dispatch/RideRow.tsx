@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
+import { getWaitTone, type RideFlag } from '../../helpers/dispatch/rideFlags';
 import { formatEventTime } from '../../helpers/eventTime';
-import { getWaitTone, type RideFlag } from '../../helpers/rideFlags';
 import { formatRoute } from '../../helpers/rides';
 import { formatMinutes, formatName } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
@@ -15,10 +15,10 @@ import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { CountBadge } from '../common/CountBadge';
 import { Pill } from '../common/Pill';
+import { PillRow } from '../common/PillRow';
 import { PassengerPill } from '../ride/PassengerPill';
 import { StatusPill } from '../ride/StatusPill';
 import { FLAG_TONES } from './flagTones';
-import { PillRow } from './PillRow';
 
 interface RideRowProps {
   ride: Ride;

@@ -1,5 +1,5 @@
 // Danger marks a ride that cannot proceed without a dispatcher.
-import type { RideFlag } from '../../helpers/rideFlags';
+import type { RideFlag } from '../../helpers/dispatch/rideFlags';
 
 export const FLAG_TONES: Record<RideFlag, 'warning' | 'danger'> = {
   noVehicleLargeEnough: 'danger',

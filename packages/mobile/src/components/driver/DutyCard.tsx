@@ -10,7 +10,7 @@ import { createStyles } from '../../theme/createStyles';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Toggle } from '../common/Toggle';
+import { Toggle } from '../inputs/Toggle';
 import { CapacityBar } from '../ride/CapacityBar';
 import { PlateBadge } from '../ride/PlateBadge';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../helpers/durations';
 import { getEventDate } from '../../helpers/eventTime';
+import { isEarlyForRide } from '../../helpers/ride/driving';
 import { useNow } from '../../hooks/ui/useNow';
 import { formatMinutes, formatRelativeDay } from '../../i18n/formats';
-import { isEarlyForRide } from '../../helpers/driving';
 import type { Ride } from '../../services/api/types';
 import { Pill } from '../common/Pill';
 

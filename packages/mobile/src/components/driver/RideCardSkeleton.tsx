@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
-import { Skeleton } from '../common/Skeleton';
+import { Skeleton } from '../feedback/Skeleton';
 
 export function RideCardSkeleton(): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UnavailableReason } from '../../helpers/driving';
+import type { UnavailableReason } from '../../helpers/ride/driving';
 import { useScreenReaderMessage } from '../../hooks/ui/useScreenReaderMessage';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../feedback/EmptyState';
 
 const REASON_ICONS = {
   taken: UserCheck,

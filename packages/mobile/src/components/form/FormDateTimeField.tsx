@@ -4,8 +4,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useDependencies } from '../../context/DependenciesContext';
-import { formatDate } from '../../i18n/formats';
-import { SelectField } from '../common/SelectField';
+import { formatLocalizedDate } from '../../i18n/formats';
+import { SelectField } from '../inputs/SelectField';
 import type { BoundFieldProps } from './fieldProps';
 
 interface FormDateTimeFieldProps<
@@ -37,7 +37,11 @@ export function FormDateTimeField<Values extends FieldValues>({
     <>
       <SelectField
         label={label}
-        value={mode === 'date' ? formatDate(field.value, 'full') : field.value}
+        value={
+          mode === 'date'
+            ? formatLocalizedDate(field.value, 'full')
+            : field.value
+        }
         icon={mode === 'date' ? Calendar : Clock}
         hint={hint}
         error={fieldState.error?.message}

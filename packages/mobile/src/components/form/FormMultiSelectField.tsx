@@ -1,8 +1,8 @@
 // Any number of choices from a sheet, bound to a react-hook-form value.
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { OptionSheet } from '../common/OptionSheet';
-import { SelectField } from '../common/SelectField';
+import { SelectField } from '../inputs/SelectField';
+import { OptionSheet } from '../sheets/OptionSheet';
 import type { BoundFieldProps } from './fieldProps';
 import type { OptionFieldProps } from './FormSelectField';
 

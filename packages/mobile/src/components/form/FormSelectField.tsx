@@ -1,8 +1,8 @@
 // One choice from a sheet, bound to a react-hook-form value.
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { OptionSheet, type Option } from '../common/OptionSheet';
-import { SelectField } from '../common/SelectField';
+import { SelectField } from '../inputs/SelectField';
+import { OptionSheet, type Option } from '../sheets/OptionSheet';
 import type { BoundFieldProps } from './fieldProps';
 
 export interface OptionFieldProps<Value> {

@@ -4,8 +4,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
-import { FieldFrame } from '../common/FieldFrame';
-import { Stepper } from '../common/Stepper';
+import { FieldFrame } from '../inputs/FieldFrame';
+import { Stepper } from '../inputs/Stepper';
 import type { BoundFieldProps } from './fieldProps';
 
 interface FormStepperFieldProps<

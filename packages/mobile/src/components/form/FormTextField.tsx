@@ -5,7 +5,7 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
-import { TextField, type TextFieldProps } from '../common/TextField';
+import { TextField, type TextFieldProps } from '../inputs/TextField';
 
 type FormTextFieldProps<Values extends FieldValues> = Pick<
   UseControllerProps<Values>,

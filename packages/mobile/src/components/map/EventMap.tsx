@@ -18,8 +18,8 @@ import type {
 } from '../../adapters/dependencies';
 import { useDependencies } from '../../context/DependenciesContext';
 import { createStyles } from '../../theme/createStyles';
-import { EmptyState } from '../common/EmptyState';
 import { Pill } from '../common/Pill';
+import { EmptyState } from '../feedback/EmptyState';
 
 const TILE_TIMEOUT_MS = 10_000;
 const NO_PADDING = { top: 0, bottom: 0 };

@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '../../helpers/durations';
 import {
   getPositionAgeMs,
   getPositionFreshness,
-} from '../../helpers/positionAge';
+} from '../../helpers/location/positionAge';
 import { formatMinutes } from '../../i18n/formats';
 import type { Position } from '../../services/api/types';
 import { Pill } from '../common/Pill';

@@ -3,7 +3,7 @@ import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type GestureResponderEvent } from 'react-native';
-import { SheetHandle } from '../common/SheetHandle';
+import { SheetHandle } from '../sheets/SheetHandle';
 
 const HIT_SLOP = 11;
 const DRAG_THRESHOLD = 8;

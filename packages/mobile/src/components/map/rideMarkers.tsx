@@ -1,6 +1,6 @@
 // The markers of a ride's map.
 import type { MapMarker } from '../../adapters/dependencies';
-import { getPositionFreshness } from '../../helpers/positionAge';
+import { getPositionFreshness } from '../../helpers/location/positionAge';
 import { i18next } from '../../i18n';
 import type { Position, Stop } from '../../services/api/types';
 import { RiderMarker } from './RiderMarker';

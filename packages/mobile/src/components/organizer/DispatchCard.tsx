@@ -6,7 +6,7 @@ import { useDesignTokens } from '../../context/AppearanceContext';
 import type { EventSummary } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../lists/ListRow';
 
 interface DispatchCardProps {
   summary: EventSummary | undefined;

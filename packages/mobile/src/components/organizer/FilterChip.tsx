@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../common/Chip';
-import type { Option } from '../common/OptionRow';
-import { OptionSheet } from '../common/OptionSheet';
+import { Chip } from '../inputs/Chip';
+import type { Option } from '../sheets/OptionRow';
+import { OptionSheet } from '../sheets/OptionSheet';
 
 interface FilterChipProps<Value extends string> {
   label: string;

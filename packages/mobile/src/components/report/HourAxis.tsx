@@ -6,7 +6,7 @@ import {
   getAxisOffset,
   getInnerLabelHour,
   type HourRange,
-} from '../../helpers/hourlyChart';
+} from '../../helpers/organizer/hourlyChart';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 

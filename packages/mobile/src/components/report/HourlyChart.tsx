@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatHour, getHourRange } from '../../helpers/hourlyChart';
+import { formatHour, getHourRange } from '../../helpers/organizer/hourlyChart';
 import { createStyles } from '../../theme/createStyles';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';

@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../feedback/EmptyState';
 
 interface ReportEmptyStateProps {
   isWholeEvent: boolean;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { createStyles } from '../../theme/createStyles';
-import { ListSkeleton } from '../common/ListSkeleton';
 import { MetricRow } from '../common/MetricRow';
-import { Skeleton } from '../common/Skeleton';
+import { ListSkeleton } from '../feedback/ListSkeleton';
+import { Skeleton } from '../feedback/Skeleton';
 
 const TILE_COUNT = 6;
 

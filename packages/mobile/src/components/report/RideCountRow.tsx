@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../lists/ListRow';
 import { formatCount } from './reportFormats';
 
 interface RideCountRowProps {

@@ -9,9 +9,9 @@ import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
-import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
+import { FieldError } from '../inputs/FieldError';
 import { STOP_ICONS } from './stopIcons';
 
 type SelectedStop = { name: string; kind: StopKind } | null | undefined;

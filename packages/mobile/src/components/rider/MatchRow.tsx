@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../lists/ListRow';
 
 // In a narrower window, relative to the font scale, a time column breaks the title's words.
 const MIN_TIME_COLUMN_WINDOW_WIDTH = 280;

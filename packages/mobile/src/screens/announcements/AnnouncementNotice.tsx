@@ -4,8 +4,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../components/common/AppPressable';
-import { Notice } from '../../components/common/Notice';
-import { useAnnouncements } from '../../hooks/useAnnouncements';
+import { Notice } from '../../components/feedback/Notice';
+import { useAnnouncements } from '../../hooks/messages/useAnnouncements';
 
 export function AnnouncementNotice(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Pill } from '../../components/common/Pill';
 import { TextButton } from '../../components/common/TextButton';
 import { formatEventTime, getEventDate } from '../../helpers/eventTime';
 import { useEventClock } from '../../hooks/useEventClock';
-import { formatDate } from '../../i18n/formats';
+import { formatLocalizedDate } from '../../i18n/formats';
 import type { Announcement } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 
@@ -54,7 +54,7 @@ export function AnnouncementRow({
             time:
               expiryDate === today
                 ? expiryTime
-                : `${formatDate(expiryDate, 'dayMonth')}, ${expiryTime}`,
+                : `${formatLocalizedDate(expiryDate, 'dayMonth')}, ${expiryTime}`,
           })}
         </AppText>
         {onWithdraw && (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { useMembership } from '../../context/ActiveEventContext';
 import { isDispatchRole } from '../../helpers/roles';
-import { useUnreadAnnouncementCount } from '../../hooks/useAnnouncements';
+import { useUnreadAnnouncementCount } from '../../hooks/messages/useAnnouncements';
 
 type AnnouncementsButtonProps = Pick<
   ComponentProps<typeof IconButton>,

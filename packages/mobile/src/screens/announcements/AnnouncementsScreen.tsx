@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useMembership } from '../../context/ActiveEventContext';
 import { getEventDate } from '../../helpers/eventTime';
 import { isDispatchRole } from '../../helpers/roles';
@@ -16,7 +16,7 @@ import {
   useAnnouncements,
   useMarkAnnouncementsRead,
   useWithdrawAnnouncement,
-} from '../../hooks/useAnnouncements';
+} from '../../hooks/messages/useAnnouncements';
 import { useEventClock } from '../../hooks/useEventClock';
 import { formatDayHeading } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/types';

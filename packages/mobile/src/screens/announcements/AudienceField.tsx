@@ -1,10 +1,10 @@
 // Chooses who receives an announcement: everyone, one role or one group.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, type Option } from '../../components/common/OptionSheet';
-import { SelectField } from '../../components/common/SelectField';
+import { SelectField } from '../../components/inputs/SelectField';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 import { ROLES } from '../../helpers/roles';
-import { useGroups } from '../../hooks/useGroups';
+import { useGroups } from '../../hooks/event/useGroups';
 import type { AnnouncementInput } from '../../services/api/types';
 
 export type Audience = Pick<AnnouncementInput, 'groupId' | 'role'>;

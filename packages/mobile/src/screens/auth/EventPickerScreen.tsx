@@ -8,12 +8,12 @@ import { Button } from '../../components/common/Button';
 import { HomeHeader } from '../../components/common/HomeHeader';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useActiveEvent } from '../../context/ActiveEventContext';
 import { EVENT_PHASES, getEventPhase } from '../../helpers/eventPhase';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/ui/useNow';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
-import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/types';
 import { SettingsButton } from '../shared/SettingsButton';
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { TextField } from '../../components/common/TextField';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { TextField } from '../../components/inputs/TextField';
+import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useActiveEvent } from '../../context/ActiveEventContext';
 import { useInviteLink } from '../../context/InviteLinkContext';
 import {
@@ -17,7 +17,7 @@ import {
   INVITE_CODE_LENGTH,
   normalizeInviteCode,
 } from '../../helpers/inviteCodes';
-import { useRedeemInvite } from '../../hooks/useAccount';
+import { useRedeemInvite } from '../../hooks/account/useAccount';
 import { formatName } from '../../i18n/formats';
 import { describeError } from '../../services/api/errorMessages';
 import { NetworkError } from '../../services/api/errors';

@@ -6,7 +6,7 @@ import { RouteIllustration } from '../../components/auth/RouteIllustration';
 import { AppText } from '../../components/common/AppText';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { useBottomPadding } from '../../hooks/ui/useBottomPadding';

@@ -3,14 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageField } from '../../components/chat/MessageField';
-import { Chip } from '../../components/common/Chip';
-import { ChipBar } from '../../components/common/ChipBar';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
+import { Chip } from '../../components/inputs/Chip';
+import { ChipBar } from '../../components/inputs/ChipBar';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useUserServices } from '../../context/SessionContext';
 import { isChatWritable, listQuickReplies } from '../../helpers/chatThread';
+import { useChatDraft } from '../../hooks/messages/useChatDraft';
 import { useNow } from '../../hooks/ui/useNow';
-import { useChatDraft } from '../../hooks/useChatDraft';
 import { inputLimits } from '../../services/api/formRules';
 import type { QuickReply, Ride } from '../../services/api/types';
 

@@ -2,8 +2,8 @@ import { FlatList } from 'react-native';
 import { buildThread } from '../../../testing/buildMessage';
 import { buildRide } from '../../../testing/buildRide';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
-import { useChatThread } from '../../hooks/useMessages';
-import { useQueueItems } from '../../hooks/useQueue';
+import { useQueueItems } from '../../hooks/connection/useQueue';
+import { useChatThread } from '../../hooks/messages/useMessages';
 import type { QueueItem } from '../../services/offline/queueItems';
 import { ChatThreadList } from './ChatThreadList';
 
@@ -18,9 +18,9 @@ jest.mock('../../context/ActiveEventContext', () => ({
 jest.mock('../../context/SessionContext', () => ({
   useUserServices: () => ({}),
 }));
-jest.mock('../../hooks/useMessages');
-jest.mock('../../hooks/useQueue');
-jest.mock('../../hooks/useUnreadCounts');
+jest.mock('../../hooks/messages/useMessages');
+jest.mock('../../hooks/connection/useQueue');
+jest.mock('../../hooks/messages/useUnreadCounts');
 
 const RIDE = buildRide();
 const QUEUED_MESSAGE: QueueItem = {

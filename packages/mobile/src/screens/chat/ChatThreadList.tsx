@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { AppText } from '../../components/common/AppText';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import {
@@ -14,11 +14,14 @@ import {
   type ChatThread,
 } from '../../helpers/chatThread';
 import { isDispatchRole } from '../../helpers/roles';
+import { useQueueItems } from '../../hooks/connection/useQueue';
+import {
+  useChatThread,
+  useLoadOlderMessages,
+} from '../../hooks/messages/useMessages';
+import { useMoveReadMarker } from '../../hooks/messages/useUnreadCounts';
 import { useEventClock } from '../../hooks/useEventClock';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { useChatThread, useLoadOlderMessages } from '../../hooks/useMessages';
-import { useQueueItems } from '../../hooks/useQueue';
-import { useMoveReadMarker } from '../../hooks/useUnreadCounts';
 import { describeError } from '../../services/api/errorMessages';
 import type { Ride, Role } from '../../services/api/types';
 import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';

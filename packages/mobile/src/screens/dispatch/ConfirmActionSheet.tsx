@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import {
   ConfirmSheet,
   type ConfirmSheetProps,
-} from '../../components/common/ConfirmSheet';
-import { useIsOffline } from '../../hooks/useSocket';
+} from '../../components/sheets/ConfirmSheet';
+import { useIsOffline } from '../../hooks/connection/useSocket';
 import { describeError } from '../../services/api/errorMessages';
 import { OfflineNotice } from './OfflineNotice';
 

@@ -2,10 +2,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
 import { DaySelector } from '../../components/dispatch/DaySelector';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { useFinishedRides } from '../../hooks/rides/useRides';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useFinishedRides } from '../../hooks/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { loadNextPage } from '../../services/api/pagination';
 import type { Ride } from '../../services/api/types';

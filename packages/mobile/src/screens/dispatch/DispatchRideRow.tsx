@@ -2,8 +2,8 @@
 import { memo, type ReactNode } from 'react';
 import { RideRow } from '../../components/dispatch/RideRow';
 import { useMembership } from '../../context/ActiveEventContext';
-import type { RideFlag } from '../../helpers/rideFlags';
-import { useUnreadCount } from '../../hooks/useUnreadCounts';
+import type { RideFlag } from '../../helpers/dispatch/rideFlags';
+import { useUnreadCount } from '../../hooks/messages/useUnreadCounts';
 import type { Ride } from '../../services/api/types';
 
 interface DispatchRideRowProps {

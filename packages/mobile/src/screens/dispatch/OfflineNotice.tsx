@@ -2,8 +2,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
-import { useIsOffline } from '../../hooks/useSocket';
+import { Notice } from '../../components/feedback/Notice';
+import { useIsOffline } from '../../hooks/connection/useSocket';
 
 export function OfflineNotice(): ReactNode {
   const { t } = useTranslation();

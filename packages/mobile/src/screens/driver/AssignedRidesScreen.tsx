@@ -4,10 +4,10 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { useDuty } from '../../hooks/useDuty';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { useDuty } from '../../hooks/driver/useDuty';
 import { DriverHomeTab, type RideTabProps } from './DriverHomeTab';
 import { OffDutyState } from './OffDutyState';
 

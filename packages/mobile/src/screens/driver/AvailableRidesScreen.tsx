@@ -3,10 +3,10 @@ import Hand from 'lucide-react-native/icons/hand';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { countFreeSeats } from '../../helpers/rides';
-import { useDuty } from '../../hooks/useDuty';
-import { useDriverVehicle } from '../../hooks/useRides';
+import { useDuty } from '../../hooks/driver/useDuty';
+import { useDriverVehicle } from '../../hooks/rides/useRides';
 import { DriverHomeTab, type RideTabProps } from './DriverHomeTab';
 import { OffDutyState } from './OffDutyState';
 

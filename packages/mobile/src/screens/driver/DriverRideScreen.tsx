@@ -7,9 +7,9 @@ import { RideUnavailableState } from '../../components/driver/RideUnavailableSta
 import {
   getUnavailableReason,
   type UnavailableReason,
-} from '../../helpers/driving';
+} from '../../helpers/ride/driving';
 import { isReadableRide } from '../../helpers/rides';
-import { useIsRideRevoked, useRide } from '../../hooks/useRides';
+import { useIsRideRevoked, useRide } from '../../hooks/rides/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/errors';
 import { QueryContent } from '../shared/QueryContent';

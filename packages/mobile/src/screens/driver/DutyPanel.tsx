@@ -1,17 +1,17 @@
 // The duty card, and what keeps duty or location sharing from working.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
-import { Skeleton } from '../../components/common/Skeleton';
 import { DutyCard } from '../../components/driver/DutyCard';
+import { Notice } from '../../components/feedback/Notice';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { useDesignTokens } from '../../context/AppearanceContext';
 import { formatEventTime } from '../../helpers/eventTime';
-import { useLocationStatus } from '../../hooks/useDeviceLocation';
-import { useDuty } from '../../hooks/useDuty';
-import type { DutyFlow } from '../../hooks/useDutyFlow';
+import { useIsOffline } from '../../hooks/connection/useSocket';
+import { useDuty } from '../../hooks/driver/useDuty';
+import type { DutyFlow } from '../../hooks/driver/useDutyFlow';
+import { useLocationStatus } from '../../hooks/location/useDeviceLocation';
+import { useDriverVehicle } from '../../hooks/rides/useRides';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useDriverVehicle } from '../../hooks/useRides';
-import { useIsOffline } from '../../hooks/useSocket';
 import { describeError } from '../../services/api/errorMessages';
 import { hasErrorCode } from '../../services/api/errors';
 import { LocationFailureNotice } from '../shared/LocationFailureNotice';

@@ -5,8 +5,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import type { DutyFlow } from '../../hooks/useDutyFlow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import type { DutyFlow } from '../../hooks/driver/useDutyFlow';
 import { HandoverSheet } from './HandoverSheet';
 import { VehiclePickerSheet } from './VehiclePickerSheet';
 

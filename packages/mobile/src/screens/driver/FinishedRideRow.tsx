@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountBadge } from '../../components/common/CountBadge';
-import { ListRow } from '../../components/common/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { StatusPill } from '../../components/ride/StatusPill';
 import { formatEventTime } from '../../helpers/eventTime';
 import { formatRoute } from '../../helpers/rides';
-import { useUnreadCount } from '../../hooks/useUnreadCounts';
+import { useUnreadCount } from '../../hooks/messages/useUnreadCounts';
 import { formatName } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 

@@ -2,7 +2,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useEventClock } from '../../hooks/useEventClock';
 import { FinishedRideListScreen } from '../shared/FinishedRideListScreen';
 import { FinishedRideRow } from './FinishedRideRow';

@@ -2,8 +2,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { SwitchRow } from '../../components/common/SwitchRow';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatName } from '../../i18n/formats';
 import type {
   ErrorDetailsByCode,

@@ -2,8 +2,8 @@
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
-import type { DutyFlow } from '../../hooks/useDutyFlow';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import type { DutyFlow } from '../../hooks/driver/useDutyFlow';
 
 export function OffDutyState({ flow }: { flow: DutyFlow }): ReactNode {
   const { t } = useTranslation();

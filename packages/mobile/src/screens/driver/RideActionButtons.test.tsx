@@ -7,7 +7,7 @@ import { RideActionProvider } from './RideActionContext';
 
 const mockQueueRideAction = jest.fn();
 
-jest.mock('../../hooks/useQueue', () => ({
+jest.mock('../../hooks/connection/useQueue', () => ({
   useQueueRideAction: () => mockQueueRideAction,
 }));
 jest.mock('../../hooks/useEventClock', () => ({

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { NEXT_STEPS } from '../../helpers/driving';
+import { NEXT_STEPS } from '../../helpers/ride/driving';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { useRideActions } from './RideActionContext';

@@ -1,11 +1,11 @@
 // Queues a driver's taps, after a confirmation where one is due, and guards against a double tap.
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRequiredContext } from '../../context/createRequiredContext';
-import { isEarlyForRide, type DriverAction } from '../../helpers/driving';
 import { SECOND_MS } from '../../helpers/durations';
-import { useQueueRideAction } from '../../hooks/useQueue';
+import { isEarlyForRide, type DriverAction } from '../../helpers/ride/driving';
+import { useQueueRideAction } from '../../hooks/connection/useQueue';
 import type { Ride } from '../../services/api/types';
-import { getServerTime } from '../../services/location/serverClock';
+import { getServerTime } from '../../services/serverClock';
 import { RideActionSheet, type ConfirmedAction } from './RideActionSheet';
 
 const LOCK_DURATION_MS = 2 * SECOND_MS;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/common/Pill';
 import { PickupTimePill } from '../../components/driver/PickupTimePill';
 import { StatusPill } from '../../components/ride/StatusPill';
-import { isAwaitingPickup } from '../../helpers/rides';
 import { formatEventTime } from '../../helpers/eventTime';
+import { isAwaitingPickup } from '../../helpers/rides';
+import { useHasQueuedAction } from '../../hooks/connection/useQueue';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useHasQueuedAction } from '../../hooks/useQueue';
 import type { Ride } from '../../services/api/types';
 
 export function RideStatePills({ ride }: { ride: Ride }): ReactNode {

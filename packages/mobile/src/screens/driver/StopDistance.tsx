@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { getNextStop } from '../../helpers/driving';
-import { getDistanceKm } from '../../helpers/geo';
+import { getDistanceKm } from '../../helpers/location/geo';
+import { getNextStop } from '../../helpers/ride/driving';
 import { isAwaitingPickup } from '../../helpers/rides';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useDeviceLocation } from '../../hooks/location/useDeviceLocation';
 import type { Ride } from '../../services/api/types';
 
 export function StopDistance({ ride }: { ride: Ride }): ReactNode {

@@ -2,10 +2,10 @@
 import BusFront from 'lucide-react-native/icons/bus-front';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
-import { OptionSheet, type Option } from '../../components/common/OptionSheet';
-import { useDuty } from '../../hooks/useDuty';
-import { useVehicles } from '../../hooks/useVehicles';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
+import { useDuty } from '../../hooks/driver/useDuty';
+import { useVehicles } from '../../hooks/event/useVehicles';
 import { formatName } from '../../i18n/formats';
 import type { Vehicle } from '../../services/api/types';
 import { QueryContent } from '../shared/QueryContent';

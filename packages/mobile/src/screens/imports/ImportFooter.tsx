@@ -3,9 +3,12 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
-import type { ImportControls, ImportUpload } from '../../hooks/useFileImport';
-import { useIsOffline } from '../../hooks/useSocket';
+import { Notice } from '../../components/feedback/Notice';
+import { useIsOffline } from '../../hooks/connection/useSocket';
+import type {
+  ImportControls,
+  ImportUpload,
+} from '../../hooks/organizer/useFileImport';
 import type { ImportKind } from '../../services/api/types';
 import { ErrorNotice } from '../shared/ErrorNotice';
 

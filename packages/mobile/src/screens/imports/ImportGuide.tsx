@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { useShareImportTemplate } from '../../hooks/useFileImport';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { SectionHeading } from '../../components/lists/SectionHeading';
+import { useShareImportTemplate } from '../../hooks/organizer/useFileImport';
 import type { ImportKind } from '../../services/api/types';
 import { ErrorNotice } from '../shared/ErrorNotice';
 

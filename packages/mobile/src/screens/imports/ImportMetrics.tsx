@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricRow } from '../../components/common/MetricRow';
 import { MetricTile } from '../../components/common/MetricTile';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import type { ImportCounts } from '../../services/api/types';
 
 const TILES = [

@@ -3,9 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
-import { RowGroup } from '../../components/common/RowGroup';
-import { SwitchRow } from '../../components/common/SwitchRow';
+import { Notice } from '../../components/feedback/Notice';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import type {
   ImportAnswerInput,
   ImportKind,

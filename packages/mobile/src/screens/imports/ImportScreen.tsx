@@ -2,11 +2,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { useFileImport, useImportUpload } from '../../hooks/useFileImport';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import {
+  useFileImport,
+  useImportUpload,
+} from '../../hooks/organizer/useFileImport';
 import { useScreenReaderMessage } from '../../hooks/ui/useScreenReaderMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../services/api/errorMessages';

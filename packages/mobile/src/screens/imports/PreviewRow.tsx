@@ -2,7 +2,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/common/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { RolePill } from '../../components/organizer/RolePill';
 import { useMembership } from '../../context/ActiveEventContext';
 import { useDesignTokens } from '../../context/AppearanceContext';

@@ -2,9 +2,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeading } from '../../components/common/SectionHeading';
 import { TextButton } from '../../components/common/TextButton';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { SectionHeading } from '../../components/lists/SectionHeading';
 import type { ImportKind, ImportPreview } from '../../services/api/types';
 import { PreviewRow } from './PreviewRow';
 

@@ -1,9 +1,9 @@
 // A question about the file, answered from a list.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, type Option } from '../../components/common/OptionSheet';
-import { SelectField } from '../../components/common/SelectField';
-import { formatDate } from '../../i18n/formats';
+import { SelectField } from '../../components/inputs/SelectField';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
+import { formatLocalizedDate } from '../../i18n/formats';
 import type {
   ImportKind,
   ImportOption,
@@ -37,7 +37,7 @@ export function QuestionField({
       label: t(
         value === 'day_first' ? 'imports.dayFirst' : 'imports.monthFirst',
       ),
-      subtitle: label && formatDate(label, 'full'),
+      subtitle: label && formatLocalizedDate(label, 'full'),
     };
   }
 

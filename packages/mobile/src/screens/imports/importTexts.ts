@@ -1,7 +1,7 @@
 // Puts the server's codes and values of an import into the current language.
 import { formatEventTime, getEventDate } from '../../helpers/eventTime';
 import { i18next } from '../../i18n';
-import { formatDate } from '../../i18n/formats';
+import { formatLocalizedDate } from '../../i18n/formats';
 import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
 import type {
   ImportChange,
@@ -37,7 +37,7 @@ export function formatValue(
         count: Number(value),
       });
     case 'starts_at':
-      return `${formatDate(getEventDate(value, timezone), 'full')}, ${formatEventTime(value, timezone)}`;
+      return `${formatLocalizedDate(getEventDate(value, timezone), 'full')}, ${formatEventTime(value, timezone)}`;
     default:
       return value;
   }

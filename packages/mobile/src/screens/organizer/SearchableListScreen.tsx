@@ -1,7 +1,7 @@
 // A ListScreen that gains a search field once its list is long.
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { NoSearchResults } from '../../components/common/NoSearchResults';
-import { SearchField } from '../../components/common/SearchField';
+import { NoSearchResults } from '../../components/feedback/NoSearchResults';
+import { SearchField } from '../../components/inputs/SearchField';
 import { matchesQuery } from '../../helpers/textSearch';
 import { ListScreen } from '../shared/ListScreen';
 

@@ -2,11 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useMembership } from '../../context/ActiveEventContext';
-import { findNextSetupStep, type SetupStep } from '../../helpers/eventSetup';
+import {
+  findNextSetupStep,
+  type SetupStep,
+} from '../../helpers/organizer/eventSetup';
 import { useEventClock } from '../../hooks/useEventClock';
-import { formatDate } from '../../i18n/formats';
+import { formatLocalizedDate } from '../../i18n/formats';
 import type { EventSummary } from '../../services/api/types';
 
 export function SetupNotice({ summary }: { summary: EventSummary }): ReactNode {
@@ -41,7 +44,7 @@ export function SetupNotice({ summary }: { summary: EventSummary }): ReactNode {
       message={
         nextStep.name === 'serviceDay'
           ? t('organizer.nextStep.serviceDay', {
-              date: formatDate(nextStep.date),
+              date: formatLocalizedDate(nextStep.date),
             })
           : t(`organizer.nextStep.${nextStep.name}`)
       }

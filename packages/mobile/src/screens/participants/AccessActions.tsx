@@ -4,12 +4,12 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useConfirmedMutation } from '../../hooks/forms/useConfirmedMutation';
 import {
   useEraseParticipant,
   useParticipantAction,
-} from '../../hooks/useParticipants';
+} from '../../hooks/organizer/useParticipants';
 import { formatName } from '../../i18n/formats';
 import type { ParticipantDetail } from '../../services/api/types';
 import { DeleteButton } from '../shared/DeleteButton';

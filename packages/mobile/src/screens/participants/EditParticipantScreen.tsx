@@ -1,6 +1,6 @@
 // Edits the participant that the screen beneath has loaded.
 import type { ReactNode } from 'react';
-import { useParticipant } from '../../hooks/useParticipants';
+import { useParticipant } from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryContent } from '../shared/QueryContent';
 import { ParticipantForm } from './ParticipantForm';

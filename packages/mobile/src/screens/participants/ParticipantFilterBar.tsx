@@ -1,9 +1,9 @@
 // Narrows the participant list by role, status and group.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipBar } from '../../components/common/ChipBar';
+import { ChipBar } from '../../components/inputs/ChipBar';
 import { FilterChip } from '../../components/organizer/FilterChip';
-import type { ParticipantFilters } from '../../hooks/useParticipants';
+import type { ParticipantFilters } from '../../hooks/organizer/useParticipants';
 import type { ParticipantStatus } from '../../services/api/types';
 import { useGroupOptions, useRoleOptions } from './participantOptions';
 

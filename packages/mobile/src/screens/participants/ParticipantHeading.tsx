@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { Notice } from '../../components/common/Notice';
 import { Pill } from '../../components/common/Pill';
-import { PillRow } from '../../components/dispatch/PillRow';
+import { PillRow } from '../../components/common/PillRow';
+import { Notice } from '../../components/feedback/Notice';
 import { RolePill } from '../../components/organizer/RolePill';
 import { getEventDate } from '../../helpers/eventTime';
+import { usePhotoSource } from '../../hooks/account/usePhotos';
 import { useEventClock } from '../../hooks/useEventClock';
-import { usePhotoSource } from '../../hooks/usePhotos';
-import { formatDate, formatName } from '../../i18n/formats';
+import { formatLocalizedDate, formatName } from '../../i18n/formats';
 import type { ParticipantDetail } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { STATUS_TONES } from './statusTones';
@@ -27,7 +27,7 @@ export function ParticipantHeading({
   const photoSource = usePhotoSource(user?.photoId ?? null);
 
   function formatFullDate(instant: string): string {
-    return formatDate(getEventDate(instant, timezone), 'full');
+    return formatLocalizedDate(getEventDate(instant, timezone), 'full');
   }
 
   return (

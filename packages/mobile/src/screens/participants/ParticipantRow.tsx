@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { ListRow } from '../../components/common/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { formatName } from '../../i18n/formats';
 import type { Participant } from '../../services/api/types';
 import { TONE_COLORS } from '../../theme/tones';

@@ -4,14 +4,14 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
-import { SearchField } from '../../components/common/SearchField';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { SearchField } from '../../components/inputs/SearchField';
 import { RolePill } from '../../components/organizer/RolePill';
 import {
   useParticipants,
   type ParticipantFilters,
-} from '../../hooks/useParticipants';
+} from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
 import { ImportButton, useImportAction } from '../imports/ImportButton';
 import { ListScreen } from '../shared/ListScreen';

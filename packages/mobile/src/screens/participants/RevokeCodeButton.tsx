@@ -3,9 +3,9 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
-import { useParticipantAction } from '../../hooks/useParticipants';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useConfirmedMutation } from '../../hooks/forms/useConfirmedMutation';
+import { useParticipantAction } from '../../hooks/organizer/useParticipants';
 
 interface RevokeCodeButtonProps {
   participantId: string;

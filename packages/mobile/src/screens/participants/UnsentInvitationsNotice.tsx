@@ -3,14 +3,14 @@ import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useShowBanner } from '../../context/BannerContext';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { useConfirmedMutation } from '../../hooks/forms/useConfirmedMutation';
 import {
   useSendUnsentInvitations,
   useUnsentInvitationCount,
-} from '../../hooks/useParticipants';
+} from '../../hooks/organizer/useParticipants';
 
 export function UnsentInvitationsNotice(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 // The choices that the participant filters and the participant form share.
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../../components/common/OptionRow';
+import type { Option } from '../../components/sheets/OptionRow';
 import { ROLES } from '../../helpers/roles';
-import { useGroups } from '../../hooks/useGroups';
+import { useGroups } from '../../hooks/event/useGroups';
 import type { Role } from '../../services/api/types';
 
 export function useRoleOptions(): Option<Role>[] {

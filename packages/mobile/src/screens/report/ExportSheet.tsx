@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { Notice } from '../../components/common/Notice';
-import { ProgressBar } from '../../components/common/ProgressBar';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { ListRow } from '../../components/lists/ListRow';
+import { ModalSheet } from '../../components/sheets/ModalSheet';
+import { useExport } from '../../hooks/organizer/useExport';
 import { useScreenReaderMessage } from '../../hooks/ui/useScreenReaderMessage';
-import { useExport } from '../../hooks/useExport';
 import { describeError } from '../../services/api/errorMessages';
 
 const EXPORT_OPTIONS = [

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DriverTotalsRow } from '../../components/report/DriverTotalsRow';
 import { ReportEmptyState } from '../../components/report/ReportEmptyState';
-import { useReport } from '../../hooks/useReport';
-import { formatDate, formatName } from '../../i18n/formats';
+import { useReport } from '../../hooks/organizer/useReport';
+import { formatLocalizedDate, formatName } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/types';
 import { SearchableListScreen } from '../organizer/SearchableListScreen';
 
@@ -14,7 +14,8 @@ export function ReportDriversScreen({
   const { t } = useTranslation();
   const { date } = route.params;
   const { data: report, error, fetchStatus, refetch } = useReport(date);
-  const periodTitle = date === null ? t('report.wholeEvent') : formatDate(date);
+  const periodTitle =
+    date === null ? t('report.wholeEvent') : formatLocalizedDate(date);
 
   return (
     <SearchableListScreen

@@ -14,7 +14,7 @@ import { PlateBadge } from '../../components/ride/PlateBadge';
 import { RideProgressBar } from '../../components/ride/RideProgressBar';
 import { RouteSummary } from '../../components/ride/RouteSummary';
 import { StatusPill } from '../../components/ride/StatusPill';
-import { useUnreadCount } from '../../hooks/useUnreadCounts';
+import { useUnreadCount } from '../../hooks/messages/useUnreadCounts';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { PickupTimeLine } from './PickupTimeLine';

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { CountBadge } from '../../components/common/CountBadge';
-import { ListRow } from '../../components/common/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { StatusPill } from '../../components/ride/StatusPill';
 import { STOP_ICONS } from '../../components/ride/stopIcons';
 import { formatRoute } from '../../helpers/rides';
-import { useUnreadCount } from '../../hooks/useUnreadCounts';
+import { useUnreadCount } from '../../hooks/messages/useUnreadCounts';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 

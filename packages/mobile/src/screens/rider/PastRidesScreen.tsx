@@ -2,7 +2,7 @@
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { formatEventTime } from '../../helpers/eventTime';
 import { useEventClock } from '../../hooks/useEventClock';
 import { FinishedRideListScreen } from '../shared/FinishedRideListScreen';

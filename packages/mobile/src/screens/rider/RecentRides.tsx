@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { SectionHeading } from '../../components/lists/SectionHeading';
+import { useFinishedRides } from '../../hooks/rides/useRides';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useFinishedRides } from '../../hooks/useRides';
 import { formatDayAndTime } from '../../i18n/formats';
 import { PastRideRow } from './PastRideRow';
 

@@ -13,10 +13,10 @@ import {
   getEventDate,
 } from '../../helpers/eventTime';
 import { getServiceStatus } from '../../helpers/serviceStatus';
+import { useServiceSchedule } from '../../hooks/event/useServiceSchedule';
 import { useNow } from '../../hooks/ui/useNow';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useServiceSchedule } from '../../hooks/useServiceSchedule';
-import { formatDate } from '../../i18n/formats';
+import { formatLocalizedDate } from '../../i18n/formats';
 import type { ServiceSchedule } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 
@@ -63,7 +63,7 @@ function ServiceStatusLine({
     const date = getEventDate(status.changesAt, timezone);
     const dayKey = DAY_KEYS[countDaysBetween(today, date)] ?? 'later';
     return t(`rider.service.${status.state}.${dayKey}`, {
-      date: formatDate(date, 'dayMonth'),
+      date: formatLocalizedDate(date, 'dayMonth'),
       time: formatEventTime(status.changesAt, timezone),
     });
   }

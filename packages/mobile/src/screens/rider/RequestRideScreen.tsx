@@ -8,12 +8,12 @@ import {
   buildMatchValues,
   buildRepeatValues,
   type RideFormValues,
-} from '../../helpers/rideForm';
+} from '../../helpers/ride/rideForm';
 import { isReadableRide } from '../../helpers/rides';
+import { useUpcomingMatches } from '../../hooks/event/useUpcomingMatches';
+import { useFinishedRides, useRide } from '../../hooks/rides/useRides';
 import { useNow } from '../../hooks/ui/useNow';
 import { useEventServices } from '../../hooks/useEventServices';
-import { useFinishedRides, useRide } from '../../hooks/useRides';
-import { useUpcomingMatches } from '../../hooks/useUpcomingMatches';
 import type { ScreenProps } from '../../navigation/types';
 import { RideFormFallback } from '../shared/rideForm/RideFormFallback';
 import { RideFormScreen } from '../shared/rideForm/RideFormScreen';

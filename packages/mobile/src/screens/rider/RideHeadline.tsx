@@ -3,9 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { getHeadlineKey } from '../../helpers/rideHeadline';
+import { getHeadlineKey } from '../../helpers/ride/rideHeadline';
+import { useArrivalEstimate } from '../../hooks/location/useArrivalEstimate';
 import { useScreenReaderMessage } from '../../hooks/ui/useScreenReaderMessage';
-import { useArrivalEstimate } from '../../hooks/useArrivalEstimate';
 import { formatFirstName, formatMinutes } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';
 

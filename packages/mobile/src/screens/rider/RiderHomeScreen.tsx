@@ -1,11 +1,11 @@
 // The rider's home: the open ride or the way to request one, the matches and the past rides.
 import type { ReactNode } from 'react';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { useOpenRides } from '../../hooks/rides/useRides';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { useEventServices } from '../../hooks/useEventServices';
-import { useOpenRides } from '../../hooks/useRides';
 import { getEventKey } from '../../services/api/queryKeys';
 import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
 import { EventHomeHeader } from '../shared/EventHomeHeader';

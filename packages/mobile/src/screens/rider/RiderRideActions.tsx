@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatRoute, isAwaitingPickup } from '../../helpers/rides';
-import { useQueueRideAction } from '../../hooks/useQueue';
-import { useOpenRides } from '../../hooks/useRides';
+import { useQueueRideAction } from '../../hooks/connection/useQueue';
+import { useOpenRides } from '../../hooks/rides/useRides';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 

@@ -1,11 +1,11 @@
 // A ride as its rider sees it: the map, and a sheet with the driver, the timeline and the actions.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Notice } from '../../components/feedback/Notice';
 import { isReadableRide } from '../../helpers/rides';
-import { useRide } from '../../hooks/useRides';
+import { useRide } from '../../hooks/rides/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryContent } from '../shared/QueryContent';
 import { RideMapLayout } from '../shared/RideMapLayout';

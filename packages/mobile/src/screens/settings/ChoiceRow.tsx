@@ -1,8 +1,8 @@
 // A settings row that shows the current choice and opens a sheet with the others.
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { ListRow } from '../../components/common/ListRow';
-import { OptionSheet, type Option } from '../../components/common/OptionSheet';
+import { ListRow } from '../../components/lists/ListRow';
+import { OptionSheet, type Option } from '../../components/sheets/OptionSheet';
 
 interface ChoiceRowProps<Value> {
   icon: LucideIcon;

@@ -4,13 +4,13 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { SwitchRow } from '../../components/common/SwitchRow';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useActiveEvent } from '../../context/ActiveEventContext';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSetLocationDefault } from '../../hooks/useAccountSettings';
+import { useSetLocationDefault } from '../../hooks/account/useAccountSettings';
 import { ErrorNotice } from '../shared/ErrorNotice';
 import { formatDeletionTime } from './formatDeletionTime';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useActiveEvent } from '../../context/ActiveEventContext';
-import { useUpdateProfile } from '../../hooks/useAccountSettings';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useProfilePhoto } from '../../hooks/usePhotos';
+import { useUpdateProfile } from '../../hooks/account/useAccountSettings';
+import { useProfilePhoto } from '../../hooks/account/usePhotos';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { formatName } from '../../i18n/formats';
 import { describeError } from '../../services/api/errorMessages';
 import {

@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { useRequestDeletion } from '../../hooks/useAccountSettings';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useRequestDeletion } from '../../hooks/account/useAccountSettings';
+import { useConfirmedMutation } from '../../hooks/forms/useConfirmedMutation';
 
 export function RequestDeletionButton(): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSession } from '../../context/SessionContext';
-import { useQueueItems } from '../../hooks/useQueue';
+import { useQueueItems } from '../../hooks/connection/useQueue';
 import { isPendingItem } from '../../services/offline/queueItems';
 
 export function SignOutButton(): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useShowBanner } from '../../context/BannerContext';
-import { useWithdrawDeletion } from '../../hooks/useAccountSettings';
+import { useWithdrawDeletion } from '../../hooks/account/useAccountSettings';
 import { ErrorNotice } from '../shared/ErrorNotice';
 
 export function WithdrawDeletionButton(): ReactNode {

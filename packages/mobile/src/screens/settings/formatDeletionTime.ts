@@ -4,7 +4,7 @@ import {
   getDeviceTimezone,
   getEventDate,
 } from '../../helpers/eventTime';
-import { formatDate } from '../../i18n/formats';
+import { formatLocalizedDate } from '../../i18n/formats';
 
 export function formatDeletionTime(dueAt: string): {
   date: string;
@@ -12,7 +12,7 @@ export function formatDeletionTime(dueAt: string): {
 } {
   const timezone = getDeviceTimezone();
   return {
-    date: formatDate(getEventDate(dueAt, timezone), 'full'),
+    date: formatLocalizedDate(getEventDate(dueAt, timezone), 'full'),
     time: formatEventTime(dueAt, timezone),
   };
 }

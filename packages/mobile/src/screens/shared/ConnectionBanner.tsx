@@ -1,9 +1,9 @@
 // Says above all screens that the app is offline, and whether changes are waiting.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBanner } from '../../components/common/StatusBanner';
-import { useQueueItems } from '../../hooks/useQueue';
-import { useIsOffline } from '../../hooks/useSocket';
+import { StatusBanner } from '../../components/feedback/StatusBanner';
+import { useQueueItems } from '../../hooks/connection/useQueue';
+import { useIsOffline } from '../../hooks/connection/useSocket';
 import { isPendingItem } from '../../services/offline/queueItems';
 
 export function ConnectionBanner({

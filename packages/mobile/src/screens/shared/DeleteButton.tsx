@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useConfirmedMutation } from '../../hooks/forms/useConfirmedMutation';
 
 interface DeleteButtonProps {
   label: string;

@@ -1,8 +1,8 @@
 // The frame of a rider's or driver's finished rides: by day, loaded a page at a time.
 import type { ComponentProps, ReactNode } from 'react';
 import { getEventDate } from '../../helpers/eventTime';
+import { useFinishedRides } from '../../hooks/rides/useRides';
 import { useEventClock } from '../../hooks/useEventClock';
-import { useFinishedRides } from '../../hooks/useRides';
 import { formatDayHeading } from '../../i18n/formats';
 import { loadNextPage } from '../../services/api/pagination';
 import type { Ride } from '../../services/api/types';

@@ -4,12 +4,12 @@ import PencilOff from 'lucide-react-native/icons/pencil-off';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { Notice } from '../../components/common/Notice';
 import { Screen, type ScrollHandle } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import type { DiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOffline } from '../../hooks/useSocket';
+import { Notice } from '../../components/feedback/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useIsOffline } from '../../hooks/connection/useSocket';
+import type { DiscardGuard } from '../../hooks/forms/useDiscardGuard';
 
 interface FormScreenProps {
   title: string;

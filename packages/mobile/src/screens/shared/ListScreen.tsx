@@ -1,12 +1,12 @@
 // The frame of a list: header, optional filters, and the query's loading, error, empty and loaded states.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
 import {
   GroupedList,
   type GroupedListProps,
-} from '../../components/common/GroupedList';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+} from '../../components/lists/GroupedList';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { QueryContent, type QueryState } from './QueryContent';
 

@@ -1,9 +1,9 @@
 // Says why the device reports no position, and leads to the system settings.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useLocationStatus } from '../../hooks/useDeviceLocation';
+import { useLocationStatus } from '../../hooks/location/useDeviceLocation';
 
 export function LocationFailureNotice(): ReactNode {
   const { t } = useTranslation();

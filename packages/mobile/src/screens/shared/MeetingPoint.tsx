@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { AppPressable } from '../../components/common/AppPressable';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { ModalSheet } from '../../components/common/ModalSheet';
 import { PhotoFrame } from '../../components/common/PhotoFrame';
+import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { useDesignTokens } from '../../context/AppearanceContext';
-import { usePhotoSource } from '../../hooks/usePhotos';
+import { usePhotoSource } from '../../hooks/account/usePhotos';
 import type { Stop } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 

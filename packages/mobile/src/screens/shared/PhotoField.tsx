@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { FieldError } from '../../components/common/FieldError';
 import { PhotoFrame } from '../../components/common/PhotoFrame';
-import { ProgressBar } from '../../components/common/ProgressBar';
-import type { PhotoDraft } from '../../hooks/usePhotos';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { FieldError } from '../../components/inputs/FieldError';
+import type { PhotoDraft } from '../../hooks/account/usePhotos';
 import { describeError } from '../../services/api/errorMessages';
 import { createStyles } from '../../theme/createStyles';
 

@@ -2,8 +2,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/common/ErrorState';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
 import { describeError } from '../../services/api/errorMessages';
 
 export type QueryState<Data> = Pick<

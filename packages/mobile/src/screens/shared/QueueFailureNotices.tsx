@@ -1,16 +1,19 @@
 // Taps and messages that the server refused, and the item that blocks the queue, until the user removes them.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/common/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { formatRoute } from '../../helpers/rides';
-import { useQueueItems, useRemoveQueueItem } from '../../hooks/useQueue';
+import {
+  useQueueItems,
+  useRemoveQueueItem,
+} from '../../hooks/connection/useQueue';
 import { formatMessageText } from '../../i18n/messageText';
 import { describeErrorBody } from '../../services/api/errorMessages';
+import { listRefusedItems } from '../../services/offline/queuedRides';
 import {
   isDiscardableItem,
   type QueueItem,
 } from '../../services/offline/queueItems';
-import { listRefusedItems } from '../../services/offline/queuedRides';
 
 interface QueueFailureNoticesProps {
   /** Limits the refusals to one ride. A blocking item delays every ride, so it always shows. */

@@ -2,8 +2,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useSession } from '../../context/SessionContext';
 import { SignOutButton } from '../settings/SignOutButton';
 

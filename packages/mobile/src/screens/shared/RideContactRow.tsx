@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '../../components/ride/ContactRow';
+import { usePhotoSource } from '../../hooks/account/usePhotos';
+import { useUnreadCount } from '../../hooks/messages/useUnreadCounts';
 import { useOpenDialer } from '../../hooks/useOpenDialer';
-import { usePhotoSource } from '../../hooks/usePhotos';
-import { useUnreadCount } from '../../hooks/useUnreadCounts';
 import { formatName } from '../../i18n/formats';
 import type { Contact, Ride } from '../../services/api/types';
 

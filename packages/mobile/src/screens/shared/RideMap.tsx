@@ -9,11 +9,11 @@ import {
   buildVehicleMarker,
 } from '../../components/map/rideMarkers';
 import { useMembership } from '../../context/ActiveEventContext';
-import { getPositionFreshness } from '../../helpers/positionAge';
+import { getPositionFreshness } from '../../helpers/location/positionAge';
+import { useDeviceLocation } from '../../hooks/location/useDeviceLocation';
+import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/location/usePositionSelector';
+import { useRideTracking } from '../../hooks/location/useRideTracking';
 import { useNow } from '../../hooks/ui/useNow';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { AGE_REFRESH_INTERVAL_MS } from '../../hooks/usePositionSelector';
-import { useRideTracking } from '../../hooks/useRideTracking';
 import type { Position, Ride } from '../../services/api/types';
 import { convertDevicePosition } from '../../services/location/LocationTracker';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RideTimeline } from '../../components/ride/RideTimeline';
 import { formatEventTime, getEventDate } from '../../helpers/eventTime';
-import { listRideSteps } from '../../helpers/rideTimeline';
+import { listRideSteps } from '../../helpers/ride/rideTimeline';
 import { useEventClock } from '../../hooks/useEventClock';
 import { formatDayAndTime } from '../../i18n/formats';
 import type { Ride } from '../../services/api/types';

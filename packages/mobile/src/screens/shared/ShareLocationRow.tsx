@@ -2,9 +2,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { useSetLocationSharing } from '../../hooks/useDeviceLocation';
-import { useIsOffline } from '../../hooks/useSocket';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { useIsOffline } from '../../hooks/connection/useSocket';
+import { useSetLocationSharing } from '../../hooks/location/useDeviceLocation';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { ErrorNotice } from './ErrorNotice';

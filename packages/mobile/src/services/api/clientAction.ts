@@ -1,6 +1,6 @@
 // Identifies one tap, so that the server applies it once however often it is sent.
 import { v4 as createUuid } from 'uuid';
-import { getServerTime } from '../location/serverClock';
+import { getServerTime } from '../serverClock';
 import type { RideActionInput } from './types';
 
 export function createClientAction(): RideActionInput {

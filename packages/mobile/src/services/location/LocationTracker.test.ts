@@ -8,8 +8,8 @@ import { getEventKey } from '../api/queryKeys';
 import type { Membership, PingInput, Ride, Role } from '../api/types';
 import { OfflineQueue } from '../offline/OfflineQueue';
 import { RideCache } from '../rides/RideCache';
+import { syncServerClock } from '../serverClock';
 import { LocationTracker } from './LocationTracker';
-import { syncServerClock } from './serverClock';
 
 const NOW = '2027-07-13T12:00:00.000Z';
 const DRIVER = buildMembership('cup', 'driver');

@@ -11,7 +11,7 @@ import { SECOND_MS } from '../../helpers/durations';
 import { i18next } from '../../i18n';
 import { getEventKey } from '../api/queryKeys';
 import type { Membership, Position } from '../api/types';
-import { getServerTime, syncServerClock } from './serverClock';
+import { getServerTime, syncServerClock } from '../serverClock';
 import { observeTrackedEventIds, type TrackingServices } from './trackedEvents';
 
 /** `waiting` lasts from the start of the watch until its first position or error. */

@@ -27,7 +27,7 @@ import type {
   ServerEvents,
 } from '../api/types';
 import { hasNetwork$, retrySignal$ } from '../deviceState';
-import { syncServerClock } from '../location/serverClock';
+import { syncServerClock } from '../serverClock';
 
 /** `unreachable` means that several attempts in a row have failed. */
 type ConnectionStatus = 'connecting' | 'connected' | 'unreachable';

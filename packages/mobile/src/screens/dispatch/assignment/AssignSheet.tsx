@@ -4,13 +4,13 @@ import Info from 'lucide-react-native/icons/info';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/common/Chip';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { PillRow } from '../../../components/dispatch/PillRow';
-import { RideNote } from '../../../components/dispatch/RideNote';
+import { PillRow } from '../../../components/common/PillRow';
+import { Chip } from '../../../components/inputs/Chip';
+import { RideNote } from '../../../components/ride/RideNote';
+import { ModalSheet } from '../../../components/sheets/ModalSheet';
 import { formatRoute } from '../../../helpers/rides';
+import { useVehicles } from '../../../hooks/event/useVehicles';
 import { useEventClock } from '../../../hooks/useEventClock';
-import { useVehicles } from '../../../hooks/useVehicles';
 import {
   formatDayAndTime,
   formatFirstName,

@@ -1,9 +1,9 @@
 // Names the driver of an assignment. Drivers on duty come first.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { OptionSheet } from '../../../components/common/OptionSheet';
-import { useDrivers } from '../../../hooks/useDrivers';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useDrivers } from '../../../hooks/dispatch/useDrivers';
 import { formatName } from '../../../i18n/formats';
 import type { Person } from '../../../services/api/types';
 import { QueryContent } from '../../shared/QueryContent';

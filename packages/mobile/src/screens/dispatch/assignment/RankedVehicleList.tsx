@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
-import { Notice } from '../../../components/common/Notice';
-import { SearchField } from '../../../components/common/SearchField';
 import { BoardEmptyState } from '../../../components/dispatch/BoardEmptyState';
 import { RankedVehicleCard } from '../../../components/dispatch/RankedVehicleCard';
+import { Notice } from '../../../components/feedback/Notice';
+import { SearchField } from '../../../components/inputs/SearchField';
 import { isAwaitingPickup } from '../../../helpers/rides';
 import type { RankingReason, Ride } from '../../../services/api/types';
 import { QueryContent } from '../../shared/QueryContent';

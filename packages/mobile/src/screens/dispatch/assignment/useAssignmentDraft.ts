@@ -1,8 +1,8 @@
 // The choices in the assign sheet, and the vehicle and driver that follow from them.
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useVehicleRanking } from '../../../hooks/dispatch/useRideDispatch';
 import { useDebouncedValue } from '../../../hooks/ui/useDebouncedValue';
-import { useVehicleRanking } from '../../../hooks/useRideDispatch';
 import type {
   Person,
   RankedVehicle,

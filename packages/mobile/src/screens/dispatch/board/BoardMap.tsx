@@ -21,14 +21,14 @@ import {
   canZoomSeparate,
   clusterPoints,
   type Cluster,
-} from '../../../helpers/markerClusters';
-import { getPositionFreshness } from '../../../helpers/positionAge';
+} from '../../../helpers/dispatch/markerClusters';
+import { getPositionFreshness } from '../../../helpers/location/positionAge';
+import { useIsOffline } from '../../../hooks/connection/useSocket';
+import { useStops } from '../../../hooks/event/useStops';
+import { useVehicles } from '../../../hooks/event/useVehicles';
+import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/location/usePositionSelector';
+import { useVehiclePositions } from '../../../hooks/location/useVehiclePositions';
 import { useNow } from '../../../hooks/ui/useNow';
-import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/usePositionSelector';
-import { useIsOffline } from '../../../hooks/useSocket';
-import { useStops } from '../../../hooks/useStops';
-import { useVehiclePositions } from '../../../hooks/useVehiclePositions';
-import { useVehicles } from '../../../hooks/useVehicles';
 import type { Vehicle, VehiclePosition } from '../../../services/api/types';
 import { ClusterSheet } from './ClusterSheet';
 

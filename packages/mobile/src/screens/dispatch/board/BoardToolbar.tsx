@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
-import { SearchField } from '../../../components/common/SearchField';
+import { SearchField } from '../../../components/inputs/SearchField';
 import { createStyles } from '../../../theme/createStyles';
 
 interface BoardToolbarProps {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Divider } from '../../../components/common/Divider';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { useVehicles } from '../../../hooks/useVehicles';
+import { ModalSheet } from '../../../components/sheets/ModalSheet';
+import { useVehicles } from '../../../hooks/event/useVehicles';
 import { VehicleRow } from './VehicleRow';
 
 interface ClusterSheetProps {

@@ -3,14 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { SectionHeading } from '../../../components/common/SectionHeading';
 import { BoardEmptyState } from '../../../components/dispatch/BoardEmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { SectionHeading } from '../../../components/lists/SectionHeading';
 import { SheetList } from '../../../components/map/SheetList';
-import { groupRidesByDay, searchRides } from '../../../helpers/boardLists';
-import { getWaitMinutes } from '../../../helpers/rideFlags';
+import {
+  groupRidesByDay,
+  searchRides,
+} from '../../../helpers/dispatch/boardLists';
+import { getWaitMinutes } from '../../../helpers/dispatch/rideFlags';
+import type { RideFlagGetter } from '../../../hooks/dispatch/useRideFlags';
 import { useEventClock } from '../../../hooks/useEventClock';
-import type { RideFlagGetter } from '../../../hooks/useRideFlags';
 import { formatDayHeading } from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
 import { createStyles } from '../../../theme/createStyles';

@@ -1,10 +1,10 @@
 // The board's vehicles with their capacity bars. Those on duty come first.
 import type { ReactNode } from 'react';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { BoardEmptyState } from '../../../components/dispatch/BoardEmptyState';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { SheetList } from '../../../components/map/SheetList';
-import { searchVehicles } from '../../../helpers/boardLists';
-import { useVehicles } from '../../../hooks/useVehicles';
+import { searchVehicles } from '../../../helpers/dispatch/boardLists';
+import { useVehicles } from '../../../hooks/event/useVehicles';
 import { QueryContent } from '../../shared/QueryContent';
 import { VehicleRow } from './VehicleRow';
 

@@ -5,7 +5,7 @@ import { AppPressable } from '../../../components/common/AppPressable';
 import { AppText } from '../../../components/common/AppText';
 import { VehicleLoad } from '../../../components/dispatch/VehicleLoad';
 import { formatVehicleTitle } from '../../../components/dispatch/vehicleTexts';
-import { getVehicleDriver } from '../../../helpers/boardLists';
+import { getVehicleDriver } from '../../../helpers/dispatch/boardLists';
 import type { Vehicle } from '../../../services/api/types';
 import { createStyles } from '../../../theme/createStyles';
 import { useVehicleStatusText } from '../vehicle/useVehicleStatusText';

@@ -1,8 +1,8 @@
 // The fields that say for whom a ride is booked.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../../components/common/SelectField';
-import { TextField } from '../../../components/common/TextField';
+import { SelectField } from '../../../components/inputs/SelectField';
+import { TextField } from '../../../components/inputs/TextField';
 import { formatName } from '../../../i18n/formats';
 import { inputLimits } from '../../../services/api/formRules';
 import type { Rider } from '../../../services/api/types';

@@ -6,7 +6,7 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { SheetScrollView } from '../../../components/map/SheetScrollView';
 import { isOpenRide, isReadableRide } from '../../../helpers/rides';
-import { useRide } from '../../../hooks/useRides';
+import { useRide } from '../../../hooks/rides/useRides';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Ride } from '../../../services/api/types';
 import { QueryContent } from '../../shared/QueryContent';

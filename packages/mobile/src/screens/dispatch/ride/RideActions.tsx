@@ -6,10 +6,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
 import { formatRoute, isAwaitingPickup } from '../../../helpers/rides';
-import { useCancelRide, useUnassignRide } from '../../../hooks/useRideDispatch';
+import {
+  useCancelRide,
+  useUnassignRide,
+} from '../../../hooks/dispatch/useRideDispatch';
 import { formatName } from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
 import { ConfirmActionSheet } from '../ConfirmActionSheet';

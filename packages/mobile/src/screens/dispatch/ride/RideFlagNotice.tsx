@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
 import { FLAG_TONES } from '../../../components/dispatch/flagTones';
+import { Notice } from '../../../components/feedback/Notice';
+import { useRideFlags } from '../../../hooks/dispatch/useRideFlags';
 import { useNow } from '../../../hooks/ui/useNow';
 import { useOpenDialer } from '../../../hooks/useOpenDialer';
-import { useRideFlags } from '../../../hooks/useRideFlags';
 import type { Ride } from '../../../services/api/types';
 
 interface RideFlagNoticeProps {

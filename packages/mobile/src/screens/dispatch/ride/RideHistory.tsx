@@ -2,11 +2,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { SectionHeading } from '../../../components/common/SectionHeading';
 import { HistoryEntry } from '../../../components/dispatch/HistoryEntry';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { SectionHeading } from '../../../components/lists/SectionHeading';
+import { useRideHistory } from '../../../hooks/dispatch/useRideDispatch';
 import { useEventClock } from '../../../hooks/useEventClock';
-import { useRideHistory } from '../../../hooks/useRideDispatch';
 import { formatDayAndTime } from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
 import { QueryContent } from '../../shared/QueryContent';

@@ -1,8 +1,8 @@
 // A ride's rider with their note, and its driver.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RideNote } from '../../../components/dispatch/RideNote';
 import { PlateBadge } from '../../../components/ride/PlateBadge';
+import { RideNote } from '../../../components/ride/RideNote';
 import type { Ride } from '../../../services/api/types';
 import { RideContactRow } from '../../shared/RideContactRow';
 

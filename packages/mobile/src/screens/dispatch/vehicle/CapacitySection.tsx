@@ -1,12 +1,12 @@
 // A vehicle's capacity override, and its out-of-service switch.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useIsOffline } from '../../../hooks/useSocket';
-import { useSetCapacityOverride } from '../../../hooks/useVehicleDispatch';
+import { SwitchRow } from '../../../components/inputs/SwitchRow';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { SectionHeading } from '../../../components/lists/SectionHeading';
+import { useIsOffline } from '../../../hooks/connection/useSocket';
+import { useSetCapacityOverride } from '../../../hooks/dispatch/useVehicleDispatch';
 import type { Vehicle } from '../../../services/api/types';
 import { ErrorNotice } from '../../shared/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';

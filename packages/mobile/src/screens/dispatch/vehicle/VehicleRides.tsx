@@ -2,13 +2,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { Notice } from '../../../components/common/Notice';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { SectionHeading } from '../../../components/common/SectionHeading';
+import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
+import { Notice } from '../../../components/feedback/Notice';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { SectionHeading } from '../../../components/lists/SectionHeading';
+import { useRideFlags } from '../../../hooks/dispatch/useRideFlags';
+import { useOpenRides } from '../../../hooks/rides/useRides';
 import { useNow } from '../../../hooks/ui/useNow';
-import { useRideFlags } from '../../../hooks/useRideFlags';
-import { useOpenRides } from '../../../hooks/useRides';
 import { QueryContent } from '../../shared/QueryContent';
 import { DispatchRideRow } from '../DispatchRideRow';
 

@@ -4,10 +4,10 @@ import { SECOND_MS } from '../../../helpers/durations';
 import {
   getPositionAgeMs,
   getPositionFreshness,
-} from '../../../helpers/positionAge';
+} from '../../../helpers/location/positionAge';
+import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/location/usePositionSelector';
+import { useVehiclePosition } from '../../../hooks/location/useVehiclePositions';
 import { useNow } from '../../../hooks/ui/useNow';
-import { AGE_REFRESH_INTERVAL_MS } from '../../../hooks/usePositionSelector';
-import { useVehiclePosition } from '../../../hooks/useVehiclePositions';
 import type { Vehicle } from '../../../services/api/types';
 
 export function useVehicleStatusText(vehicle: Vehicle): string {

@@ -2,11 +2,11 @@
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { getRideValues } from '../../../helpers/rideForm';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { getRideValues } from '../../../helpers/ride/rideForm';
 import { isReadableRide } from '../../../helpers/rides';
+import { useRide } from '../../../hooks/rides/useRides';
 import { useEventServices } from '../../../hooks/useEventServices';
-import { useRide } from '../../../hooks/useRides';
 import type { ScreenProps } from '../../../navigation/types';
 import { hasErrorCode } from '../../../services/api/errors';
 import type { Ride, RideInput } from '../../../services/api/types';

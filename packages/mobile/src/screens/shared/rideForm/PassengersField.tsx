@@ -1,10 +1,10 @@
 // The passenger count of the ride form.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldError } from '../../../components/common/FieldError';
-import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { Stepper } from '../../../components/common/Stepper';
+import { FieldError } from '../../../components/inputs/FieldError';
+import { Stepper } from '../../../components/inputs/Stepper';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
 import { useMembership } from '../../../context/ActiveEventContext';
 import { inputLimits } from '../../../services/api/formRules';
 

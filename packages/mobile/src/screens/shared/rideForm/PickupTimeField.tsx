@@ -2,9 +2,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { getDefaultScheduledTime } from '../../../helpers/rideForm';
-import { getServerTime } from '../../../services/location/serverClock';
+import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
+import { getDefaultScheduledTime } from '../../../helpers/ride/rideForm';
+import { getServerTime } from '../../../services/serverClock';
 import { PickupTimeRefusal } from './PickupTimeRefusal';
 import { ScheduledTimeRow } from './ScheduledTimeRow';
 

@@ -2,7 +2,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import {
   formatEventTime,
   formatPeriodEnd,
@@ -10,7 +10,7 @@ import {
 } from '../../../helpers/eventTime';
 import { useNow } from '../../../hooks/ui/useNow';
 import { useEventClock } from '../../../hooks/useEventClock';
-import { formatDate } from '../../../i18n/formats';
+import { formatLocalizedDate } from '../../../i18n/formats';
 import { describeError } from '../../../services/api/errorMessages';
 import { hasErrorCode } from '../../../services/api/errors';
 
@@ -59,7 +59,7 @@ export function PickupTimeRefusal({
   const hasWindowStarted = Date.parse(nextWindow.startsAt) <= now;
   const acceptWindowAction = {
     label: t('ride.form.useWindow', {
-      weekday: formatDate(date, 'weekday'),
+      weekday: formatLocalizedDate(date, 'weekday'),
       start,
     }),
     onPress: () => onAcceptTime(nextWindow.startsAt),
@@ -70,7 +70,7 @@ export function PickupTimeRefusal({
       icon={Clock}
       message={t('ride.form.nextWindow', {
         time: formatEventTime(requestedFor, timezone),
-        date: formatDate(date),
+        date: formatLocalizedDate(date),
         start,
         end: formatPeriodEnd(formatEventTime(nextWindow.endsAt, timezone)),
       })}

@@ -8,9 +8,9 @@ import { useMembership } from '../../../context/ActiveEventContext';
 import {
   EMPTY_RIDE_VALUES,
   type RideFormValues,
-} from '../../../helpers/rideForm';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useRideSubmission } from '../../../hooks/useRideSubmission';
+} from '../../../helpers/ride/rideForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
+import { useRideSubmission } from '../../../hooks/rides/useRideSubmission';
 import { describeError } from '../../../services/api/errorMessages';
 import {
   ApiError,

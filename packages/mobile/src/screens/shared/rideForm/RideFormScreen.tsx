@@ -2,8 +2,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { useStops } from '../../../hooks/useStops';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { useStops } from '../../../hooks/event/useStops';
 import { RideForm, type RideFormProps } from './RideForm';
 import { RideFormFallback } from './RideFormFallback';
 

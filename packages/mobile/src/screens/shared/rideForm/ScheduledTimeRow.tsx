@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Chip } from '../../../components/common/Chip';
+import { Chip } from '../../../components/inputs/Chip';
 import { useDependencies } from '../../../context/DependenciesContext';
 import {
   formatEventTime,

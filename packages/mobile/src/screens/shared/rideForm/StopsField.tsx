@@ -1,10 +1,10 @@
 // The pickup and destination of the ride form, each chosen from a sheet.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet } from '../../../components/common/OptionSheet';
 import { STOP_ICONS } from '../../../components/ride/stopIcons';
 import { StopPairCard } from '../../../components/ride/StopPairCard';
-import type { RideFormValues } from '../../../helpers/rideForm';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import type { RideFormValues } from '../../../helpers/ride/rideForm';
 import type { Stop } from '../../../services/api/types';
 
 type StopFieldName = 'fromStopId' | 'toStopId';
