@@ -18,6 +18,7 @@ const RETRY_COUNT = 2;
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
+  const createdAt = Date.now();
   const refetchPeriodMs = (3 + 2 * Math.random()) * MINUTE_MS;
   return new QueryClient({
     defaultOptions: {
@@ -26,7 +27,9 @@ export function createQueryClient(): QueryClient {
         gcTime: CACHE_LIFETIME_MS,
         // Socket events keep the data current. This repairs a lost one, at a rate that differs by phone.
         // Each cache write restarts the timer, so it counts to a fixed time or busy data would never refetch.
-        refetchInterval: () => refetchPeriodMs - (Date.now() % refetchPeriodMs),
+        refetchInterval: () =>
+          refetchPeriodMs -
+          (Math.abs(Date.now() - createdAt) % refetchPeriodMs),
         retry: (failureCount, error) =>
           failureCount < RETRY_COUNT && !isDefinitiveRefusal(error),
       },
