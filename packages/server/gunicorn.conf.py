@@ -4,12 +4,23 @@ The application is imported in the workers only, after gevent has patched the st
 """
 
 import gc
+import logging.config
 import resource
 
 from gunicorn.arbiter import Arbiter
+from gunicorn.config import Config
+from gunicorn.glogging import Logger
 from gunicorn.workers.base import Worker
 
 from vozi.log_config import LOG_CONFIG
+
+
+class JsonLogger(Logger):  # type: ignore[misc]  # gunicorn has no type stubs.
+    """With `logconfig_dict`, gunicorn would format an unused access log entry for each request."""
+
+    def setup(self, _config: Config) -> None:
+        logging.config.dictConfig(LOG_CONFIG)
+
 
 wsgi_app = "vozi.wsgi:app"
 worker_class = "gevent"
@@ -19,7 +30,7 @@ worker_connections = 10_000
 keepalive = 5
 graceful_timeout = 10
 control_socket_disable = True
-logconfig_dict = LOG_CONFIG
+logger_class = JsonLogger
 
 
 def on_starting(_arbiter: Arbiter) -> None:

@@ -13,9 +13,10 @@ logger = logging.getLogger(__name__)
 
 db = SQLAlchemy(
     engine_options={
-        "pool_size": 10,
         "max_overflow": 0,
         "pool_timeout": 10,
+        # The most recently used connection is the likeliest to have a statement prepared.
+        "pool_use_lifo": True,
         # Replaces the connections that a PostgreSQL restart closed, before a request uses one.
         "pool_pre_ping": True,
         # Parameters hold codes, coordinates and message text, which logs must not contain.
@@ -44,12 +45,24 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def register_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_ENGINES"] = {"default": build_engine_url(database_url)}
+    url = build_engine_url(database_url)
+    app.config["SQLALCHEMY_ENGINES"] = {
+        "default": {"url": url, "pool_size": 10},
+        "reads": {"url": url, "pool_size": 3, "isolation_level": "AUTOCOMMIT"},
+    }
     db.init_app(app)
     # The extension's teardown of async sessions would start an event loop in every request.
     app.teardown_appcontext_funcs = [
         function for function in app.teardown_appcontext_funcs if not iscoroutinefunction(function)
     ]
+
+
+def use_read_pool() -> None:
+    """Run this session without a transaction, on a small pool of its own.
+
+    When thousands of apps refetch at once, they then queue behind each other, not before writes.
+    """
+    db.session.bind = db.get_engine("reads")
 
 
 def release_connection() -> None:

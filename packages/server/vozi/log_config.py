@@ -47,8 +47,7 @@ LOG_CONFIG: dict[str, Any] = {
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
         "gunicorn.error": {"propagate": True, "filters": [remove_request_line]},
-        # Below WARNING, these log URLs and socket payloads.
-        "gunicorn.access": {"level": "WARNING"},
+        # Below WARNING, these log socket payloads.
         "engineio.server": {"level": "WARNING"},
         "socketio.server": {"level": "WARNING"},
     },

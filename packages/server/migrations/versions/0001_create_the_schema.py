@@ -537,6 +537,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_rides_event_id_status_changed_at"),
+        "rides",
+        ["event_id", "status_changed_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_rides_rider_membership_id_requested_for"),
         "rides",
         ["rider_membership_id", "requested_for"],
@@ -737,6 +743,7 @@ def downgrade() -> None:
         postgresql_where="status IN ('requested', 'assigned', 'picked_up')",
     )
     op.drop_index(op.f("ix_rides_rider_membership_id_requested_for"), table_name="rides")
+    op.drop_index(op.f("ix_rides_event_id_status_changed_at"), table_name="rides")
     op.drop_index(op.f("ix_rides_event_id_requested_for_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_event_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_driver_membership_id_requested_for"), table_name="rides")

@@ -79,6 +79,7 @@ class Ride(EventRecord):
         Index("ix_open_rides", "event_id", "requested_for", "id", postgresql_where=IS_OPEN_SQL),
         Index("ix_active_rides_by_vehicle", "vehicle_id", postgresql_where=IS_ACTIVE_SQL),
         Index(None, "event_id", "requested_for", "id"),
+        Index(None, "event_id", "status_changed_at"),
         Index(None, "rider_membership_id", "requested_for"),
         Index(None, "driver_membership_id", "requested_for"),
     )

@@ -3,9 +3,10 @@
 import pkgutil
 from importlib import import_module
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, jsonify, request
 from werkzeug.exceptions import MethodNotAllowed
 
+from vozi.database import use_read_pool
 from vozi.errors.requests import convert_exception
 from vozi.routes.authorization import authenticate_request
 from vozi.routes.request_log import assign_request_id, log_response
@@ -18,6 +19,7 @@ def register_routes(app: Flask) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.url_map.merge_slashes = False
     app.before_request(assign_request_id)
+    app.before_request(select_database_pool)
     app.before_request(authenticate_request)
     app.after_request(log_response)
     app.register_error_handler(Exception, build_error_response)
@@ -25,6 +27,11 @@ def register_routes(app: Flask) -> None:
         module = import_module(module_info.name)
         if hasattr(module, "blueprint"):
             app.register_blueprint(module.blueprint)
+
+
+def select_database_pool() -> None:
+    if request.method == "GET":
+        use_read_pool()
 
 
 def build_error_response(exception: Exception) -> Response:

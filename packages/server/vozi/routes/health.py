@@ -23,4 +23,6 @@ def check_health() -> None:
 @allow_anonymous
 def check_readiness() -> None:
     """Answer 204 while the database does. Rides work without Redis, SMTP and S3."""
-    db.session.execute(select(Event.id).limit(1))
+    # The read pool can have a queue, which is no reason to take this machine out of service.
+    with db.engine.begin() as connection:
+        connection.execute(select(Event.id).limit(1))

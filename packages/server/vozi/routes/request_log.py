@@ -13,6 +13,8 @@ logger = logging.getLogger("vozi.requests")
 
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[0-9a-f-]{16,36}")
+# Only their failures are logged: a large fleet sends 12 million pings a day.
+FREQUENT_PATHS = {"/health", "/ready", "/pings"}
 
 
 def assign_request_id() -> None:
@@ -24,6 +26,9 @@ def assign_request_id() -> None:
 
 def log_response(response: Response) -> Response:
     """Log the route's pattern, never the URL: paths hold codes, and query strings hold names."""
+    response.headers.set(REQUEST_ID_HEADER, current_request_id.get())
+    if response.status_code < 400 and request.path in FREQUENT_PATHS:
+        return response
     fields = {
         "method": request.method,
         "route": request.url_rule.rule if request.url_rule else None,
@@ -31,5 +36,4 @@ def log_response(response: Response) -> Response:
         "duration_ms": round((time.perf_counter() - g.request_start_time) * 1000, 1),
     }
     logger.info("Request completed.", extra=fields)
-    response.headers.set(REQUEST_ID_HEADER, current_request_id.get())
     return response

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
 
 from vozi.clock import get_now
 from vozi.database import db
@@ -28,6 +28,7 @@ from vozi.services.publishing.recipients import (
     list_recipients,
     list_user_rooms,
 )
+from vozi.services.queries import NOW
 from vozi.services.tasks import enqueue_task
 
 IS_SAME_EVENT = Membership.event_id == Announcement.event_id
@@ -47,15 +48,16 @@ ANNOUNCEMENT_OUTPUTS = (
     .select_from(Announcement)
     .outerjoin(Group, Group.id == Announcement.group_id)
 )
+CURRENT_ANNOUNCEMENTS_BY_READER = (
+    ANNOUNCEMENT_OUTPUTS.join(Membership, IS_SAME_EVENT)
+    .where(Membership.id == bindparam("reader_id"), IS_READER, Announcement.expires_at > NOW)
+    .order_by(Announcement.created_at.desc())
+)
 
 
 def list_announcements(actor: Membership) -> AnnouncementListOutput:
-    statement = (
-        ANNOUNCEMENT_OUTPUTS.join(Membership, IS_SAME_EVENT)
-        .where(Membership.id == actor.id, IS_READER, Announcement.expires_at > get_now())
-        .order_by(Announcement.created_at.desc())
-    )
-    return AnnouncementListOutput(items=db.session.execute(statement).all())
+    rows = db.session.execute(CURRENT_ANNOUNCEMENTS_BY_READER, {"reader_id": actor.id})
+    return AnnouncementListOutput(items=rows.all())
 
 
 def send_announcement(dispatcher: Membership, details: AnnouncementInput) -> AnnouncementOutput:

@@ -6,16 +6,24 @@ from typing import Any, NamedTuple
 from sqlalchemy import (
     ColumnElement,
     ColumnExpressionArgument,
+    DateTime,
+    Integer,
     Row,
     Select,
     SQLColumnExpression,
+    bindparam,
     exists,
     or_,
     select,
 )
 
+from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.search import build_search_text
+
+NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
+# PostgreSQL reuses a statement's plan only if its limit is a literal.
+PAGE_LIMIT = bindparam("page_limit", type_=Integer, literal_execute=True)
 
 
 class Page(NamedTuple):
@@ -45,7 +53,8 @@ def build_search_conditions(
     return [or_(*(text.contains(word, autoescape=True) for text in search_texts)) for word in words]
 
 
-def read_page(statement: Select[*tuple[Any, ...]], limit: int) -> Page:
+def read_page(statement: Select[*tuple[Any, ...]], limit: int, **parameters: Any) -> Page:
+    """Read a page of `statement`, whose limit is `PAGE_LIMIT`."""
     # One extra row shows whether another page follows.
-    rows = db.session.execute(statement.limit(limit + 1)).all()
+    rows = db.session.execute(statement, parameters | {"page_limit": limit + 1}).all()
     return Page(rows[:limit], has_more=len(rows) > limit)

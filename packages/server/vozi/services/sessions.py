@@ -4,10 +4,12 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum, auto
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -102,16 +104,18 @@ def create_socket_token(principal: Principal) -> str:
 
 def sign_token(session_id: UUID, audience: TokenAudience, **claims: Any) -> str:
     payload = {"sid": str(session_id), "aud": audience, **claims}
-    return jwt.encode(payload, load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str, audience: TokenAudience) -> Principal:
+    key = load_signing_key(get_settings().secret_key)
     try:
-        claims = jwt.decode(token, load_signing_key(), [TOKEN_ALGORITHM], audience=audience)
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], audience=audience)
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
     return authenticate_session(UUID(claims["sid"]))

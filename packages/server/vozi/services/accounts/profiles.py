@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from vozi.database import db
@@ -15,6 +14,12 @@ from vozi.services.access import USER_MEMBERSHIPS
 from vozi.services.participants.changes import publish_participant_change
 from vozi.services.publishing.emitter import publish_event
 from vozi.services.publishing.rooms import get_user_room
+
+MEMBERSHIPS_WITH_EVENTS = (
+    USER_MEMBERSHIPS.join(Membership.event)
+    .options(contains_eager(Membership.event))
+    .order_by(Event.start_date, Event.name)
+)
 
 
 def get_user(user_id: UUID) -> User:
@@ -30,13 +35,7 @@ def lock_user(user_id: UUID) -> User:
 
 
 def read_account(user_id: UUID) -> AccountOutput:
-    memberships = db.session.scalars(
-        select(Membership)
-        .join(Membership.event)
-        .options(contains_eager(Membership.event))
-        .where(Membership.user_id == user_id)
-        .order_by(Event.start_date, Event.name)
-    )
+    memberships = db.session.scalars(MEMBERSHIPS_WITH_EVENTS, {"user_id": user_id})
     return AccountOutput(user=get_user(user_id), memberships=memberships.all())
 
 

@@ -10,7 +10,7 @@ from vozi.models.messages import Message
 from vozi.schemas.messages import MessageListQuery, MessageOutput, MessagePageOutput
 from vozi.schemas.people import PersonOutput
 from vozi.services.columns import PersonColumns, join_people, select_object
-from vozi.services.queries import read_page
+from vozi.services.queries import PAGE_LIMIT, read_page
 from vozi.services.rides.lookup import get_actor_ride
 
 SENDER = PersonColumns(Message.sender_membership_id)
@@ -34,7 +34,7 @@ def list_messages(actor: Membership, ride_id: UUID, query: MessageListQuery) -> 
     else:
         statement = statement.where(Message.sequence > query.after).order_by(Message.sequence)
 
-    rows, has_more = read_page(statement, query.limit)
+    rows, has_more = read_page(statement.limit(PAGE_LIMIT), query.limit)
     return MessagePageOutput(items=sorted(rows, key=lambda row: row.sequence), has_more=has_more)
 
 

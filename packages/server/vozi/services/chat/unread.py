@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import Uuid, and_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 
-from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.memberships import Membership
 from vozi.models.messages import Message, ReadMarker
@@ -13,27 +12,34 @@ from vozi.models.rides import OPEN_STATUSES, Ride, has_status
 from vozi.schemas.messages import UnreadMessagesOutput
 from vozi.services.chat.reading import get_last_sequence
 from vozi.services.chat.sending import CHAT_GRACE_PERIOD
-from vozi.services.rides.lists import build_visibility_condition
+from vozi.services.queries import NOW
+from vozi.services.rides.lists import VISIBILITY_CONDITIONS
 from vozi.services.rides.lookup import get_actor_ride
+
+ACTOR_ID = bindparam("actor_id", type_=Uuid)
+UNREAD_SEQUENCES = (
+    select(Ride.id, func.array_agg(aggregate_order_by(Message.sequence, Message.sequence)))
+    .join(Message, Message.ride_id == Ride.id)
+    .outerjoin(
+        ReadMarker, and_(ReadMarker.ride_id == Ride.id, ReadMarker.membership_id == ACTOR_ID)
+    )
+    .where(
+        or_(has_status(*OPEN_STATUSES), Ride.status_changed_at > NOW - CHAT_GRACE_PERIOD),
+        Message.sender_membership_id != ACTOR_ID,
+        Message.sequence > func.coalesce(ReadMarker.sequence, 0),
+    )
+    .group_by(Ride.id)
+)
+UNREAD_SEQUENCES_BY_ROLE = {
+    role: UNREAD_SEQUENCES.where(is_visible) for role, is_visible in VISIBILITY_CONDITIONS.items()
+}
 
 
 def list_unread_messages(actor: Membership) -> UnreadMessagesOutput:
     """List what others wrote after the actor's marker, in each chat that is still writable."""
-    statement = (
-        select(Ride.id, func.array_agg(aggregate_order_by(Message.sequence, Message.sequence)))
-        .join(Message, Message.ride_id == Ride.id)
-        .outerjoin(
-            ReadMarker, and_(ReadMarker.ride_id == Ride.id, ReadMarker.membership_id == actor.id)
-        )
-        .where(
-            build_visibility_condition(actor),
-            or_(has_status(*OPEN_STATUSES), Ride.status_changed_at > get_now() - CHAT_GRACE_PERIOD),
-            Message.sender_membership_id != actor.id,
-            Message.sequence > func.coalesce(ReadMarker.sequence, 0),
-        )
-        .group_by(Ride.id)
-    )
-    return UnreadMessagesOutput(sequences_by_ride_id=dict(db.session.execute(statement).all()))
+    parameters = {"actor_id": actor.id, "event_id": actor.event_id}
+    rows = db.session.execute(UNREAD_SEQUENCES_BY_ROLE[actor.role], parameters).all()
+    return UnreadMessagesOutput(sequences_by_ride_id=dict(rows))
 
 
 def move_read_marker(actor: Membership, ride_id: UUID, sequence: int) -> None:

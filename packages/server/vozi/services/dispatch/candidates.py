@@ -4,10 +4,9 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, case, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select
 from sqlalchemy.orm import Bundle
 
-from vozi.clock import get_now
 from vozi.database import db
 from vozi.errors.rides import InvalidRideStatusError
 from vozi.models.memberships import Membership
@@ -28,13 +27,12 @@ from vozi.services.fleet.vehicle_state import (
 )
 from vozi.services.location.estimates import get_event_speed_kmh
 from vozi.services.location.positions import is_recent, list_vehicle_positions
-from vozi.services.queries import build_search_conditions
+from vozi.services.queries import NOW, build_search_conditions
 from vozi.services.rides.lookup import get_actor_ride
 from vozi.services.rides.reading import FROM_STOP, TO_STOP
 
 MAX_RESULT_COUNT = 20
 
-NOW = bindparam("now", callable_=get_now, type_=Ride.requested_for.type)
 OPEN_TRIPS: Select[*tuple[Any, ...]] = (
     select(
         Ride.id,

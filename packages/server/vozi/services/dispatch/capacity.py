@@ -6,7 +6,7 @@ from vozi.models.memberships import Membership
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.vehicles import VehicleOutput
 from vozi.services.access import get_event_record, lock_actor_event
-from vozi.services.fleet.vehicle_state import read_vehicles, vehicle_changes
+from vozi.services.fleet.vehicle_state import read_vehicle, vehicle_changes
 
 
 def set_capacity_override(
@@ -17,4 +17,4 @@ def set_capacity_override(
     vehicle = get_event_record(Vehicle, dispatcher.event_id, vehicle_id)
     vehicle.capacity_override = capacity_override
     vehicle_changes.add(vehicle.event_id, vehicle.id)
-    return read_vehicles(Vehicle.id == vehicle.id)[0]
+    return read_vehicle(vehicle.id)

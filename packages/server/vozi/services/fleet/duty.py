@@ -25,7 +25,7 @@ from vozi.services.fleet.vehicle_state import (
     find_driver_duty_session,
     find_driver_vehicle_id,
     find_vehicle_duty_session,
-    read_vehicles,
+    read_vehicle,
     vehicle_changes,
 )
 from vozi.services.publishing.emitter import publish_event
@@ -38,10 +38,9 @@ from vozi.services.rides.transitions import apply_assignment
 def read_duty(driver: Membership) -> DutyOutput:
     duty_session = find_driver_duty_session(driver.id)
     vehicle_id = duty_session.vehicle_id if duty_session else find_driver_vehicle_id(driver.id)
-    vehicles = read_vehicles(Vehicle.id == vehicle_id)
     return DutyOutput(
         started_at=duty_session.started_at if duty_session else None,
-        vehicle=vehicles[0] if vehicles else None,
+        vehicle=read_vehicle(vehicle_id) if vehicle_id else None,
     )
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
 from vozi.database import db
+from vozi.errors.requests import NotFoundError
 from vozi.errors.rides import CapacityExceededError
 from vozi.models.rides import ACTIVE_STATUSES, Ride, has_status
 from vozi.models.vehicles import DutySession, Vehicle
@@ -46,6 +47,14 @@ VEHICLE_OUTPUTS = join_people(
     DEFAULT_DRIVER,
     DUTY_DRIVER,
 )
+VEHICLE_OUTPUT_BY_ID = VEHICLE_OUTPUTS.where(Vehicle.id == bindparam("id"))
+
+
+def read_vehicle(vehicle_id: UUID) -> VehicleOutput:
+    row = db.session.execute(VEHICLE_OUTPUT_BY_ID, {"id": vehicle_id}).first()
+    if row is None:
+        raise NotFoundError(resource=Vehicle.__name__)
+    return VehicleOutput.model_validate(row._asdict())
 
 
 def read_vehicles(condition: ColumnElement[bool]) -> list[VehicleOutput]:

@@ -55,6 +55,11 @@ ACTIVE_RIDE_POSITIONS = (
     )
     .where(has_status(*ACTIVE_STATUSES))
 )
+RIDE_POSITIONS_BY_ID = ACTIVE_RIDE_POSITIONS.where(Ride.id == bindparam("ride_id"))
+ANY_SENDER_ID = any_(bindparam("sender_ids", type_=ARRAY(Uuid)))
+RIDE_POSITIONS_BY_SENDERS = ACTIVE_RIDE_POSITIONS.where(
+    or_(Ride.driver_membership_id == ANY_SENDER_ID, Ride.rider_membership_id == ANY_SENDER_ID)
+)
 LAST_POSITION_DURING_RIDE = (
     RETAINED_POSITIONS.join(Ride, Ride.driver_membership_id == LocationPing.membership_id)
     .where(
@@ -69,7 +74,7 @@ LAST_POSITION_DURING_RIDE = (
 def read_ride_tracking(actor: Membership, ride_id: UUID) -> RideTrackingOutput:
     """A finished ride keeps the driver's last position before its end, and no later one."""
     ride = get_actor_ride(actor, ride_id)
-    if row := db.session.execute(ACTIVE_RIDE_POSITIONS.where(Ride.id == ride.id)).first():
+    if row := db.session.execute(RIDE_POSITIONS_BY_ID, {"ride_id": ride.id}).first():
         return build_tracking(row, get_event_speed_kmh(ride.event_id))
     return RideTrackingOutput(
         ride_id=ride.id,
@@ -95,23 +100,20 @@ def build_tracking(row: Row[*tuple[Any, ...]], speed_kmh: float) -> RideTracking
 
 def build_position_deliveries(event_id: UUID, membership_ids: list[UUID]) -> Iterator[Delivery]:
     """Dispatchers get one payload with every change; a ride's rider and driver get that ride."""
-    any_sender_id = any_(literal(membership_ids, ARRAY(Uuid)))
-    has_moved = or_(
-        Ride.driver_membership_id == any_sender_id, Ride.rider_membership_id == any_sender_id
-    )
     speed_kmh = get_event_speed_kmh(event_id)
-    rides = []
-    for row in db.session.execute(ACTIVE_RIDE_POSITIONS.where(has_moved)):
-        tracking = build_tracking(row, speed_kmh)
-        rides.append(tracking)
+    rows = db.session.execute(RIDE_POSITIONS_BY_SENDERS, {"sender_ids": membership_ids}).all()
+    rides = [build_tracking(row, speed_kmh) for row in rows]
+    vehicles = read_vehicle_positions(
+        DutySession.membership_id == any_(literal(membership_ids, ARRAY(Uuid)))
+    )
+    if vehicles or rides:
+        changes = PositionsChanged(event_id=event_id, vehicles=vehicles, rides=rides)
+        yield changes, list_dispatcher_rooms(event_id)
+    for row, tracking in zip(rows, rides, strict=True):
         yield (
             PositionsChanged(event_id=event_id, vehicles=[], rides=[tracking]),
             [get_membership_room(membership_id) for membership_id in row.recipient_ids],
         )
-    vehicles = read_vehicle_positions(DutySession.membership_id == any_sender_id)
-    if vehicles or rides:
-        changes = PositionsChanged(event_id=event_id, vehicles=vehicles, rides=rides)
-        yield changes, list_dispatcher_rooms(event_id)
 
 
 position_changes = Batch(build_position_deliveries, interval_seconds=0.5)

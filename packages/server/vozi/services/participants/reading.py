@@ -19,7 +19,7 @@ from vozi.schemas.participants import (
     ParticipantStatus,
 )
 from vozi.services.invite_codes import build_join_url, find_unredeemed_invitation
-from vozi.services.queries import build_search_conditions, read_page
+from vozi.services.queries import PAGE_LIMIT, build_search_conditions, read_page
 
 # An erased membership has no user and no name, and is inactive. It stays only for its rides.
 IS_PARTICIPANT = or_(
@@ -99,7 +99,8 @@ def list_participants(event_id: UUID, query: ParticipantListQuery) -> Participan
     total_count = db.session.scalars(statement.with_only_columns(func.count(Membership.id))).one()
     if query.cursor is not None:
         statement = statement.where(build_cursor_condition(event_id, query.cursor))
-    rows, has_more = read_page(statement.order_by(SORT_KEY, Membership.id), query.limit)
+    statement = statement.order_by(SORT_KEY, Membership.id).limit(PAGE_LIMIT)
+    rows, has_more = read_page(statement, query.limit)
     groups = list_groups_by_member([row.id for row in rows])
     return ParticipantPageOutput(
         items=[ParticipantOutput(**row._asdict(), groups=groups[row.id]) for row in rows],

@@ -3,6 +3,8 @@
 from collections.abc import Iterator
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from vozi.database import db
 from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideStatus, has_status
@@ -11,8 +13,14 @@ from vozi.schemas.rides import AvailableRidesChanged, RidePageOutput
 from vozi.services.fleet.vehicle_state import count_free_seats, find_driver_duty_session
 from vozi.services.publishing.batches import Batch, Delivery
 from vozi.services.publishing.rooms import list_on_duty_driver_rooms
-from vozi.services.rides.lists import read_ride_page
+from vozi.services.rides.lists import OLDEST_FIRST, read_ride_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs, redact_ride
+
+AVAILABLE_RIDES = OLDEST_FIRST.where(
+    Ride.event_id == bindparam("event_id"),
+    has_status(RideStatus.REQUESTED),
+    Ride.passengers <= bindparam("free_seat_count"),
+)
 
 
 def list_available_rides(driver: Membership, page_query: PageQuery) -> RidePageOutput:
@@ -20,12 +28,10 @@ def list_available_rides(driver: Membership, page_query: PageQuery) -> RidePageO
     duty_session = find_driver_duty_session(driver.id)
     if duty_session is None:
         return RidePageOutput(items=[], next_cursor=None)
-    conditions = [
-        Ride.event_id == driver.event_id,
-        has_status(RideStatus.REQUESTED),
-        Ride.passengers <= count_free_seats(duty_session.vehicle),
-    ]
-    page = read_ride_page(conditions, page_query)
+    free_seat_count = count_free_seats(duty_session.vehicle)
+    page = read_ride_page(
+        AVAILABLE_RIDES, page_query, event_id=driver.event_id, free_seat_count=free_seat_count
+    )
     page.items = [redact_ride(ride) for ride in page.items]
     return page
 

@@ -1,51 +1,59 @@
 """Paginated lists of rides."""
 
-from sqlalchemy import ColumnElement, tuple_
+from typing import Any
+
+from sqlalchemy import Select, bindparam, tuple_
 
 from vozi.clock import get_day_bounds
-from vozi.models.memberships import Membership, Role
+from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.models.rides import FINISHED_STATUSES, OPEN_STATUSES, Ride, has_status
 from vozi.schemas.pagination import PageQuery, decode_cursor, encode_cursor
 from vozi.schemas.rides import RideListQuery, RidePageOutput
-from vozi.services.queries import read_page
+from vozi.services.queries import PAGE_LIMIT, read_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs
 
-OLDEST_FIRST = RIDE_OUTPUTS.order_by(Ride.requested_for, Ride.id)
-NEWEST_FIRST = RIDE_OUTPUTS.order_by(Ride.requested_for.desc(), Ride.id.desc())
+# Building these statements for each request would take longer than running them.
+VISIBILITY_CONDITIONS = {
+    Role.RIDER: Ride.rider_membership_id == bindparam("actor_id"),
+    Role.DRIVER: Ride.driver_membership_id == bindparam("actor_id"),
+    **dict.fromkeys(DISPATCH_ROLES, Ride.event_id == bindparam("event_id")),
+}
+OLDEST_FIRST = RIDE_OUTPUTS.order_by(Ride.requested_for, Ride.id).limit(PAGE_LIMIT)
+NEWEST_FIRST = RIDE_OUTPUTS.order_by(Ride.requested_for.desc(), Ride.id.desc()).limit(PAGE_LIMIT)
+OPEN_RIDES_BY_ROLE = {
+    role: OLDEST_FIRST.where(is_visible, has_status(*OPEN_STATUSES))
+    for role, is_visible in VISIBILITY_CONDITIONS.items()
+}
+FINISHED_RIDES_BY_ROLE = {
+    role: NEWEST_FIRST.where(is_visible, has_status(*FINISHED_STATUSES))
+    for role, is_visible in VISIBILITY_CONDITIONS.items()
+}
 SORT_KEY = tuple_(Ride.requested_for, Ride.id)
 
 
 def list_rides(actor: Membership, query: RideListQuery) -> RidePageOutput:
     """List open rides oldest first, or finished rides newest first."""
     is_finished = query.state == "finished"
-    conditions = [
-        build_visibility_condition(actor),
-        has_status(*(FINISHED_STATUSES if is_finished else OPEN_STATUSES)),
-    ]
+    statement = (FINISHED_RIDES_BY_ROLE if is_finished else OPEN_RIDES_BY_ROLE)[actor.role]
     if query.date is not None:
         day_start, day_end = get_day_bounds(query.date, actor.event.timezone)
-        conditions += [Ride.requested_for >= day_start, Ride.requested_for < day_end]
-    return read_ride_page(conditions, query, newest_first=is_finished)
-
-
-def build_visibility_condition(actor: Membership) -> ColumnElement[bool]:
-    match actor.role:
-        case Role.RIDER:
-            return Ride.rider_membership_id == actor.id
-        case Role.DRIVER:
-            return Ride.driver_membership_id == actor.id
-        case Role.COORDINATOR | Role.ORGANIZER:
-            return Ride.event_id == actor.event_id
+        statement = statement.where(Ride.requested_for >= day_start, Ride.requested_for < day_end)
+    return read_ride_page(
+        statement, query, newest_first=is_finished, actor_id=actor.id, event_id=actor.event_id
+    )
 
 
 def read_ride_page(
-    conditions: list[ColumnElement[bool]], page: PageQuery, *, newest_first: bool = False
+    statement: Select[*tuple[Any, ...]],
+    page: PageQuery,
+    *,
+    newest_first: bool = False,
+    **parameters: Any,
 ) -> RidePageOutput:
-    statement = (NEWEST_FIRST if newest_first else OLDEST_FIRST).where(*conditions)
     if page.cursor is not None:
         last_key = decode_cursor(page.cursor)
         statement = statement.where(last_key > SORT_KEY if newest_first else last_key < SORT_KEY)
 
-    rows, has_more = read_page(statement, page.limit)
+    rows, has_more = read_page(statement, page.limit, **parameters)
     next_cursor = encode_cursor(rows[-1].requested_for, rows[-1].id) if has_more else None
     return RidePageOutput(items=build_ride_outputs(rows), next_cursor=next_cursor)

@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
-from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.memberships import Group, GroupMember, Membership
 from vozi.models.stops import Match, Stop
@@ -15,6 +14,7 @@ from vozi.schemas.matches import MatchInput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.event_changes import publish_event_change
 from vozi.services.participants.groups import get_groups
+from vozi.services.queries import NOW
 
 UPCOMING_MATCH_LIMIT = 20
 
@@ -23,6 +23,12 @@ MATCHES = (
     .options(joinedload(Match.stop), joinedload(Match.groups))
     .order_by(Match.starts_at, Match.title)
 )
+RIDER_GROUP_IDS = select(GroupMember.group_id).filter_by(membership_id=bindparam("rider_id"))
+UPCOMING_MATCHES = MATCHES.where(
+    Match.event_id == bindparam("event_id"),
+    Match.starts_at >= NOW,
+    or_(Match.groups.any(Group.id.in_(RIDER_GROUP_IDS)), ~Match.groups.any()),
+).limit(UPCOMING_MATCH_LIMIT)
 
 
 def list_matches(event_id: UUID) -> Sequence[Match]:
@@ -31,13 +37,8 @@ def list_matches(event_id: UUID) -> Sequence[Match]:
 
 def list_upcoming_matches(rider: Membership) -> Sequence[Match]:
     """List the next matches of the rider's groups. A match without groups is for everyone."""
-    group_ids = select(GroupMember.group_id).where(GroupMember.membership_id == rider.id)
-    statement = MATCHES.where(
-        Match.event_id == rider.event_id,
-        Match.starts_at >= get_now(),
-        or_(Match.groups.any(Group.id.in_(group_ids)), ~Match.groups.any()),
-    ).limit(UPCOMING_MATCH_LIMIT)
-    return db.session.scalars(statement).unique().all()
+    parameters = {"event_id": rider.event_id, "rider_id": rider.id}
+    return db.session.scalars(UPCOMING_MATCHES, parameters).unique().all()
 
 
 def create_match(organizer: Membership, details: MatchInput) -> Match:

@@ -16,7 +16,7 @@ from vozi.services.dispatch.assignment import get_active_driver
 from vozi.services.event_changes import publish_event_change
 from vozi.services.fleet.vehicle_state import (
     find_vehicle_duty_session,
-    read_vehicles,
+    read_vehicle,
     vehicle_changes,
 )
 from vozi.services.queries import has_row, is_text_taken
@@ -47,7 +47,7 @@ def save_vehicle(vehicle: Vehicle, details: VehicleInput) -> VehicleOutput:
     db.session.add(vehicle)
     db.session.flush()
     publish_vehicle_change(vehicle)
-    return read_vehicles(Vehicle.id == vehicle.id)[0]
+    return read_vehicle(vehicle.id)
 
 
 def delete_vehicle(organizer: Membership, vehicle_id: UUID) -> None:
