@@ -44,7 +44,7 @@ async function createTournamentOrganizer() {
     seats: 52,
     name: 'Krešimir Mihaljević-Schönberger',
   });
-  await createRide(event);
+  await createRide(event, { requestedFor: getMatchTime(0, '15:30') });
   return createMember(event, 'organizer');
 }
 
