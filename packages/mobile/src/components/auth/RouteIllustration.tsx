@@ -8,10 +8,10 @@ import { StopMarker } from '../map/StopMarker';
 import { StreetPattern } from '../map/StreetPattern';
 import { VehicleMarker } from '../map/VehicleMarker';
 
-const AIRPORT = { left: '25%', top: '34%' } as const;
-const HOTEL = { left: '77%', top: '29%' } as const;
-const VEHICLE = { left: '55%', top: '54%' } as const;
-const VENUE = { left: '73%', top: '79%' } as const;
+const AIRPORT = { left: '22%', top: '38%' } as const;
+const HOTEL = { left: '77%', top: '33%' } as const;
+const VEHICLE = { left: '42%', top: '68%' } as const;
+const VENUE = { left: '78%', top: '76%' } as const;
 const ROUTE_SEGMENTS = [
   [AIRPORT, VEHICLE],
   [VEHICLE, VENUE],

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
 import { addDays } from '../../helpers/eventTime';
-import { formatDayHeading } from '../../i18n/formats';
+import { formatRelativeDay } from '../../i18n/formats';
 import { createStyles } from '../../theme/createStyles';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
@@ -42,7 +42,7 @@ export function DaySelector({
       <Button
         variant="tinted"
         size="small"
-        label={formatDayHeading(date, today)}
+        label={formatRelativeDay(date, today)}
         onPress={() => setIsPicking(true)}
         style={styles.date}
       />

@@ -1,9 +1,9 @@
 // The screen on which a code is typed and redeemed; No access and Join event supply its texts.
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -42,8 +42,9 @@ export function InviteCodeForm({
   const { t } = useTranslation();
   const { user } = useActiveEvent().account;
   const { linkedCode, clearLinkedCode } = useInviteLink();
+  const scrollRef = useRef<ScrollView>(null);
   const redeemInvite = useRedeemInvite();
-  const { control, handleSubmit, reset, setError } = useForm({
+  const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { code: '' },
   });
 
@@ -53,6 +54,14 @@ export function InviteCodeForm({
       clearLinkedCode();
     }
   }, [linkedCode, clearLinkedCode, reset]);
+
+  // On a small phone, or above the keyboard, the field's error starts below the visible area.
+  const codeError = formState.errors.code;
+  useEffect(() => {
+    if (codeError) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [codeError]);
 
   const submitCode = handleSubmit(({ code }) =>
     redeemInvite.mutate(code, {
@@ -81,7 +90,7 @@ export function InviteCodeForm({
   );
 
   return (
-    <Screen isScrollable header={header} footer={footer}>
+    <Screen scrollRef={scrollRef} isScrollable header={header} footer={footer}>
       <View>
         <EmptyState icon={icon} title={title} body={body} />
       </View>
