@@ -6,7 +6,7 @@ import { BookRideScreen } from '../screens/dispatch/booking/BookRideScreen';
 import { DispatchFinishedRidesScreen } from '../screens/dispatch/DispatchFinishedRidesScreen';
 import { DispatchRideScreen } from '../screens/dispatch/ride/DispatchRideScreen';
 import { DispatchVehicleScreen } from '../screens/dispatch/vehicle/DispatchVehicleScreen';
-import { EditRideScreen } from '../screens/shared/rideForm/EditRideScreen';
+import { EditRideScreen } from '../screens/common/rideForm/EditRideScreen';
 import { STACK_OPTIONS } from './stackOptions';
 
 export type DispatchStackParams = {

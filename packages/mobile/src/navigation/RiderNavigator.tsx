@@ -5,7 +5,7 @@ import { PastRidesScreen } from '../screens/rider/PastRidesScreen';
 import { RequestRideScreen } from '../screens/rider/RequestRideScreen';
 import { RiderHomeScreen } from '../screens/rider/RiderHomeScreen';
 import { RiderRideScreen } from '../screens/rider/RiderRideScreen';
-import { EditRideScreen } from '../screens/shared/rideForm/EditRideScreen';
+import { EditRideScreen } from '../screens/common/rideForm/EditRideScreen';
 import { STACK_OPTIONS } from './stackOptions';
 
 export type RiderStackParams = {

@@ -10,8 +10,8 @@ import { useSession } from '../context/SessionContext';
 import { useAccount } from '../hooks/account/useAccount';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { ConnectionBanner } from '../screens/shared/ConnectionBanner';
-import { RenderErrorScreen } from '../screens/shared/RenderErrorScreen';
+import { ConnectionBanner } from '../screens/common/ConnectionBanner';
+import { RenderErrorScreen } from '../screens/common/RenderErrorScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function RootNavigator(): ReactNode {

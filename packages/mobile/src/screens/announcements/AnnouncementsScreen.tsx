@@ -22,7 +22,7 @@ import { formatDayHeading } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../services/api/errorMessages';
 import type { Announcement } from '../../services/api/types';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 import { AnnouncementRow } from './AnnouncementRow';
 
 export function AnnouncementsScreen({

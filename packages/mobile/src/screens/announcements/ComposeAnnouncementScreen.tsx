@@ -14,7 +14,7 @@ import { useSendAnnouncement } from '../../hooks/messages/useAnnouncements';
 import { describeError } from '../../services/api/errorMessages';
 import { buildTextRules, inputLimits } from '../../services/api/formRules';
 import { createStyles } from '../../theme/createStyles';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { AudienceField, type Audience } from './AudienceField';
 
 interface AnnouncementFormValues {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HomeHeader } from '../../components/common/HomeHeader';
 import { Screen } from '../../components/common/Screen';
 import { SignOutButton } from '../settings/SignOutButton';
-import { QueryContent, type QueryState } from '../shared/QueryContent';
+import { QueryContent, type QueryState } from '../common/QueryContent';
 
 export function AccountLoadingScreen({
   query,

@@ -15,7 +15,7 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/ui/useNow';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/types';
-import { SettingsButton } from '../shared/SettingsButton';
+import { SettingsButton } from '../common/SettingsButton';
 
 export function EventPickerScreen({
   navigation,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useActiveEvent } from '../../context/ActiveEventContext';
-import { SettingsButton } from '../shared/SettingsButton';
+import { SettingsButton } from '../common/SettingsButton';
 import { InviteCodeForm } from './InviteCodeForm';
 
 export function NoAccessScreen(): ReactNode {

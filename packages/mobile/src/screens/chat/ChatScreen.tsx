@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { isReadableRide } from '../../helpers/rides';
 import { useRide } from '../../hooks/rides/useRides';
 import type { ScreenProps } from '../../navigation/types';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { ChatThreadList } from './ChatThreadList';

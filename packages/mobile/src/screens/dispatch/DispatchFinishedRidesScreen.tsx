@@ -9,7 +9,7 @@ import { useEventClock } from '../../hooks/useEventClock';
 import type { ScreenProps } from '../../navigation/types';
 import { loadNextPage } from '../../services/api/pagination';
 import type { Ride } from '../../services/api/types';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 import { DispatchRideRow } from './DispatchRideRow';
 
 export function DispatchFinishedRidesScreen({

@@ -11,9 +11,9 @@ import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
 import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
-import { EventHomeHeader } from '../shared/EventHomeHeader';
-import { QueryContent, type QueryState } from '../shared/QueryContent';
-import { QueueFailureNotices } from '../shared/QueueFailureNotices';
+import { EventHomeHeader } from '../common/EventHomeHeader';
+import { QueryContent, type QueryState } from '../common/QueryContent';
+import { QueueFailureNotices } from '../common/QueueFailureNotices';
 import { DriverRideCard } from './DriverRideCard';
 import { DutyPanel } from './DutyPanel';
 

@@ -12,7 +12,7 @@ import { isReadableRide } from '../../helpers/rides';
 import { useIsRideRevoked, useRide } from '../../hooks/rides/useRides';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/errors';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 import { DriverRideView } from './DriverRideView';
 
 export function DriverRideScreen({

@@ -14,7 +14,7 @@ import { useDriverVehicle } from '../../hooks/rides/useRides';
 import { useEventClock } from '../../hooks/useEventClock';
 import { describeError } from '../../services/api/errorMessages';
 import { hasErrorCode } from '../../services/api/errors';
-import { LocationFailureNotice } from '../shared/LocationFailureNotice';
+import { LocationFailureNotice } from '../common/LocationFailureNotice';
 
 const CARD_HEIGHT = 134;
 

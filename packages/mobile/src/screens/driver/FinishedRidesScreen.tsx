@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useEventClock } from '../../hooks/useEventClock';
-import { FinishedRideListScreen } from '../shared/FinishedRideListScreen';
+import { FinishedRideListScreen } from '../common/FinishedRideListScreen';
 import { FinishedRideRow } from './FinishedRideRow';
 
 export function FinishedRidesScreen(): ReactNode {

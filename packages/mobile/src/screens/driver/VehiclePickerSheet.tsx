@@ -8,7 +8,7 @@ import { useDuty } from '../../hooks/driver/useDuty';
 import { useVehicles } from '../../hooks/event/useVehicles';
 import { formatName } from '../../i18n/formats';
 import type { Vehicle } from '../../services/api/types';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 
 interface VehiclePickerSheetProps {
   onSelect: (vehicle: Vehicle) => void;

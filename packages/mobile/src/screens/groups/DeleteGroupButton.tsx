@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteGroup, useGroupName } from '../../hooks/event/useGroups';
-import { DeleteButton } from '../shared/DeleteButton';
+import { DeleteButton } from '../common/DeleteButton';
 
 interface DeleteGroupButtonProps {
   groupId: string;

@@ -10,7 +10,7 @@ import { describeError } from '../../services/api/errorMessages';
 import { hasErrorCode } from '../../services/api/errors';
 import { buildTextRules, inputLimits } from '../../services/api/formRules';
 import type { GroupInput } from '../../services/api/types';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { DeleteGroupButton } from './DeleteGroupButton';
 
 export function GroupFormScreen({

@@ -6,7 +6,7 @@ import { NoSearchResults } from '../../components/feedback/NoSearchResults';
 import { SearchField } from '../../components/inputs/SearchField';
 import { useParticipants } from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 import { GroupMemberRow } from './GroupMemberRow';
 
 export function GroupMemberPickerScreen({

@@ -12,7 +12,7 @@ import { SearchField } from '../../components/inputs/SearchField';
 import { useGroupName } from '../../hooks/event/useGroups';
 import { useParticipants } from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 import { GroupMemberRow } from './GroupMemberRow';
 
 export function GroupScreen({

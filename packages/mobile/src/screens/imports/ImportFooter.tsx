@@ -10,7 +10,7 @@ import type {
   ImportUpload,
 } from '../../hooks/organizer/useFileImport';
 import type { ImportKind } from '../../services/api/types';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { ErrorNotice } from '../common/ErrorNotice';
 
 interface ImportFooterProps {
   kind: ImportKind;

@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useShareImportTemplate } from '../../hooks/organizer/useFileImport';
 import type { ImportKind } from '../../services/api/types';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { ErrorNotice } from '../common/ErrorNotice';
 
 const COLUMNS = {
   participants: {

@@ -1,7 +1,7 @@
 // Renders a field once its options have loaded, and until then a placeholder of its size.
 import type { ReactNode } from 'react';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { QueryContent, type QueryState } from '../shared/QueryContent';
+import { QueryContent, type QueryState } from '../common/QueryContent';
 
 const FIELD_HEIGHT = 64;
 

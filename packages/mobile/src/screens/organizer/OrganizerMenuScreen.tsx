@@ -22,7 +22,7 @@ import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../services/api/errorMessages';
 import { AnnouncementNotice } from '../announcements/AnnouncementNotice';
-import { EventHomeHeader } from '../shared/EventHomeHeader';
+import { EventHomeHeader } from '../common/EventHomeHeader';
 import { SetupNotice } from './SetupNotice';
 
 export function OrganizerMenuScreen({

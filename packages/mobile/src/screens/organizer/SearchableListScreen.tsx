@@ -3,7 +3,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { NoSearchResults } from '../../components/feedback/NoSearchResults';
 import { SearchField } from '../../components/inputs/SearchField';
 import { matchesQuery } from '../../helpers/textSearch';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 
 const MIN_SEARCHABLE_ROW_COUNT = 9;
 

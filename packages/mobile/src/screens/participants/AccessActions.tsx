@@ -12,8 +12,8 @@ import {
 } from '../../hooks/organizer/useParticipants';
 import { formatName } from '../../i18n/formats';
 import type { ParticipantDetail } from '../../services/api/types';
-import { DeleteButton } from '../shared/DeleteButton';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { DeleteButton } from '../common/DeleteButton';
+import { ErrorNotice } from '../common/ErrorNotice';
 
 interface AccessActionsProps {
   participant: ParticipantDetail;

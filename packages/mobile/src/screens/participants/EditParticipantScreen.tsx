@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useParticipant } from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 import { ParticipantForm } from './ParticipantForm';
 
 export function EditParticipantScreen({

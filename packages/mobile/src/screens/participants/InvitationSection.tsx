@@ -17,7 +17,7 @@ import { formatInviteCode } from '../../helpers/inviteCodes';
 import { useParticipantAction } from '../../hooks/organizer/useParticipants';
 import type { ParticipantDetail } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { RevokeCodeButton } from './RevokeCodeButton';
 
 export function InvitationSection({

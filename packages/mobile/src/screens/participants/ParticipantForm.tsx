@@ -16,7 +16,7 @@ import {
   showFieldViolations,
 } from '../../services/api/formRules';
 import type { Locale, ParticipantDetail, Role } from '../../services/api/types';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../common/FormScreen';
 import { useGroupOptions, useRoleOptions } from './participantOptions';
 
 const LIMITS = inputLimits.ParticipantInput;

@@ -9,7 +9,7 @@ import { useParticipant } from '../../hooks/organizer/useParticipants';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/errors';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 import { AccessActions } from './AccessActions';
 import { InvitationSection } from './InvitationSection';
 import { ParticipantDetails } from './ParticipantDetails';

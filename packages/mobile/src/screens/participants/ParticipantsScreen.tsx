@@ -14,7 +14,7 @@ import {
 } from '../../hooks/organizer/useParticipants';
 import type { ScreenProps } from '../../navigation/types';
 import { ImportButton, useImportAction } from '../imports/ImportButton';
-import { ListScreen } from '../shared/ListScreen';
+import { ListScreen } from '../common/ListScreen';
 import { ParticipantFilterBar } from './ParticipantFilterBar';
 import { ParticipantRow } from './ParticipantRow';
 import { UnsentInvitationsNotice } from './UnsentInvitationsNotice';

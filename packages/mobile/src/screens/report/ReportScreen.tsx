@@ -16,7 +16,7 @@ import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { useEventClock } from '../../hooks/useEventClock';
 import type { ScreenProps } from '../../navigation/types';
 import type { Report } from '../../services/api/types';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 import { ExportSheet } from './ExportSheet';
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {

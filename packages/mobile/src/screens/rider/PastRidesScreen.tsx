@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { formatEventTime } from '../../helpers/eventTime';
 import { useEventClock } from '../../hooks/useEventClock';
-import { FinishedRideListScreen } from '../shared/FinishedRideListScreen';
+import { FinishedRideListScreen } from '../common/FinishedRideListScreen';
 import { PastRideRow } from './PastRideRow';
 
 export function PastRidesScreen(): ReactNode {

@@ -15,8 +15,8 @@ import { useFinishedRides, useRide } from '../../hooks/rides/useRides';
 import { useNow } from '../../hooks/ui/useNow';
 import { useEventServices } from '../../hooks/useEventServices';
 import type { ScreenProps } from '../../navigation/types';
-import { RideFormFallback } from '../shared/rideForm/RideFormFallback';
-import { RideFormScreen } from '../shared/rideForm/RideFormScreen';
+import { RideFormFallback } from '../common/rideForm/RideFormFallback';
+import { RideFormScreen } from '../common/rideForm/RideFormScreen';
 
 export function RequestRideScreen({
   route,

@@ -7,8 +7,8 @@ import { Notice } from '../../components/feedback/Notice';
 import { isReadableRide } from '../../helpers/rides';
 import { useRide } from '../../hooks/rides/useRides';
 import type { ScreenProps } from '../../navigation/types';
-import { QueryContent } from '../shared/QueryContent';
-import { RideMapLayout } from '../shared/RideMapLayout';
+import { QueryContent } from '../common/QueryContent';
+import { RideMapLayout } from '../common/RideMapLayout';
 import { RiderRideActions } from './RiderRideActions';
 import { RiderRideSheet } from './RiderRideSheet';
 

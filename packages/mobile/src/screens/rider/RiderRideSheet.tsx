@@ -11,11 +11,11 @@ import { formatRoute, isAwaitingPickup, isOpenRide } from '../../helpers/rides';
 import { useHasQueuedAction } from '../../hooks/connection/useQueue';
 import type { Ride } from '../../services/api/types';
 import { createStyles } from '../../theme/createStyles';
-import { MeetingPoint } from '../shared/MeetingPoint';
-import { QueueFailureNotices } from '../shared/QueueFailureNotices';
-import { RideContactRow } from '../shared/RideContactRow';
-import { RideStatusTimeline } from '../shared/RideStatusTimeline';
-import { ShareLocationRow } from '../shared/ShareLocationRow';
+import { MeetingPoint } from '../common/MeetingPoint';
+import { QueueFailureNotices } from '../common/QueueFailureNotices';
+import { RideContactRow } from '../common/RideContactRow';
+import { RideStatusTimeline } from '../common/RideStatusTimeline';
+import { ShareLocationRow } from '../common/ShareLocationRow';
 import { PickupTimeLine } from './PickupTimeLine';
 import { RideHeadline } from './RideHeadline';
 

@@ -15,7 +15,7 @@ import { useUpcomingMatches } from '../../hooks/event/useUpcomingMatches';
 import { useEventClock } from '../../hooks/useEventClock';
 import { formatDayHeading } from '../../i18n/formats';
 import type { Match } from '../../services/api/types';
-import { QueryContent } from '../shared/QueryContent';
+import { QueryContent } from '../common/QueryContent';
 
 interface UpcomingMatchesProps {
   hasOpenRide: boolean;

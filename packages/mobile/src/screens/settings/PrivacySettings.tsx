@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useActiveEvent } from '../../context/ActiveEventContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSetLocationDefault } from '../../hooks/account/useAccountSettings';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { formatDeletionTime } from './formatDeletionTime';
 
 export function PrivacySettings(): ReactNode {

@@ -15,8 +15,8 @@ import {
   inputLimits,
   showFieldViolations,
 } from '../../services/api/formRules';
-import { FormScreen } from '../shared/FormScreen';
-import { PHOTO_PREVIEW_SIZE, PhotoField } from '../shared/PhotoField';
+import { FormScreen } from '../common/FormScreen';
+import { PHOTO_PREVIEW_SIZE, PhotoField } from '../common/PhotoField';
 
 interface ProfileValues {
   displayName: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useShowBanner } from '../../context/BannerContext';
 import { useWithdrawDeletion } from '../../hooks/account/useAccountSettings';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { ErrorNotice } from '../common/ErrorNotice';
 
 export function WithdrawDeletionButton(): ReactNode {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { formatName } from '../../../i18n/formats';
 import { describeError } from '../../../services/api/errorMessages';
 import { hasErrorCode, type ErrorCode } from '../../../services/api/errors';
 import type { Person, Ride, Vehicle } from '../../../services/api/types';
-import { ErrorNotice } from '../../shared/ErrorNotice';
+import { ErrorNotice } from '../../common/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 import type { AssignmentDraft } from './useAssignmentDraft';
 

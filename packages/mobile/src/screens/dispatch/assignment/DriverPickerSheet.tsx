@@ -6,7 +6,7 @@ import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useDrivers } from '../../../hooks/dispatch/useDrivers';
 import { formatName } from '../../../i18n/formats';
 import type { Person } from '../../../services/api/types';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 
 interface DriverPickerSheetProps {
   selectedDriver: Person | null;

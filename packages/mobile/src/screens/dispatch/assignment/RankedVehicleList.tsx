@@ -8,7 +8,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { isAwaitingPickup } from '../../../helpers/rides';
 import type { RankingReason, Ride } from '../../../services/api/types';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 import type { AssignmentDraft } from './useAssignmentDraft';
 
 const RECOMMENDED_REASONS: RankingReason[] = ['same_route', 'idle', 'busy'];

@@ -12,7 +12,7 @@ import {
 } from '../../../components/map/MapSheetLayout';
 import { useMembership } from '../../../context/ActiveEventContext';
 import { AnnouncementsButton } from '../../announcements/AnnouncementsButton';
-import { SettingsButton } from '../../shared/SettingsButton';
+import { SettingsButton } from '../../common/SettingsButton';
 import { BoardMap } from './BoardMap';
 import { BoardSheet } from './BoardSheet';
 

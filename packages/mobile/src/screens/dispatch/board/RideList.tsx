@@ -17,7 +17,7 @@ import { useEventClock } from '../../../hooks/useEventClock';
 import { formatDayHeading } from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
 import { createStyles } from '../../../theme/createStyles';
-import { QueryContent, type QueryState } from '../../shared/QueryContent';
+import { QueryContent, type QueryState } from '../../common/QueryContent';
 import { DispatchRideRow } from '../DispatchRideRow';
 
 interface RideListProps {

@@ -5,7 +5,7 @@ import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { SheetList } from '../../../components/map/SheetList';
 import { searchVehicles } from '../../../helpers/dispatch/boardLists';
 import { useVehicles } from '../../../hooks/event/useVehicles';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 import { VehicleRow } from './VehicleRow';
 
 export function VehicleList({ search }: { search: string }): ReactNode {

@@ -9,7 +9,7 @@ import { formatName } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/types';
 import { hasErrorCode } from '../../../services/api/errors';
 import type { Ride, RideInput } from '../../../services/api/types';
-import { RideFormScreen } from '../../shared/rideForm/RideFormScreen';
+import { RideFormScreen } from '../../common/rideForm/RideFormScreen';
 import { RiderFields, type RiderChoice } from './RiderFields';
 
 export function BookRideScreen({

@@ -13,7 +13,7 @@ import { useRiderSearch } from '../../../hooks/dispatch/useRiderSearch';
 import { useDebouncedValue } from '../../../hooks/ui/useDebouncedValue';
 import { formatName } from '../../../i18n/formats';
 import type { Rider } from '../../../services/api/types';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 
 interface RiderPickerSheetProps {
   onSelectRider: (rider: Rider) => void;

@@ -9,7 +9,7 @@ import { useRideHistory } from '../../../hooks/dispatch/useRideDispatch';
 import { useEventClock } from '../../../hooks/useEventClock';
 import { formatDayAndTime } from '../../../i18n/formats';
 import type { Ride } from '../../../services/api/types';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 
 export function RideHistory({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();

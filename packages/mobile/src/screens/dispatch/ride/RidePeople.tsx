@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlateBadge } from '../../../components/ride/PlateBadge';
 import { RideNote } from '../../../components/ride/RideNote';
 import type { Ride } from '../../../services/api/types';
-import { RideContactRow } from '../../shared/RideContactRow';
+import { RideContactRow } from '../../common/RideContactRow';
 
 export function RidePeople({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();

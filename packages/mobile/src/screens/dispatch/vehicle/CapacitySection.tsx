@@ -8,7 +8,7 @@ import { SectionHeading } from '../../../components/lists/SectionHeading';
 import { useIsOffline } from '../../../hooks/connection/useSocket';
 import { useSetCapacityOverride } from '../../../hooks/dispatch/useVehicleDispatch';
 import type { Vehicle } from '../../../services/api/types';
-import { ErrorNotice } from '../../shared/ErrorNotice';
+import { ErrorNotice } from '../../common/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 import { CapacitySheet } from './CapacitySheet';
 

@@ -13,7 +13,7 @@ import { useIsOffline } from '../../../hooks/connection/useSocket';
 import { useSetCapacityOverride } from '../../../hooks/dispatch/useVehicleDispatch';
 import { inputLimits } from '../../../services/api/formRules';
 import type { Vehicle } from '../../../services/api/types';
-import { ErrorNotice } from '../../shared/ErrorNotice';
+import { ErrorNotice } from '../../common/ErrorNotice';
 import { OfflineNotice } from '../OfflineNotice';
 
 const LIMITS = inputLimits.CapacityInput.capacityOverride;

@@ -15,7 +15,7 @@ import { usePullToRefresh } from '../../../hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Vehicle } from '../../../services/api/types';
 import { createStyles } from '../../../theme/createStyles';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 import { CapacitySection } from './CapacitySection';
 import { DriverSection } from './DriverSection';
 import { useVehicleStatusText } from './useVehicleStatusText';

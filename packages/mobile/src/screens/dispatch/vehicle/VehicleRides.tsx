@@ -9,7 +9,7 @@ import { SectionHeading } from '../../../components/lists/SectionHeading';
 import { useRideFlags } from '../../../hooks/dispatch/useRideFlags';
 import { useOpenRides } from '../../../hooks/rides/useRides';
 import { useNow } from '../../../hooks/ui/useNow';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 import { DispatchRideRow } from '../DispatchRideRow';
 
 export function VehicleRides({ vehicleId }: { vehicleId: string }): ReactNode {

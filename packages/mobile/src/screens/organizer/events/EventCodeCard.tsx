@@ -22,7 +22,7 @@ import {
 import { describeError } from '../../../services/api/errorMessages';
 import type { Event } from '../../../services/api/types';
 import { createStyles } from '../../../theme/createStyles';
-import { QueryContent } from '../../shared/QueryContent';
+import { QueryContent } from '../../common/QueryContent';
 
 export function EventCodeCard({ event }: { event: Event }): ReactNode {
   const styles = useStyles();

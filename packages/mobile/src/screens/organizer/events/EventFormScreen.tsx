@@ -28,8 +28,8 @@ import {
   showFieldViolations,
 } from '../../../services/api/formRules';
 import type { Event, Timezone } from '../../../services/api/types';
-import { DeleteButton } from '../../shared/DeleteButton';
-import { FormScreen } from '../../shared/FormScreen';
+import { DeleteButton } from '../../common/DeleteButton';
+import { FormScreen } from '../../common/FormScreen';
 import { FieldOptions } from '../FieldOptions';
 import { EventCodeCard } from './EventCodeCard';
 

@@ -10,7 +10,7 @@ import { useAccount } from '../../../hooks/account/useAccount';
 import { useOrganizedEvents } from '../../../hooks/organizer/useEvents';
 import { formatDateRange } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/types';
-import { ListScreen } from '../../shared/ListScreen';
+import { ListScreen } from '../../common/ListScreen';
 
 export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactNode {
   const { t } = useTranslation();

@@ -31,8 +31,8 @@ import {
   showFieldViolations,
 } from '../../../services/api/formRules';
 import type { Match } from '../../../services/api/types';
-import { DeleteButton } from '../../shared/DeleteButton';
-import { FormScreen } from '../../shared/FormScreen';
+import { DeleteButton } from '../../common/DeleteButton';
+import { FormScreen } from '../../common/FormScreen';
 import { FieldOptions } from '../FieldOptions';
 
 const DEFAULT_START_TIME = '18:00';

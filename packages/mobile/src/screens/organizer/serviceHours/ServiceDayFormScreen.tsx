@@ -25,8 +25,8 @@ import {
   showFieldViolations,
 } from '../../../services/api/formRules';
 import type { ServiceDayInput } from '../../../services/api/types';
-import { DeleteButton } from '../../shared/DeleteButton';
-import { FormScreen } from '../../shared/FormScreen';
+import { DeleteButton } from '../../common/DeleteButton';
+import { FormScreen } from '../../common/FormScreen';
 
 const DEFAULT_WINDOW = { start: '08:00', end: '20:00' };
 

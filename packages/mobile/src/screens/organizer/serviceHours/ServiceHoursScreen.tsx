@@ -14,7 +14,7 @@ import { useServiceDays } from '../../../hooks/organizer/useServiceDays';
 import { formatLocalizedDate } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/types';
 import type { ClockWindow, ServiceDay } from '../../../services/api/types';
-import { ListScreen } from '../../shared/ListScreen';
+import { ListScreen } from '../../common/ListScreen';
 
 export function ServiceHoursScreen({
   navigation,

@@ -22,9 +22,9 @@ import {
   showFieldViolations,
 } from '../../../services/api/formRules';
 import type { Stop, StopKind } from '../../../services/api/types';
-import { DeleteButton } from '../../shared/DeleteButton';
-import { FormScreen } from '../../shared/FormScreen';
-import { PhotoField } from '../../shared/PhotoField';
+import { DeleteButton } from '../../common/DeleteButton';
+import { FormScreen } from '../../common/FormScreen';
+import { PhotoField } from '../../common/PhotoField';
 import {
   buildStopFormValues,
   parseLocation,

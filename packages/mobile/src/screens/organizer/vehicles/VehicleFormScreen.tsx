@@ -23,8 +23,8 @@ import {
   showFieldViolations,
 } from '../../../services/api/formRules';
 import type { Driver, Vehicle } from '../../../services/api/types';
-import { DeleteButton } from '../../shared/DeleteButton';
-import { FormScreen } from '../../shared/FormScreen';
+import { DeleteButton } from '../../common/DeleteButton';
+import { FormScreen } from '../../common/FormScreen';
 import { FieldOptions } from '../FieldOptions';
 
 const LIMITS = inputLimits.VehicleInput;
