@@ -27,6 +27,8 @@ worker_class = "gevent"
 workers = 2
 # Each open socket is a connection. At the default of 1,000, HTTP requests hang without a log entry.
 worker_connections = 10_000
+# In a longer queue, requests would wait until their apps have timed out, and still be processed.
+backlog = 256
 keepalive = 5
 graceful_timeout = 10
 control_socket_disable = True

@@ -1,15 +1,34 @@
 """The database session, and work that must wait for its commit."""
 
 import logging
+import time
 from collections.abc import Callable
+from enum import StrEnum, auto
 from inspect import iscoroutinefunction
+from math import inf
 
 import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
 from sqlalchemy import URL, Engine, ExceptionContext, event, make_url
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.pool import ConnectionPoolEntry, Pool
 
 logger = logging.getLogger(__name__)
+
+MAX_UNCHECKED_IDLE_SECONDS = 0.1
+
+
+class DatabasePool(StrEnum):
+    """With a pool each, waves of refetches and pings queue behind each other, not before taps.
+
+    Only DEFAULT has transactions; the others save their two round trips.
+    """
+
+    DEFAULT = auto()
+    READS = auto()
+    PINGS = auto()
+
 
 db = SQLAlchemy(
     engine_options={
@@ -17,8 +36,6 @@ db = SQLAlchemy(
         "pool_timeout": 10,
         # The most recently used connection is the likeliest to have a statement prepared.
         "pool_use_lifo": True,
-        # Replaces the connections that a PostgreSQL restart closed, before a request uses one.
-        "pool_pre_ping": True,
         # Parameters hold codes, coordinates and message text, which logs must not contain.
         "hide_parameters": True,
         "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
@@ -40,6 +57,27 @@ def redact_database_error(context: ExceptionContext) -> None:
             context.sqlalchemy_exception.args = error.args
 
 
+@event.listens_for(Pool, "checkin")
+def record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> None:
+    entry.info["checkin_time"] = time.monotonic()
+
+
+@event.listens_for(Pool, "checkout")
+def check_idle_connection(
+    connection: psycopg.Connection, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Replace a connection that a PostgreSQL restart closed.
+
+    `pool_pre_ping` does that too, but adds a round trip to every request of a busy server.
+    """
+    if time.monotonic() - entry.info.get("checkin_time", inf) > MAX_UNCHECKED_IDLE_SECONDS:
+        try:
+            connection.execute("SELECT 1")
+            connection.commit()
+        except psycopg.OperationalError as error:
+            raise DisconnectionError from error
+
+
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -47,8 +85,9 @@ def build_engine_url(database_url: str) -> URL:
 def register_database(app: Flask, database_url: str) -> None:
     url = build_engine_url(database_url)
     app.config["SQLALCHEMY_ENGINES"] = {
-        "default": {"url": url, "pool_size": 10},
-        "reads": {"url": url, "pool_size": 3, "isolation_level": "AUTOCOMMIT"},
+        DatabasePool.DEFAULT: {"url": url, "pool_size": 8},
+        DatabasePool.READS: {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"},
+        DatabasePool.PINGS: {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"},
     }
     db.init_app(app)
     # The extension's teardown of async sessions would start an event loop in every request.
@@ -57,12 +96,9 @@ def register_database(app: Flask, database_url: str) -> None:
     ]
 
 
-def use_read_pool() -> None:
-    """Run this session without a transaction, on a small pool of its own.
-
-    When thousands of apps refetch at once, they then queue behind each other, not before writes.
-    """
-    db.session.bind = db.get_engine("reads")
+def use_database_pool(pool: DatabasePool) -> None:
+    """Call it before the session's first statement."""
+    db.session.bind = db.get_engine(pool)
 
 
 def release_connection() -> None:

@@ -19,12 +19,14 @@ POLL_INTERVAL_SECONDS = 0.1
 Result = TypeVar("Result")
 
 
-def wait_until(get_result: Callable[[], Result], description: str) -> Result:
+def wait_until(
+    get_result: Callable[[], Result], description: str, timeout_seconds: int = TIMEOUT_SECONDS
+) -> Result:
     """Return the first truthy result."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {TIMEOUT_SECONDS} s for {description}.")
+            raise TimeoutError(f"Waited {timeout_seconds} s for {description}.")
         time.sleep(POLL_INTERVAL_SECONDS)
     return result
 

@@ -6,7 +6,7 @@ from importlib import import_module
 from flask import Flask, Response, jsonify, request
 from werkzeug.exceptions import MethodNotAllowed
 
-from vozi.database import use_read_pool
+from vozi.database import DatabasePool, use_database_pool
 from vozi.errors.requests import convert_exception
 from vozi.routes.authorization import authenticate_request
 from vozi.routes.request_log import assign_request_id, log_response
@@ -31,7 +31,9 @@ def register_routes(app: Flask) -> None:
 
 def select_database_pool() -> None:
     if request.method == "GET":
-        use_read_pool()
+        use_database_pool(DatabasePool.READS)
+    elif request.path == "/pings":
+        use_database_pool(DatabasePool.PINGS)
 
 
 def build_error_response(exception: Exception) -> Response:

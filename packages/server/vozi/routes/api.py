@@ -31,6 +31,9 @@ class StrictFlaskPlugin(FlaskPlugin):
     def request_validation(
         self, request: Request, query: Any, json: Any, form: Any, headers: Any, cookies: Any
     ) -> None:
+        # Even without a schema, SpecTree would parse all headers and cookies.
+        if not (query or json or form):
+            return
         if form and request.mimetype != "multipart/form-data":
             raise UnsupportedContentTypeError
         try:

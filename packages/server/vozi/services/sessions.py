@@ -4,7 +4,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum, auto
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -29,6 +29,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 SOCKET_TOKEN_LIFETIME = timedelta(seconds=60)
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 10_000
 
 SESSION_BY_ID = select(UserSession.user_id, UserSession.last_used_at).where(
     UserSession.id == bindparam("session_id")
@@ -112,17 +113,28 @@ def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str, audience: TokenAudience) -> Principal:
-    key = load_signing_key(get_settings().secret_key)
+def decode_session_id(token: str, audience: TokenAudience, secret_key: SecretStr) -> UUID:
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], audience=audience)
+        claims = jwt.decode(
+            token, load_signing_key(secret_key), [TOKEN_ALGORITHM], audience=audience
+        )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
-    return authenticate_session(UUID(claims["sid"]))
+    return UUID(claims["sid"])
+
+
+# An API token has no expiry, so its result stays true. Its session row is read on every request.
+decode_cached_session_id = lru_cache(TOKEN_CACHE_SIZE)(decode_session_id)
+
+
+def authenticate_token(token: str, audience: TokenAudience) -> Principal:
+    decode = decode_cached_session_id if audience is TokenAudience.API else decode_session_id
+    return authenticate_session(decode(token, audience, get_settings().secret_key))
 
 
 def authenticate_session(session_id: UUID) -> Principal:
-    session = db.session.execute(SESSION_BY_ID, {"session_id": session_id}).first()
+    # The connection skips the ORM's result processing, which this query does not need.
+    session = db.session.connection().execute(SESSION_BY_ID, {"session_id": session_id}).first()
     now = get_now()
     if session is None or now - session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError

@@ -14,7 +14,7 @@ function observeQuery(queryFn: () => Promise<unknown>) {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
-  // The refetch period is then 4 minutes.
+  // The refetch period is then 12.5 minutes.
   jest.spyOn(Math, 'random').mockReturnValue(0.5);
 });
 
@@ -24,7 +24,7 @@ test('refetches an observed query once a period', async () => {
   const queryFn = jest.fn().mockResolvedValue([]);
   observeQuery(queryFn);
 
-  await jest.advanceTimersByTimeAsync(9 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(26 * MINUTE_MS);
 
   expect(queryFn).toHaveBeenCalledTimes(3);
 });
@@ -37,7 +37,7 @@ test('cache writes do not postpone the refetch', async () => {
     0.7 * MINUTE_MS,
   );
 
-  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(15 * MINUTE_MS);
 
   expect(queryFn).toHaveBeenCalledTimes(2);
 });

@@ -19,7 +19,7 @@ const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export function createQueryClient(): QueryClient {
   const createdAt = Date.now();
-  const refetchPeriodMs = (3 + 2 * Math.random()) * MINUTE_MS;
+  const refetchPeriodMs = (10 + 5 * Math.random()) * MINUTE_MS;
   return new QueryClient({
     defaultOptions: {
       queries: {

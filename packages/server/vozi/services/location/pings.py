@@ -98,7 +98,7 @@ def record_ping(user_id: UUID, ping: PingInput) -> PingResultOutput:
         "ping_lng": ping.lng,
         "ping_accuracy_m": ping.accuracy_m,
     }
-    sender = db.session.execute(STORE_PING, parameters).first()
+    sender = db.session.connection().execute(STORE_PING, parameters).first()
     if sender is None:
         raise NoAccessError(event_id=ping.event_id)
     if sender.is_stored:
