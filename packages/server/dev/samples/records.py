@@ -82,7 +82,7 @@ class SampleRecords:
 
     def create_announcement(self) -> UUID:
         details = AnnouncementInput(
-            client_id=uuid4(), body="The bridge is closed.", duration_hours=1
+            client_id=uuid4(), body="The bridge is closed.", duration_hours=1, role=Role.COORDINATOR
         )
         announcement = send_announcement(self.organizer, details)
         commit_transaction()

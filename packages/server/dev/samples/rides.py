@@ -105,7 +105,7 @@ MESSAGE_SAMPLES: SampleBuilders = {
     "list_unread_messages": lambda data: SampleRequest(data.organizer),
     "list_announcements": lambda data: SampleRequest(data.rider),
     "send_announcement": lambda data: SampleRequest(
-        data.organizer, json=build_message() | {"durationHours": 1}
+        data.organizer, json=build_message() | {"durationHours": 1, "role": "coordinator"}
     ),
     "withdraw_announcement": lambda data: SampleRequest(
         data.organizer, [data.create_announcement()]
