@@ -89,15 +89,21 @@ def test_columns_fit_their_headers_and_dates(organizer, driver, locale):
 
     sheet = export_sheet(organizer, "rides", locale)
 
+    # Adjacent columns of equal width are stored as one range.
+    widths = {
+        number: columns.width
+        for columns in sheet.column_dimensions.values()
+        for number in range(columns.min, columns.max + 1)
+    }
     for cell in (*sheet[1], *sheet[2]):
-        assert len(str(cell.value)) <= sheet.column_dimensions[cell.column_letter].width
+        assert len(str(cell.value)) <= widths[cell.column]
 
 
 def test_header_row_is_frozen(organizer):
     assert export_sheet(organizer, "rides").freeze_panes == "A2"
 
 
-@pytest.mark.parametrize("text", ["=1+1", "#N/A", "007"])
+@pytest.mark.parametrize("text", ["=1+1", "{=1+1}", "#N/A", "007", "<r>&</r>"])
 def test_name_and_note_stay_text(event, organizer, text):
     create_ride(event, create_member(event, Role.RIDER, text), note=text)
 

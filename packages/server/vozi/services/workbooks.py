@@ -5,13 +5,17 @@ from base64 import b64encode
 from collections.abc import Collection, Iterable, Sequence
 from datetime import date
 from io import BytesIO
+from typing import Any
+
+from xlsxwriter import Workbook
+from xlsxwriter.worksheet import Worksheet
 
 from vozi.schemas.files import SharedFileOutput
 
 XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 DEFAULT_COLUMN_WIDTH = 24
 TEXT_FORMAT = "@"
-# openpyxl's own pattern misses U+FFFE and U+FFFF, which also make the workbook unreadable.
+WORKBOOK_OPTIONS = {"constant_memory": True, "default_date_format": "yyyy-mm-dd hh:mm"}
 NON_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 # A datetime must be naive: XLSX has no timezones.
@@ -29,33 +33,24 @@ def write_workbook(
 
     Excel also keeps as text what is typed into the columns of `text_headers` later.
     """
-    # Imported here, so that a process loads openpyxl only if it writes a workbook.
-    from openpyxl import Workbook
-    from openpyxl.cell.cell import Cell, WriteOnlyCell
-    from openpyxl.styles import Font
-    from openpyxl.utils import get_column_letter
-
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet(title)
-    sheet.freeze_panes = "A2"
-
-    def build_text_cell(text: str) -> Cell:
-        cell = WriteOnlyCell(sheet, NON_XML_CHARACTERS.sub("", text))
-        cell.data_type = "s"
-        return cell
-
-    header_cells = [build_text_cell(header) for header in headers]
-    for number, cell in enumerate(header_cells, start=1):
-        cell.font = Font(name="Calibri", size=11, bold=True)
-        column = sheet.column_dimensions[get_column_letter(number)]
-        column.width = column_widths[number - 1] if column_widths else DEFAULT_COLUMN_WIDTH
-        if cell.value in text_headers:
-            column.number_format = TEXT_FORMAT
-    sheet.append(header_cells)
-    for row in rows:
-        sheet.append([build_text_cell(value) if isinstance(value, str) else value for value in row])
-
     stream = BytesIO()
-    workbook.save(stream)
+    with Workbook(stream, WORKBOOK_OPTIONS) as workbook:
+        sheet = workbook.add_worksheet(title)
+        sheet.add_write_handler(str, write_text)
+        sheet.freeze_panes(1, 0)
+        text_format = workbook.add_format({"num_format": TEXT_FORMAT})
+        for index, header in enumerate(headers):
+            width = column_widths[index] if column_widths else DEFAULT_COLUMN_WIDTH
+            sheet.set_column(index, index, width, text_format if header in text_headers else None)
+        sheet.write_row(0, 0, headers, workbook.add_format({"bold": True}))
+        for index, row in enumerate(rows, start=1):
+            sheet.write_row(index, 0, row)
     data_url = f"data:{XLSX_MIME_TYPE};base64,{b64encode(stream.getvalue()).decode()}"
     return SharedFileOutput(name=f"{title}.xlsx", data_url=data_url)
+
+
+def write_text(
+    sheet: Worksheet, row_index: int, column_index: int, text: str, *options: Any
+) -> Any:
+    """XlsxWriter's own handling of a string detects formulas and links."""
+    return sheet.write_string(row_index, column_index, NON_XML_CHARACTERS.sub("", text), *options)
