@@ -7,6 +7,7 @@ import { isDefinitiveRefusal } from '../../services/api/errors';
 import { getAccountKey } from '../../services/api/queryKeys';
 import type { ServerEvents } from '../../services/api/types';
 import { foreground$, hasNetwork$ } from '../../services/deviceState';
+import { refetchMissedChanges } from '../../services/realtime/missedChanges';
 import { useSubjectValue } from '../useSubjectValue';
 
 /** Whether the device has no network, or the server cannot be reached through it. */
@@ -47,9 +48,19 @@ export function useEventSubscription(eventId: string): void {
         },
       }),
     );
+    const synchronizeEvent = (wasDisconnectedByServer: boolean) =>
+      subscribe$.pipe(
+        switchMap(() =>
+          refetchMissedChanges(queryClient, eventId, wasDisconnectedByServer),
+        ),
+      );
     const subscription = merge(realtime.observeConnections(), foreground$)
-      .pipe(switchMap(() => subscribe$))
-      .subscribe(() => void queryClient.invalidateQueries());
+      .pipe(
+        switchMap(connection =>
+          synchronizeEvent(connection?.wasDisconnectedByServer ?? false),
+        ),
+      )
+      .subscribe();
     return () => subscription.unsubscribe();
   }, [eventId, queryClient, realtime]);
 }

@@ -54,6 +54,7 @@ export class RealtimeClient {
   readonly status$ = new BehaviorSubject<ConnectionStatus>('connecting');
   private readonly events$ = new Subject<{ name: string; payload: unknown }>();
   private socket: Socket | null = null;
+  private wasDisconnectedByServer = false;
 
   constructor(
     private readonly apiUrl: string,
@@ -72,7 +73,10 @@ export class RealtimeClient {
             this.waitBeforeReconnect(error, failureCount),
         }),
       )
-      .subscribe(() => this.status$.next('connected'));
+      .subscribe(() => {
+        this.status$.next('connected');
+        this.wasDisconnectedByServer = false;
+      });
   }
 
   observeEvent<Name extends keyof ServerEvents>(
@@ -85,8 +89,11 @@ export class RealtimeClient {
   }
 
   /** Emits now if the socket is connected, and after each reconnection. */
-  observeConnections(): Observable<unknown> {
-    return this.status$.pipe(filter(status => status === 'connected'));
+  observeConnections(): Observable<{ wasDisconnectedByServer: boolean }> {
+    return this.status$.pipe(
+      filter(status => status === 'connected'),
+      map(() => ({ wasDisconnectedByServer: this.wasDisconnectedByServer })),
+    );
   }
 
   /** Resolves with the acknowledged result, and rejects with the same errors as an HTTP request. */
@@ -132,13 +139,14 @@ export class RealtimeClient {
       });
       socket.on('connect', () => subscriber.next());
       socket.on('connect_error', error => subscriber.error(error));
-      socket.on('disconnect', reason =>
+      socket.on('disconnect', reason => {
+        this.wasDisconnectedByServer = reason === 'io server disconnect';
         subscriber.error(
-          reason === 'io server disconnect'
+          this.wasDisconnectedByServer
             ? new ServerDisconnectError(reason)
             : new NetworkError(reason),
-        ),
-      );
+        );
+      });
       socket.onAny((name: string, payload: unknown) =>
         this.events$.next({ name, payload }),
       );
