@@ -40,7 +40,7 @@ def register_jobs(app: Flask, settings: Settings) -> None:
     for module_info in pkgutil.iter_modules(__path__, prefix=f"{__name__}."):
         import_module(module_info.name)
 
-    celery = Celery("vozi", broker=settings.redis_url or "memory://")
+    celery = Celery("vozi", broker=settings.redis_url or "memory://localhost")
     celery.conf.update(
         task_always_eager=settings.redis_url is None,
         # With the defaults, an unresponsive Redis blocks the enqueuing request for over a minute.
