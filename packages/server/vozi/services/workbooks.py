@@ -7,9 +7,6 @@ from datetime import date
 from io import BytesIO
 from typing import Any
 
-from xlsxwriter import Workbook
-from xlsxwriter.worksheet import Worksheet
-
 from vozi.schemas.files import SharedFileOutput
 
 XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
@@ -33,6 +30,9 @@ def write_workbook(
 
     Excel also keeps as text what is typed into the columns of `text_headers` later.
     """
+    # Imported here, so that a process loads XlsxWriter only if it writes a workbook.
+    from xlsxwriter import Workbook
+
     stream = BytesIO()
     with Workbook(stream, WORKBOOK_OPTIONS) as workbook:
         sheet = workbook.add_worksheet(title)
@@ -49,8 +49,6 @@ def write_workbook(
     return SharedFileOutput(name=f"{title}.xlsx", data_url=data_url)
 
 
-def write_text(
-    sheet: Worksheet, row_index: int, column_index: int, text: str, *options: Any
-) -> Any:
+def write_text(sheet: Any, row_index: int, column_index: int, text: str, *options: Any) -> Any:
     """XlsxWriter's own handling of a string detects formulas and links."""
     return sheet.write_string(row_index, column_index, NON_XML_CHARACTERS.sub("", text), *options)
