@@ -12,11 +12,15 @@ export function getEventKey(
   return ['events', eventId, ...segments];
 }
 
+export function getAllRidesKey(): readonly unknown[] {
+  return ['rides'];
+}
+
 export function getRideKey(
   rideId: string,
   ...segments: unknown[]
 ): readonly unknown[] {
-  return ['rides', rideId, ...segments];
+  return [...getAllRidesKey(), rideId, ...segments];
 }
 
 export function getPhotoKey(photoId: string): readonly unknown[] {

@@ -1,6 +1,6 @@
 // Refetches the queries that a change of an event's set-up makes stale.
 import type { QueryClient } from '@tanstack/react-query';
-import { getAccountKey, getEventKey } from '../api/queryKeys';
+import { getAccountKey, getAllRidesKey, getEventKey } from '../api/queryKeys';
 import type { EventResource } from '../api/types';
 
 // The queries that embed a resource's data, besides those that are named after it.
@@ -32,8 +32,9 @@ export async function invalidateResources(
   await Promise.all([
     ...queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
     queryClient.invalidateQueries({
-      predicate: ({ queryKey: [scope, , name] }) =>
-        queryNames.has('rides') && scope === 'rides' && name === 'detail',
+      queryKey: getAllRidesKey(),
+      predicate: ({ queryKey: [, , name] }) =>
+        queryNames.has('rides') && name === 'detail',
     }),
   ]);
 }

@@ -2,6 +2,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { EMPTY, tap, timer, type Observable } from 'rxjs';
 import { MINUTE_MS } from '../../helpers/durations';
+import { getAllRidesKey } from '../api/queryKeys';
 import { getRideListKey } from '../rides/RideCache';
 
 /**
@@ -19,7 +20,7 @@ export function refetchMissedChanges(
     refetchAll();
     return EMPTY;
   }
-  for (const queryKey of [['rides'], getRideListKey(eventId, 'open')]) {
+  for (const queryKey of [getAllRidesKey(), getRideListKey(eventId, 'open')]) {
     void queryClient.invalidateQueries({ queryKey });
   }
   return timer((1 + 2 * Math.random()) * MINUTE_MS).pipe(tap(refetchAll));
