@@ -10,9 +10,12 @@ import resource
 from gunicorn.arbiter import Arbiter
 from gunicorn.config import Config
 from gunicorn.glogging import Logger
+from gunicorn.http.message import Request
 from gunicorn.workers.base import Worker
 
 from vozi.log_config import LOG_CONFIG
+
+REQUESTS_PER_CLOSED_CONNECTION = 30
 
 
 class JsonLogger(Logger):  # type: ignore[misc]  # gunicorn has no type stubs.
@@ -39,6 +42,15 @@ def on_starting(_arbiter: Arbiter) -> None:
     """Raise the open-file limit, whose usual default of 1,024 is below `worker_connections`."""
     _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     resource.setrlimit(resource.RLIMIT_NOFILE, (hard_limit, hard_limit))
+
+
+def pre_request(worker: Worker, request: Request) -> None:
+    """Close some of the proxy's connections, since an idle worker accepts their replacements.
+
+    Otherwise one worker can keep most of the connections, and so most of the load.
+    """
+    if worker.nr % REQUESTS_PER_CLOSED_CONNECTION == 0:
+        request.force_close()
 
 
 def post_worker_init(worker: Worker) -> None:

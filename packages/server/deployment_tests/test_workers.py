@@ -1,3 +1,4 @@
+from dev.factories import create_on_duty_driver, create_ride
 from tests.support.chat import build_message
 from tests.support.clients import build_action
 from tests.support.participants import get_participant_path
@@ -11,6 +12,16 @@ def test_ride_change_reaches_a_socket_on_another_worker(sign_in, rider, driver, 
     sign_in(driver).post(f"/rides/{ride.id}/pick-up", build_action())
 
     assert rider_client.wait_for_event("ride.updated")["ride"]["status"] == "picked_up"
+
+
+def test_claim_reaches_the_available_list_on_each_worker(sign_in, event, driver):
+    clients = [sign_in(create_on_duty_driver(event), index).connect() for index in (0, 1)]
+    ride = create_ride(event)
+
+    sign_in(driver).post(f"/rides/{ride.id}/claim", build_action())
+
+    changes = [client.wait_for_event("available.changed") for client in clients]
+    assert [change["removed"][0]["id"] for change in changes] == [str(ride.id)] * 2
 
 
 def test_celery_task_sends_its_socket_events(sign_in, rider):

@@ -5,14 +5,14 @@ from uuid import UUID
 from flask import Blueprint
 from sqlalchemy import select
 
-from dev.demo.movement import CITY_CENTRE, Point, compute_next_position
+from dev.demo.movement import CITY_CENTRE, compute_next_position
 from vozi.database import db
 from vozi.models.memberships import Membership
 from vozi.models.rides import Ride, RideStatus
 from vozi.models.vehicles import DutySession
 from vozi.routes.authorization import allow_anonymous
-from vozi.services.location.estimates import Coordinates
-from vozi.services.location.positions import read_vehicle_positions
+from vozi.services.location.estimates import Coordinates, Point
+from vozi.services.location.positions import list_driver_positions
 from vozi.services.rides.lookup import find_open_ride
 
 # About 200 m, so that the stop's marker does not cover the rider's.
@@ -40,7 +40,8 @@ def locate_user(user_id: UUID) -> Coordinates:
 
 
 def locate_rider(ride: Ride) -> Coordinates:
-    vehicle_positions = read_vehicle_positions(DutySession.vehicle_id == ride.vehicle_id)
+    driver_id = ride.driver_membership_id
+    vehicle_positions = list_driver_positions([driver_id] if driver_id else [])
     if ride.status is RideStatus.PICKED_UP and vehicle_positions:
         return vehicle_positions[0]
     return Point(ride.from_stop.lat + RIDER_OFFSET_DEGREES, ride.from_stop.lng)

@@ -8,10 +8,10 @@ from dev.databases import create_database, drop_database, get_database_url
 from dev.factories import create_event, create_member, create_on_duty_driver
 from dev.identity_provider import serve_identity_provider
 from tests.support.clients import IsolatedClient
+from tests.support.rate_limits import reset_rate_limits
 from tests.support.times import NOW
 from vozi.app import create_app
 from vozi.database import db
-from vozi.extensions import limiter
 from vozi.models.base import Base
 from vozi.models.memberships import Role
 from vozi.services.publishing.batches import flush_socket_events
@@ -55,7 +55,7 @@ def app_context(app, time_machine):
         ]
         db.session.execute(text(";".join(statements)))
         db.session.commit()
-        limiter.reset()
+        reset_rate_limits()
         yield
         db.session.rollback()
         flush_socket_events()

@@ -1,33 +1,31 @@
 """The database session, and work that must wait for its commit."""
 
 import logging
-import time
 from collections.abc import Callable
 from enum import StrEnum, auto
 from inspect import iscoroutinefunction
-from math import inf
 
 import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
 from sqlalchemy import URL, Engine, ExceptionContext, event, make_url
 from sqlalchemy.exc import DisconnectionError
-from sqlalchemy.pool import ConnectionPoolEntry, Pool
+from sqlalchemy.pool import Pool
 
 logger = logging.getLogger(__name__)
-
-MAX_UNCHECKED_IDLE_SECONDS = 0.1
 
 
 class DatabasePool(StrEnum):
     """With a pool each, waves of refetches and pings queue behind each other, not before taps.
 
-    Only DEFAULT has transactions; the others save their two round trips.
+    Only DEFAULT has transactions; the others save their two round trips. READS also serves the
+    socket handshake, since reconnects come in waves too.
     """
 
     DEFAULT = auto()
     READS = auto()
     PINGS = auto()
+    BATCHES = auto()
 
 
 db = SQLAlchemy(
@@ -38,7 +36,11 @@ db = SQLAlchemy(
         "pool_use_lifo": True,
         # Parameters hold codes, coordinates and message text, which logs must not contain.
         "hide_parameters": True,
-        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        "connect_args": {
+            "options": "-c timezone=UTC",
+            "connect_timeout": 5,
+            "prepare_threshold": 1,
+        },
     },
     session_options={"expire_on_commit": False},
 )
@@ -57,25 +59,17 @@ def redact_database_error(context: ExceptionContext) -> None:
             context.sqlalchemy_exception.args = error.args
 
 
-@event.listens_for(Pool, "checkin")
-def record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> None:
-    entry.info["checkin_time"] = time.monotonic()
-
-
 @event.listens_for(Pool, "checkout")
-def check_idle_connection(
-    connection: psycopg.Connection, entry: ConnectionPoolEntry, _proxy: object
-) -> None:
-    """Replace a connection that a PostgreSQL restart closed.
+def check_connection(connection: psycopg.Connection, _entry: object, _proxy: object) -> None:
+    """Replace a connection that PostgreSQL has closed, without the round trip of `pool_pre_ping`.
 
-    `pool_pre_ping` does that too, but adds a round trip to every request of a busy server.
+    Neither read blocks. The first takes the server's last message, the second the end of stream.
     """
-    if time.monotonic() - entry.info.get("checkin_time", inf) > MAX_UNCHECKED_IDLE_SECONDS:
-        try:
-            connection.execute("SELECT 1")
-            connection.commit()
-        except psycopg.OperationalError as error:
-            raise DisconnectionError from error
+    try:
+        connection.pgconn.consume_input()
+        connection.pgconn.consume_input()
+    except psycopg.OperationalError as error:
+        raise DisconnectionError from error
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -84,10 +78,12 @@ def build_engine_url(database_url: str) -> URL:
 
 def register_database(app: Flask, database_url: str) -> None:
     url = build_engine_url(database_url)
+    autocommit_options = {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"}
     app.config["SQLALCHEMY_ENGINES"] = {
         DatabasePool.DEFAULT: {"url": url, "pool_size": 8},
-        DatabasePool.READS: {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"},
-        DatabasePool.PINGS: {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"},
+        DatabasePool.READS: autocommit_options,
+        DatabasePool.PINGS: autocommit_options,
+        DatabasePool.BATCHES: autocommit_options,
     }
     db.init_app(app)
     # The extension's teardown of async sessions would start an event loop in every request.

@@ -3,7 +3,7 @@
 import time
 from random import Random
 from threading import Thread
-from typing import NamedTuple
+from uuid import UUID
 
 from flask import Flask
 from sqlalchemy import select
@@ -12,20 +12,15 @@ from vozi.clock import get_now
 from vozi.database import commit_transaction, db
 from vozi.models.memberships import Membership
 from vozi.models.rides import RideStatus
-from vozi.models.users import User
+from vozi.models.users import User, UserSession
 from vozi.models.vehicles import DutySession
 from vozi.realtime.delivery import run_operation
 from vozi.schemas.positions import PingInput
-from vozi.services.location.estimates import Coordinates, get_distance_km
+from vozi.services.location.estimates import Coordinates, Point, select_distance_km
 from vozi.services.location.pings import record_ping
-from vozi.services.location.positions import read_vehicle_positions
+from vozi.services.location.positions import list_driver_positions
 from vozi.services.rides.lookup import list_driver_rides
-
-
-class Point(NamedTuple):
-    lat: float
-    lng: float
-
+from vozi.services.sessions import create_session
 
 PING_INTERVAL_SECONDS = 5
 SPEED_KMH = 30
@@ -63,12 +58,20 @@ def move_vehicles() -> None:
     for user_id, driver in db.session.execute(SIMULATED_DRIVERS).all():
         lat, lng = compute_next_position(driver)
         ping = PingInput(event_id=driver.event_id, lat=lat, lng=lng, accuracy_m=8, at=get_now())
-        record_ping(user_id, ping)
+        record_ping(get_session_id(user_id), ping)
     commit_transaction()
 
 
+def get_session_id(user_id: UUID) -> UUID:
+    """Sign the user in, unless they have a session."""
+    statement = select(UserSession.id).filter_by(user_id=user_id)
+    if db.session.scalar(statement) is None:
+        create_session(user_id)
+    return db.session.scalars(statement.limit(1)).one()
+
+
 def compute_next_position(driver: Membership) -> Point:
-    positions = read_vehicle_positions(DutySession.membership_id == driver.id)
+    positions = list_driver_positions([driver.id])
     start: Coordinates = positions[0] if positions else get_base_point(driver)
     return advance_position(start, choose_destination(driver))
 
@@ -87,7 +90,8 @@ def get_base_point(driver: Membership) -> Point:
 
 
 def advance_position(start: Coordinates, end: Coordinates) -> Point:
-    fraction = STEP_KM / max(get_distance_km(start, end), STEP_KM)
+    distance_km = db.session.scalars(select(select_distance_km(start, end))).one()
+    fraction = STEP_KM / max(distance_km, STEP_KM)
     return Point(
         start.lat + fraction * (end.lat - start.lat), start.lng + fraction * (end.lng - start.lng)
     )

@@ -13,6 +13,7 @@ import pytest
 
 from dev.factories import create_event, create_member, create_ride
 from tests.support.clients import get_error, sign_in
+from tests.support.pings import build_ping
 from vozi.models.memberships import Role
 
 PERMISSIONS = {
@@ -29,9 +30,9 @@ def path_ids(event):
     return {"event_id": event.id, "ride_id": create_ride(event).id}
 
 
-def call_route(client, route, path_ids):
+def call_route(client, route, path_ids, **options):
     method, template = route.split()
-    return client.open(template.format_map(defaultdict(uuid4, path_ids)), method=method)
+    return client.open(template.format_map(defaultdict(uuid4, path_ids)), method=method, **options)
 
 
 def test_permission_files_list_exactly_the_registered_routes(app):
@@ -47,6 +48,18 @@ def test_permission_files_list_exactly_the_registered_routes(app):
 @pytest.mark.parametrize("route", PRIVATE_ROUTES)
 def test_route_returns_401_without_a_session(client, route):
     assert get_error(call_route(client, route, {})) == (401, "unauthenticated")
+
+
+@pytest.mark.parametrize("route", PRIVATE_ROUTES)
+def test_route_returns_401_after_sign_out(rider, route):
+    client = sign_in(rider)
+    client.delete("/auth/session")
+    # A ping is validated before the statement that checks its session.
+    body = build_ping(rider) if route == "POST /pings" else None
+
+    response = call_route(client, route, {"event_id": rider.event_id}, json=body)
+
+    assert get_error(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize("route", EVENT_ROUTES)

@@ -9,7 +9,7 @@ from tests.support.queries import count_queries
 from tests.support.times import NOW
 from vozi.models.memberships import Role
 from vozi.models.rides import RideStatus
-from vozi.services.dispatch.candidates import MAX_RESULT_COUNT
+from vozi.services.dispatch.ranking import MAX_RESULT_COUNT
 
 
 def get_ranking(coordinator, ride, **query):

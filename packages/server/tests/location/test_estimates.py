@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from dev.factories import (
     create_event,
@@ -11,14 +12,15 @@ from dev.factories import (
 )
 from tests.support.pings import get_tracking, post_ping
 from tests.support.times import NOW
+from vozi.database import db
 from vozi.models.memberships import Role
 from vozi.models.rides import RideStatus
-from vozi.models.stops import Stop
 from vozi.services.location.estimates import (
     DEFAULT_SPEED_KMH,
     SPEED_CACHE_SECONDS,
-    get_distance_km,
+    Point,
     get_event_speed_kmh,
+    select_distance_km,
 )
 
 
@@ -37,10 +39,15 @@ def create_arrived_rides(event, durations_minutes):
         create_ride(event, rider, driver, picked_up_at=NOW - timedelta(minutes=minutes), **values)
 
 
-def test_distance_from_zagreb_to_berlin():
-    zagreb, berlin = Stop(lat=45.815, lng=15.982), Stop(lat=52.52, lng=13.405)
+@pytest.mark.parametrize(
+    ("end", "expected_km"),
+    [(Point(52.52, 13.405), 769), (Point(-45.815, -164.018), 20_015)],
+    ids=["Berlin", "antipode"],
+)
+def test_distance_from_zagreb(end, expected_km):
+    distance_km = db.session.scalar(select(select_distance_km(Point(45.815, 15.982), end)))
 
-    assert get_distance_km(zagreb, berlin) == pytest.approx(769, abs=1)
+    assert distance_km == pytest.approx(expected_km, abs=1)
 
 
 def test_speed_is_the_median_of_the_events_arrived_rides(event):

@@ -8,10 +8,10 @@ from tests.support.duty import end_duty
 from tests.support.pings import build_ping, get_vehicle_positions, list_stored_pings, post_ping
 from tests.support.sockets import connect_member, receive_events, send_event
 from tests.support.times import NOW, format_timestamp
-from vozi.extensions import MAX_PINGS_PER_MINUTE
 from vozi.jobs.pings import JOB_INTERVAL, delete_expired_pings
 from vozi.models.memberships import Role
 from vozi.models.rides import FINISHED_STATUSES
+from vozi.services.location.pings import MAX_PINGS_PER_MINUTE
 
 
 def test_ping_of_a_driver_on_duty_is_stored(driver):
@@ -105,7 +105,38 @@ def test_ping_within_the_clock_tolerance_gets_the_server_time(driver):
     assert [ping.at for ping in list_stored_pings()] == [NOW]
 
 
-def test_rate_limit_counts_both_transports_for_each_user(driver, rider):
+def test_ping_of_an_expired_session_is_not_stored(driver, time_machine):
+    client = sign_in(driver)
+    time_machine.shift(timedelta(days=31))
+
+    response = client.post("/pings", json=build_ping(driver))
+
+    assert get_error(response) == (401, "unauthenticated")
+    assert list_stored_pings() == []
+
+
+def test_ping_restarts_the_sessions_idle_timeout(driver, time_machine):
+    client = sign_in(driver)
+    time_machine.shift(timedelta(days=30))
+    client.post("/pings", json=build_ping(driver))
+    time_machine.shift(timedelta(days=30))
+
+    assert client.get("/me").status_code == 200
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected"), [(59, (429, 1)), (60, (200, 2))])
+def test_rate_limit_blocks_storage_for_one_minute(driver, time_machine, elapsed_seconds, expected):
+    client = sign_in(driver)
+    for _ in range(MAX_PINGS_PER_MINUTE):
+        client.post("/pings", json=build_ping(driver))
+    time_machine.shift(elapsed_seconds)
+
+    response = post_ping(driver)
+
+    assert (response.status_code, len(list_stored_pings())) == expected
+
+
+def test_rate_limit_counts_both_transports_for_each_member(driver, rider):
     client, socket = sign_in(driver), connect_member(driver)
     statuses = set()
     for _ in range(MAX_PINGS_PER_MINUTE // 2):

@@ -1,21 +1,18 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
-from sqlalchemy import text
+from sqlalchemy import select
 
 from dev.factories import create_ride
 from tests.support.clients import build_action, get_error, post_action, sign_in
+from tests.support.locks import commit_during_request
 from tests.support.pings import build_ping, list_stored_pings, post_ping
 from tests.support.sockets import connect_member, receive_events
-from vozi.database import commit_transaction, db
+from vozi.database import db
 from vozi.models.rides import RideStatus
+from vozi.models.users import UserSession
 from vozi.schemas.positions import LocationSharingInput, PingInput
 from vozi.services.location.pings import record_ping
 from vozi.services.location.sharing import set_location_sharing
-
-IS_BLOCKING = text(
-    "SELECT EXISTS (SELECT FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
 
 
 def set_sharing(rider, ride, is_on, **fields):
@@ -23,13 +20,7 @@ def set_sharing(rider, ride, is_on, **fields):
 
 
 def post_during_transaction(client, path, body):
-    """Commit the test's open transaction once the request has finished or waits for it."""
-    with ThreadPoolExecutor(1) as executor:
-        request = executor.submit(client.post, path, json=body)
-        while not (request.done() or db.session.scalar(IS_BLOCKING)):
-            pass
-        commit_transaction()
-        assert request.result().status_code == 200
+    assert commit_during_request(partial(client.post, path, json=body)).status_code == 200
 
 
 def test_turning_sharing_on_updates_the_ride_for_the_driver(event, rider, driver):
@@ -53,7 +44,7 @@ def test_turning_sharing_off_deletes_only_the_riders_pings(event, rider, driver)
 
 def test_turning_sharing_off_deletes_an_uncommitted_ping(event, rider):
     ride, client = create_ride(event, rider, share_location=True), sign_in(rider)
-    record_ping(rider.user_id, PingInput(**build_ping(rider)))
+    record_ping(db.session.scalar(select(UserSession.id)), PingInput(**build_ping(rider)))
 
     post_during_transaction(
         client, f"/rides/{ride.id}/location-sharing", build_action(shareLocation=False)

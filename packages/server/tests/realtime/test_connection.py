@@ -3,7 +3,10 @@ from datetime import timedelta
 import pytest
 
 from dev.factories import create_event, create_member, create_ride
+from tests.support.chat import build_message
 from tests.support.clients import post_action, sign_in
+from tests.support.generation import DOCUMENT
+from tests.support.pings import build_ping
 from tests.support.sockets import (
     connect_member,
     deliver_events,
@@ -12,6 +15,8 @@ from tests.support.sockets import (
     send_event,
 )
 from vozi.models.memberships import Role
+
+CLIENT_EVENT_NAMES = list(DOCUMENT["components"]["schemas"]["ClientEventPayloads"]["properties"])
 
 
 def fetch_socket_token(client):
@@ -67,16 +72,16 @@ def test_new_socket_replaces_the_sessions_previous_one(rider):
     assert [socket.is_connected() for socket in sockets] == [False, True]
 
 
+@pytest.mark.parametrize("event_name", CLIENT_EVENT_NAMES)
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(1, 200), (31, 401)])
-def test_open_socket_is_authenticated_by_its_session(
-    event, rider, time_machine, elapsed_days, expected_status
+def test_each_event_is_authenticated_by_the_sockets_session(
+    event, rider, time_machine, event_name, elapsed_days, expected_status
 ):
-    socket = connect_member(rider)
+    socket, ride = connect_member(rider), create_ride(event, rider)
     time_machine.shift(timedelta(days=elapsed_days))
+    payload = build_ping(rider) | build_message(rideId=str(ride.id))
 
-    acknowledgement = send_event(socket, "event.subscribe", {"eventId": str(event.id)})
-
-    assert acknowledgement["status"] == expected_status
+    assert send_event(socket, event_name, payload)["status"] == expected_status
 
 
 def test_subscription_to_another_event_is_refused(rider):

@@ -6,7 +6,7 @@ from tests.support.sockets import connect_member, receive_events
 from vozi.database import db
 from vozi.models.memberships import Role
 from vozi.schemas.rides import RideRevoked
-from vozi.services.publishing.emitter import ROOMS_PER_EMIT, emit_event
+from vozi.services.publishing.emitter import ROOMS_PER_CHUNK, emit_events
 
 
 @pytest.mark.parametrize("recipient", ["rider", "driver", "coordinator", "organizer"])
@@ -57,7 +57,7 @@ def test_refused_action_emits_nothing(event, rider, driver):
 def test_event_without_recipients_reaches_no_socket(event, coordinator):
     socket = connect_member(coordinator)
 
-    emit_event(RideRevoked(ride=create_ride(event)), rooms=[])
+    emit_events([(RideRevoked(ride=create_ride(event)), [])])
 
     assert receive_events(socket) == []
 
@@ -96,7 +96,7 @@ def test_claimed_ride_leaves_the_available_list_as_a_reference(event, driver):
 
 
 def test_available_changes_reach_every_chunk_of_drivers(event, driver):
-    sockets = [connect_member(create_on_duty_driver(event)) for _ in range(ROOMS_PER_EMIT + 1)]
+    sockets = [connect_member(create_on_duty_driver(event)) for _ in range(ROOMS_PER_CHUNK + 1)]
 
     post_action(driver, create_ride(event), "claim")
 

@@ -12,7 +12,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.openapi import OPENAPI_PATH
-from vozi.extensions import limiter
+from tests.support.rate_limits import reset_rate_limits
 
 DOCUMENT = json.loads(OPENAPI_PATH.read_bytes())
 CHECKS = [
@@ -48,7 +48,7 @@ def run_generated_cases(operation, mode, case_count, check_case):
 
 
 def send_case(case, client):
-    limiter.reset()
+    reset_rate_limits()
     return case.call_and_validate(session=client, checks=CHECKS)
 
 

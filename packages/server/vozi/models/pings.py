@@ -27,7 +27,7 @@ class LocationPing(Base):
 
 
 class LatestPing(Base):
-    """References a member's newest ping, and is deleted with it."""
+    """A copy of a member's newest ping, which is deleted with it. Maps read only this table."""
 
     __tablename__ = "latest_pings"
     __table_args__ = (
@@ -40,3 +40,18 @@ class LatestPing(Base):
 
     membership_id: Mapped[UUID] = mapped_column(primary_key=True)
     at: Mapped[datetime]
+    ride_id: Mapped[UUID | None]
+    lat: Mapped[float]
+    lng: Mapped[float]
+
+
+class PingCounter(Base):
+    """How many pings a member sent in their current rate-limit window."""
+
+    __tablename__ = "ping_counters"
+
+    membership_id: Mapped[UUID] = mapped_column(
+        ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True
+    )
+    window_started_at: Mapped[datetime]
+    ping_count: Mapped[int]

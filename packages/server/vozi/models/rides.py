@@ -78,6 +78,7 @@ class Ride(EventRecord):
         ),
         Index("ix_open_rides", "event_id", "requested_for", "id", postgresql_where=IS_OPEN_SQL),
         Index("ix_active_rides_by_vehicle", "vehicle_id", postgresql_where=IS_ACTIVE_SQL),
+        Index("ix_active_rides_by_driver", "driver_membership_id", postgresql_where=IS_ACTIVE_SQL),
         Index(None, "event_id", "requested_for", "id"),
         Index(None, "event_id", "status_changed_at"),
         Index(None, "rider_membership_id", "requested_for"),
@@ -95,7 +96,7 @@ class Ride(EventRecord):
     share_location: Mapped[bool] = mapped_column(default=False)
     status: Mapped[RideStatus] = mapped_column(default=RideStatus.REQUESTED)
     version: Mapped[int] = mapped_column(default=1)
-    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     driver_membership_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
     created_at: Mapped[CreationTime]
     assigned_at: Mapped[datetime | None]
@@ -127,7 +128,7 @@ class RideAuditEntry(Base):
     action: Mapped[RideAction]
     # Null when a scheduled job made the change.
     actor_membership_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
-    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     driver_membership_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("memberships.id"), index=True
     )

@@ -54,7 +54,7 @@ class DutySession(EventRecord):
     )
 
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
-    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"))
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
     started_at: Mapped[CreationTime]
     ended_at: Mapped[datetime | None]
 

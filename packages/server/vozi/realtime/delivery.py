@@ -4,14 +4,17 @@ import atexit
 import logging
 import time
 from collections.abc import Callable
+from functools import partial
 from threading import Thread
 from typing import Any
 
 from flask import Flask
 
+from vozi.database import DatabasePool, use_database_pool
+from vozi.priority import priority_gate
 from vozi.realtime.relay import RedisRelay
 from vozi.services.publishing.batches import Batch, flush_socket_events, registered_batches
-from vozi.services.publishing.emitter import disconnect_local_sockets, get_server, socket_operations
+from vozi.services.publishing.emitter import socket_operations
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +32,7 @@ def start_worker_delivery(
     app: Flask, *, is_stopping: Callable[[], bool], is_replacement: bool
 ) -> None:
     """Deliver events for the lifetime of a gunicorn worker."""
-    relay: RedisRelay = get_server().manager
+    relay: RedisRelay = app.extensions["relay"]
     relay.initialize()
     start_delivery_loops(app)
     Thread(target=run_shutdown_loop, args=[app, is_stopping], daemon=True).start()
@@ -44,7 +47,7 @@ def run_shutdown_loop(app: Flask, is_stopping: Callable[[], bool]) -> None:
     while True:
         time.sleep(SHUTDOWN_POLL_SECONDS)
         if is_stopping():
-            run_operation(app, disconnect_local_sockets)
+            run_operation(app, app.extensions["relay"].disconnect_local_sockets)
 
 
 def run_operation_loop(app: Flask) -> None:
@@ -55,8 +58,14 @@ def run_operation_loop(app: Flask) -> None:
 def run_batch_loop(app: Flask, batch: Batch[Any]) -> None:
     while True:
         next_flush_time = time.monotonic() + batch.interval_seconds
-        run_operation(app, batch.flush)
+        run_operation(app, partial(flush_batch, batch))
         time.sleep(max(next_flush_time - time.monotonic(), 0))
+
+
+def flush_batch(batch: Batch[Any]) -> None:
+    priority_gate.wait_for_changes()
+    use_database_pool(DatabasePool.BATCHES)
+    batch.flush()
 
 
 def run_operation(app: Flask, operation: Callable[[], object]) -> None:

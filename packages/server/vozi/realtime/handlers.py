@@ -1,18 +1,18 @@
-"""Gives socket events the authentication, validation and error format of HTTP routes."""
+"""Gives socket events the validation, transaction and error format of HTTP routes."""
 
 from collections.abc import Callable
 from typing import Any, NamedTuple, get_type_hints
+from uuid import UUID
 
-from flask import g, session
+from flask import session
 from pydantic import ValidationError
 
-from vozi.database import commit_transaction
+from vozi.database import DatabasePool, commit_transaction, use_database_pool
 from vozi.errors.requests import convert_exception, convert_validation_error
 from vozi.extensions import socketio
 from vozi.schemas.base import InputSchema, Schema
-from vozi.services.sessions import Principal, authenticate_session
 
-Handler = Callable[[Principal, Any], Schema | None]
+Handler = Callable[[UUID, Any], Schema | None]
 
 
 class ClientEventSchemas(NamedTuple):
@@ -23,8 +23,11 @@ class ClientEventSchemas(NamedTuple):
 client_events: dict[str, ClientEventSchemas] = {}
 
 
-def handle_client_event(event_name: str) -> Callable[[Handler], Handler]:
-    """Register `handler(principal, payload)`. The acknowledgement is `{status, body}`."""
+def handle_client_event(event_name: str, pool: DatabasePool) -> Callable[[Handler], Handler]:
+    """Register `handler(session_id, payload)`, which must check the session.
+
+    The acknowledgement is `{status, body}`.
+    """
 
     def register_handler(handler: Handler) -> Handler:
         annotations = get_type_hints(handler)
@@ -33,8 +36,8 @@ def handle_client_event(event_name: str) -> Callable[[Handler], Handler]:
 
         def acknowledge_event(data: Any = None, *_extra_arguments: Any) -> dict[str, Any]:
             try:
-                g.principal = authenticate_session(session["session_id"])
-                result = handler(g.principal, parse_payload(schemas.payload, data))
+                use_database_pool(pool)
+                result = handler(session["session_id"], parse_payload(schemas.payload, data))
                 commit_transaction()
             except Exception as exception:
                 error = convert_exception(exception)

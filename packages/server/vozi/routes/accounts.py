@@ -2,7 +2,7 @@
 
 from flask import Blueprint, Response
 
-from vozi.extensions import limiter
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous, get_principal
 from vozi.routes.pages import render_page
@@ -41,7 +41,7 @@ def set_location_default(json: LocationDefaultInput) -> AccountOutput:
 
 
 @blueprint.put("/me/deletion-request")
-@limiter.limit("10 per hour")
+@RateLimit("deletion-requests", "10 per hour")
 @define_operation()
 def request_deletion() -> AccountOutput:
     """Schedule the erasure of the user's data. Repeating the request keeps its date."""

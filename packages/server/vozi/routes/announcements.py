@@ -5,8 +5,8 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from vozi.extensions import limiter
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.announcements import AnnouncementInput, AnnouncementListOutput, AnnouncementOutput
@@ -24,8 +24,8 @@ def list_announcements(actor: Membership) -> AnnouncementListOutput:
 
 
 @blueprint.post("/events/<uuid:event_id>/announcements")
-@limiter.limit("30 per 10 minutes")
 @require_role(*DISPATCH_ROLES)
+@RateLimit("announcements", "30 per 10 minutes")
 @define_operation(HTTPStatus.CREATED)
 def send_announcement(actor: Membership, json: AnnouncementInput) -> AnnouncementOutput:
     """Send an announcement to everyone, a role or a group."""

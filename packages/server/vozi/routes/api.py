@@ -10,7 +10,9 @@ from flask import Request
 from pydantic import ValidationError
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
+from spectree.plugins.base import Context
 from spectree.plugins.flask_plugin import FlaskPlugin
+from spectree.utils import get_multidict_items
 
 from vozi.database import commit_transaction
 from vozi.errors.base import ErrorBody
@@ -26,24 +28,37 @@ ERROR_STATUS_CODES = (400, 401, 403, 404, 409, 413, 415, 422, 429, 503)
 
 
 class StrictFlaskPlugin(FlaskPlugin):
-    """SpecTree alone reads malformed JSON as `{}` and accepts any content type."""
+    """SpecTree alone reads malformed JSON as `{}`, accepts any content type, and parses all
+    headers and cookies of every request.
+    """
 
     def request_validation(
         self, request: Request, query: Any, json: Any, form: Any, headers: Any, cookies: Any
     ) -> None:
-        # Even without a schema, SpecTree would parse all headers and cookies.
-        if not (query or json or form):
-            return
-        if form and request.mimetype != "multipart/form-data":
-            raise UnsupportedContentTypeError
         try:
-            if json and not isinstance(request.get_json(), dict):
-                raise MalformedBodyError
-            super().request_validation(request, query, json, form, headers, cookies)  # type: ignore[no-untyped-call]
+            vars(request)["context"] = Context(
+                query=query and query.model_validate(get_multidict_items(request.args, query)),
+                json=json and json.model_validate(read_json_object(request)),
+                form=form and form.model_validate(self.read_form(request)),
+                headers=None,
+                cookies=None,
+            )
         except RecursionError as error:
             raise MalformedBodyError from error
         except ValidationError as error:
             raise convert_validation_error(error) from error
+
+    def read_form(self, request: Request) -> dict[str, Any]:
+        if request.mimetype != "multipart/form-data":
+            raise UnsupportedContentTypeError
+        return self.fill_form(request)
+
+
+def read_json_object(request: Request) -> dict[str, Any]:
+    body = request.get_json()
+    if not isinstance(body, dict):
+        raise MalformedBodyError
+    return body
 
 
 def get_component_name(class_name: str) -> str:

@@ -14,7 +14,7 @@ from vozi.schemas.drivers import DriverListOutput
 from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
 from vozi.schemas.rides import RideOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.dispatch import bookings, candidates, capacity, drivers
+from vozi.services.dispatch import bookings, capacity, drivers, ranking
 
 blueprint = Blueprint("dispatch", __name__)
 
@@ -50,7 +50,7 @@ def get_vehicle_ranking(
     actor: Membership, ride_id: UUID, query: RankingQuery
 ) -> VehicleRankingOutput:
     """List the vehicles that suit an open ride, best first."""
-    return candidates.read_ranking(actor, ride_id, query)
+    return ranking.rank_vehicles(actor, ride_id, query)
 
 
 @blueprint.put("/events/<uuid:event_id>/vehicles/<uuid:vehicle_id>/capacity")

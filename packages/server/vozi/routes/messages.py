@@ -5,8 +5,8 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from vozi.extensions import limit_message_rate
 from vozi.models.memberships import Membership, Role
+from vozi.rate_limits import limit_message_rate
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.messages import (
@@ -31,8 +31,8 @@ def list_messages(actor: Membership, ride_id: UUID, query: MessageListQuery) -> 
 
 
 @blueprint.post("/rides/<uuid:ride_id>/messages")
-@limit_message_rate
 @require_role(*Role)
+@limit_message_rate
 @define_operation(HTTPStatus.CREATED)
 def send_message(actor: Membership, ride_id: UUID, json: MessageInput) -> MessageOutput:
     """Send a message, like the socket's `message.send`."""

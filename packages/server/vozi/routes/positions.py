@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from flask import Blueprint
+from flask import Blueprint, g
 
 from vozi.clock import get_now
-from vozi.extensions import limit_ping_rate
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal, require_role
+from vozi.routes.authorization import defer_session_check, require_role
 from vozi.schemas.positions import (
     LocationSharingInput,
     PingInput,
@@ -24,11 +23,11 @@ blueprint = Blueprint("positions", __name__)
 
 
 @blueprint.post("/pings")
-@limit_ping_rate
+@defer_session_check
 @define_operation()
 def record_ping(json: PingInput) -> PingResultOutput:
     """Report the position of a driver on duty or of a rider who shares their location."""
-    return pings.record_ping(get_principal().user_id, json)
+    return pings.record_ping(g.session_id, json)
 
 
 @blueprint.get("/events/<uuid:event_id>/vehicle-positions")

@@ -2,7 +2,7 @@
 
 from flask import Blueprint
 
-from vozi.extensions import limiter
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import get_principal
 from vozi.schemas.notifications import PushTokenInput
@@ -12,7 +12,7 @@ blueprint = Blueprint("push_tokens", __name__)
 
 
 @blueprint.put("/me/push-token")
-@limiter.limit("10 per minute")
+@RateLimit("push-tokens", "10 per minute")
 @define_operation()
 def register_push_token(json: PushTokenInput) -> None:
     """Pass a device's token to the push gateway."""

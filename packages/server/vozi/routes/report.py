@@ -5,8 +5,8 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from vozi.extensions import limiter
 from vozi.models.memberships import Membership, Role
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
 from vozi.schemas.exports import ExportInput, FileExportOutput
@@ -27,8 +27,8 @@ def get_report(actor: Membership, query: ReportQuery) -> ReportOutput:
 
 
 @blueprint.post("/exports")
-@limiter.limit("20 per 10 minutes")
 @require_role(Role.ORGANIZER)
+@RateLimit("exports", "20 per 10 minutes")
 @define_operation(HTTPStatus.ACCEPTED)
 def create_export(actor: Membership, json: ExportInput) -> FileExportOutput:
     """Start to build a workbook in the background."""

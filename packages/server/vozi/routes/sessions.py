@@ -2,11 +2,10 @@
 
 from http import HTTPStatus
 
-from flask import Blueprint
-from flask_limiter.util import get_remote_address
+from flask import Blueprint, request
 
 from vozi.clock import get_now
-from vozi.extensions import limiter
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import allow_anonymous, get_principal
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
@@ -15,9 +14,7 @@ from vozi.services import sessions
 blueprint = Blueprint("sessions", __name__)
 
 # A whole hotel shares one IP address, so the count is high and the window is short.
-limit_sign_in_rate = limiter.shared_limit(
-    "300 per 30 seconds", scope="sign-in", key_func=get_remote_address
-)
+limit_sign_in_rate = RateLimit("sign-in", "300 per 30 seconds", lambda: str(request.remote_addr))
 
 
 @blueprint.post("/auth/nonce")

@@ -11,14 +11,14 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from vozi.database import release_connection
 from vozi.errors.uploads import FileTooLargeError
-from vozi.extensions import limiter
+from vozi.rate_limits import RateLimit
 from vozi.routes.api import View
 from vozi.schemas.uploads import BYTES_PER_MEGABYTE
 
 # Covers boundaries, part headers and text fields.
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-limit_upload_rate = limiter.shared_limit("20 per minute", scope="uploads")
+limit_upload_rate = RateLimit("uploads", "20 per minute")
 
 
 def limit_file_size(max_file_bytes: int) -> Callable[[View], View]:

@@ -1,10 +1,11 @@
 """Resolves the acting membership, and confines it to its event."""
 
 from collections.abc import Collection
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from vozi.database import db
 from vozi.errors.access import NoAccessError, RoleForbiddenError
@@ -13,41 +14,66 @@ from vozi.models.base import EventRecord
 from vozi.models.events import Event
 from vozi.models.memberships import Membership, Role
 from vozi.models.rides import Ride
+from vozi.models.users import UserSession
+from vozi.services.queries import AnySelect
+from vozi.services.sessions import VALID_SESSION, check_session_row
 
 Record = TypeVar("Record", bound=EventRecord)
 
 ALL_ROLES = tuple(Role)
 USER_MEMBERSHIPS = select(Membership).where(Membership.user_id == bindparam("user_id"))
-MEMBERSHIP_BY_EVENT = USER_MEMBERSHIPS.where(Membership.event_id == bindparam("event_id"))
-MEMBERSHIP_BY_RIDE = USER_MEMBERSHIPS.join(Ride, Ride.event_id == Membership.event_id).where(
-    Ride.id == bindparam("ride_id")
+IS_OWN_MEMBERSHIP = Membership.user_id == UserSession.user_id
+RIDE_EVENT_ID = select(Ride.event_id).where(Ride.id == bindparam("ride_id")).scalar_subquery()
+SESSION_ACTOR = VALID_SESSION.add_columns(Membership)
+SESSION_ACTOR_BY_EVENT = SESSION_ACTOR.outerjoin(
+    Membership, IS_OWN_MEMBERSHIP & (Membership.event_id == bindparam("event_id"))
+)
+SESSION_ACTOR_BY_RIDE = SESSION_ACTOR.outerjoin(
+    Membership, IS_OWN_MEMBERSHIP & (Membership.event_id == RIDE_EVENT_ID)
 )
 # FOR NO KEY UPDATE does not block inserts of rows that reference the event.
 LOCKED_EVENT = (
     select(Event).where(Event.id == bindparam("event_id")).with_for_update(key_share=True)
 )
+LOCKED_MEMBERSHIP = (
+    select(Membership)
+    .where(Membership.id == bindparam("id"))
+    .with_for_update(read=True, key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def find_membership(user_id: UUID, event_id: UUID) -> Membership | None:
-    return db.session.scalar(MEMBERSHIP_BY_EVENT, {"user_id": user_id, "event_id": event_id})
+    return db.session.scalar(select(Membership).filter_by(user_id=user_id, event_id=event_id))
 
 
-def get_event_actor(
-    user_id: UUID, event_id: UUID, roles: Collection[Role] = ALL_ROLES
+def authenticate_event_actor(
+    session_id: UUID, event_id: UUID, roles: Collection[Role] = ALL_ROLES
 ) -> Membership:
-    actor = find_membership(user_id, event_id)
+    """Check the session, and return its user's membership in the event."""
+    actor = find_session_actor(SESSION_ACTOR_BY_EVENT, session_id, event_id=event_id)
     if actor is None:
         raise NoAccessError(event_id=event_id)
     check_access(actor, roles)
     return actor
 
 
-def get_ride_actor(user_id: UUID, ride_id: UUID, roles: Collection[Role] = ALL_ROLES) -> Membership:
-    """Return the user's membership in the ride's event. This does not authorize the ride."""
-    actor = db.session.scalar(MEMBERSHIP_BY_RIDE, {"user_id": user_id, "ride_id": ride_id})
+def authenticate_ride_actor(
+    session_id: UUID, ride_id: UUID, roles: Collection[Role] = ALL_ROLES
+) -> Membership:
+    """Do the same for the ride's event. This does not authorize the ride."""
+    actor = find_session_actor(SESSION_ACTOR_BY_RIDE, session_id, ride_id=ride_id)
     if actor is None:
         raise NotFoundError(resource="Ride")
     check_access(actor, roles)
+    return actor
+
+
+def find_session_actor(
+    statement: AnySelect, session_id: UUID, **parameters: UUID
+) -> Membership | None:
+    row = db.session.execute(statement, parameters | {"session_id": session_id}).first()
+    actor: Membership | None = check_session_row(session_id, row).Membership
     return actor
 
 
@@ -73,9 +99,9 @@ def lock_event(event_id: UUID) -> Event:
 
 def lock_actor_event(actor: Membership) -> Event:
     """Lock the actor's event, and check that the actor kept their access while waiting."""
-    authorized_role = actor.role
+    actor_id, authorized_role = actor.id, actor.role
     event = lock_event(actor.event_id)
-    check_access(actor, [authorized_role])
+    check_access(get_event_record(Membership, event.id, actor_id), [authorized_role])
     return event
 
 
@@ -85,13 +111,18 @@ def lock_actor(actor: Membership) -> None:
     FOR KEY SHARE conflicts only with the erasure's update of `user_id`. Take it before other locks.
     """
     authorized_role = actor.role
-    db.session.refresh(actor, with_for_update={"read": True, "key_share": True})
-    check_access(actor, [authorized_role])
+    check_access(db.session.scalars(LOCKED_MEMBERSHIP, {"id": actor.id}).one(), [authorized_role])
 
 
 def get_event_record(model: type[Record], event_id: UUID, record_id: UUID) -> Record:
     """Load a row by id. One that is archived or belongs to another event does not exist."""
-    record = db.session.get(model, record_id)
+    record: Record | None = db.session.scalar(select_by_id(model), {"id": record_id})
     if record is None or record.event_id != event_id or getattr(record, "archived", False):
         raise NotFoundError(resource=model.__name__)
     return record
+
+
+@cache
+def select_by_id(model: type[EventRecord]) -> Select[Any]:
+    """`Session.get` builds this statement for each call, which takes as long as running it."""
+    return select(model).where(model.id == bindparam("id"))

@@ -20,8 +20,8 @@ from vozi.schemas.announcements import (
 from vozi.schemas.notifications import NotificationCreated, NotificationKind, UserNotificationOutput
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.notifications.delivery import push_notification
-from vozi.services.publishing.batches import Batch, Delivery
-from vozi.services.publishing.emitter import publish_event
+from vozi.services.publishing.batches import Batch
+from vozi.services.publishing.emitter import Delivery, publish_event
 from vozi.services.publishing.recipients import (
     Recipient,
     list_membership_rooms,

@@ -3,14 +3,27 @@
 from collections.abc import Callable, Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 
+from vozi.database import db
 from vozi.models.memberships import Group, GroupMember, Membership
 from vozi.models.users import User
 from vozi.schemas.base import Schema
+from vozi.services.queries import AnyRow, AnySelect
 
-Statement = TypeVar("Statement", bound=Select[*tuple[Any, ...]])
+Statement = TypeVar("Statement", bound=AnySelect)
+Output = TypeVar("Output", bound=Schema)
+
+
+def build_outputs(schema: type[Output], rows: Sequence[AnyRow]) -> list[Output]:
+    """Pydantic reads a dictionary twice as fast as the attributes or `_asdict` of a row."""
+    field_names = rows[0]._fields if rows else ()
+    return [schema.model_validate(dict(zip(field_names, row, strict=True))) for row in rows]
+
+
+def read_outputs(schema: type[Output], statement: AnySelect, **parameters: Any) -> list[Output]:
+    return build_outputs(schema, db.session.execute(statement, parameters).all())
 
 
 class NestedObject(Bundle[Any]):

@@ -7,8 +7,8 @@ from vozi.database import db
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.schemas.event_changes import EventChanged, EventResource
 from vozi.services.access import ALL_ROLES
-from vozi.services.publishing.batches import Batch, Delivery
-from vozi.services.publishing.emitter import publish_event
+from vozi.services.publishing.batches import Batch
+from vozi.services.publishing.emitter import Delivery, publish_event
 from vozi.services.publishing.rooms import ACTIVE_MEMBER_IDS, get_membership_room
 
 # Spreads the refetches, so that at most 200 apps a second send theirs.

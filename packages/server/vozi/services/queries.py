@@ -1,9 +1,11 @@
 """Query forms that several services share: existence, uniqueness, text search and pages."""
 
 from collections.abc import Sequence
+from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     ColumnExpressionArgument,
     DateTime,
@@ -11,15 +13,21 @@ from sqlalchemy import (
     Row,
     Select,
     SQLColumnExpression,
+    Uuid,
+    any_,
     bindparam,
     exists,
     or_,
     select,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.search import build_search_text
+
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 # PostgreSQL reuses a statement's plan only if its limit is a literal.
@@ -27,8 +35,18 @@ PAGE_LIMIT = bindparam("page_limit", type_=Integer, literal_execute=True)
 
 
 class Page(NamedTuple):
-    rows: Sequence[Row[*tuple[Any, ...]]]
+    rows: Sequence[AnyRow]
     has_more: bool
+
+
+def bind_past_time(name: str, age: timedelta) -> BindParameter[datetime]:
+    """Define a parameter whose value is `age` before each execution."""
+    return bindparam(name, callable_=lambda: get_now() - age, type_=DateTime(timezone=True))
+
+
+def is_any_of(column: SQLColumnExpression[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Compare with a list of ids. Unlike with IN, lists of every length share one plan."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def has_row(*conditions: ColumnExpressionArgument[bool]) -> bool:
@@ -53,7 +71,7 @@ def build_search_conditions(
     return [or_(*(text.contains(word, autoescape=True) for text in search_texts)) for word in words]
 
 
-def read_page(statement: Select[*tuple[Any, ...]], limit: int, **parameters: Any) -> Page:
+def read_page(statement: AnySelect, limit: int, **parameters: Any) -> Page:
     """Read a page of `statement`, whose limit is `PAGE_LIMIT`."""
     # One extra row shows whether another page follows.
     rows = db.session.execute(statement, parameters | {"page_limit": limit + 1}).all()

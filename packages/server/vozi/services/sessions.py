@@ -21,6 +21,7 @@ from vozi.gateways.identity import Identity
 from vozi.models.users import Locale, SignInNonce, User, UserSession
 from vozi.schemas.sessions import SessionOutput, SignInInput
 from vozi.services.publishing.emitter import disconnect_socket
+from vozi.services.queries import AnyRow, bind_past_time
 from vozi.settings import get_settings
 
 NONCE_LIFETIME = timedelta(minutes=15)
@@ -31,8 +32,19 @@ SOCKET_TOKEN_LIFETIME = timedelta(seconds=60)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_CACHE_SIZE = 10_000
 
-SESSION_BY_ID = select(UserSession.user_id, UserSession.last_used_at).where(
-    UserSession.id == bindparam("session_id")
+# Frequent requests extend this statement, and so authenticate without a round trip of their own.
+VALID_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
+    UserSession.id == bindparam("session_id"),
+    UserSession.last_used_at >= bind_past_time("idle_cutoff", SESSION_IDLE_TIMEOUT),
+)
+UPDATE_SESSION = update(UserSession).where(UserSession.id == bindparam("session_id"))
+LOCKED_SESSION = (
+    VALID_SESSION.add_columns(UserSession.socket_id.label("previous_socket_id"))
+    .with_for_update()
+    .subquery()
+)
+REPLACE_SOCKET = UPDATE_SESSION.where(UserSession.user_id == LOCKED_SESSION.c.user_id).returning(
+    *LOCKED_SESSION.c
 )
 
 
@@ -127,30 +139,40 @@ def decode_session_id(token: str, audience: TokenAudience, secret_key: SecretStr
 decode_cached_session_id = lru_cache(TOKEN_CACHE_SIZE)(decode_session_id)
 
 
-def authenticate_token(token: str, audience: TokenAudience) -> Principal:
+def verify_token(token: str, audience: TokenAudience) -> UUID:
+    """Return the token's session id. The session may have expired or been revoked."""
     decode = decode_cached_session_id if audience is TokenAudience.API else decode_session_id
-    return authenticate_session(decode(token, audience, get_settings().secret_key))
+    return decode(token, audience, get_settings().secret_key)
 
 
-def authenticate_session(session_id: UUID) -> Principal:
+def authenticate_session(session_id: UUID) -> UUID:
+    """Return the id of the session's user."""
     # The connection skips the ORM's result processing, which this query does not need.
-    session = db.session.connection().execute(SESSION_BY_ID, {"session_id": session_id}).first()
+    row = db.session.connection().execute(VALID_SESSION, {"session_id": session_id}).first()
+    user_id: UUID = check_session_row(session_id, row).user_id
+    return user_id
+
+
+def check_session_row(session_id: UUID, row: AnyRow | None) -> AnyRow:
+    """Require the row of a statement that extends `VALID_SESSION`, and record the session's use."""
+    if row is None:
+        raise UnauthenticatedError
     now = get_now()
-    if session is None or now - session.last_used_at > SESSION_IDLE_TIMEOUT:
-        raise UnauthenticatedError
-    if now - session.last_used_at > LAST_USED_RESOLUTION:
-        db.session.execute(update(UserSession).filter_by(id=session_id).values(last_used_at=now))
-    return Principal(user_id=session.user_id, session_id=session_id)
+    if now - row.last_used_at > LAST_USED_RESOLUTION:
+        parameters = {"session_id": session_id, "last_used_at": now}
+        db.session.connection().execute(UPDATE_SESSION, parameters)
+    return row
 
 
-def attach_socket(principal: Principal, socket_id: str) -> None:
-    """Make `socket_id` the session's only socket."""
-    session = db.session.get(UserSession, principal.session_id, with_for_update=True)
-    if session is None:
-        raise UnauthenticatedError
-    if session.socket_id is not None:
-        disconnect_socket(session.socket_id)
-    session.socket_id = socket_id
+def attach_socket(session_id: UUID, socket_id: str) -> UUID:
+    """Make `socket_id` the session's only socket, and return the id of the session's user."""
+    parameters = {"session_id": session_id, "socket_id": socket_id}
+    row = db.session.connection().execute(REPLACE_SOCKET, parameters).first()
+    session = check_session_row(session_id, row)
+    if session.previous_socket_id is not None:
+        disconnect_socket(session.previous_socket_id)
+    user_id: UUID = session.user_id
+    return user_id
 
 
 def sign_out(principal: Principal) -> None:

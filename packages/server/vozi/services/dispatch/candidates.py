@@ -1,119 +1,104 @@
-"""Loads the state of the fleet, and ranks it for one ride."""
+"""Selects how each vehicle of an event suits the ride that is being ranked.
 
-from collections import defaultdict
-from typing import Any
-from uuid import UUID
+Loading a large fleet would block the worker's other requests, so PostgreSQL evaluates it.
+"""
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, select
-from sqlalchemy.orm import Bundle
+from datetime import timedelta
 
-from vozi.database import db
-from vozi.errors.rides import InvalidRideStatusError
+from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, select
+from sqlalchemy.orm import aliased
+
 from vozi.models.memberships import Membership
-from vozi.models.rides import ACTIVE_STATUSES, OPEN_STATUSES, Ride, RideStatus, has_status
-from vozi.models.search import build_search_text
+from vozi.models.pings import LatestPing
+from vozi.models.rides import ACTIVE_STATUSES, Ride, RideStatus, has_status
 from vozi.models.vehicles import DutySession, Vehicle
-from vozi.schemas.people import PersonOutput
-from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
-from vozi.schemas.vehicles import VehicleOutput
+from vozi.schemas.ranking import RankingReason
 from vozi.services.dispatch.drivers import IS_ACTIVE_DRIVER
-from vozi.services.dispatch.ranking import Candidate, Trip, rank_vehicles
-from vozi.services.fleet.vehicle_state import (
-    DEFAULT_DRIVER,
-    DUTY_DRIVER,
-    OPEN_DUTY_SESSIONS,
-    find_driver_vehicle_id,
-    read_vehicles,
+from vozi.services.fleet.vehicle_state import IS_VEHICLE_DUTY_SESSION
+from vozi.services.location.positions import IS_DUTY_POSITION, MAX_POSITION_AGE
+from vozi.services.queries import NOW, bind_past_time
+
+# Rides on one route can share a vehicle if their pickup times differ by at most this.
+SHARED_PICKUP_WINDOW = timedelta(minutes=15)
+# A ride outside this window reserves seats, but does not make its vehicle busy.
+BUSY_WINDOW = timedelta(minutes=60)
+
+REASONS = list(RankingReason)
+
+# The pickup time, or the current time once that has passed.
+DUE_AT = case((has_status(RideStatus.PICKED_UP), NOW), else_=func.greatest(Ride.requested_for, NOW))
+RANKED_RIDE_DUE_AT = (
+    select(DUE_AT).where(Ride.id == bindparam("ride_id")).correlate(None).scalar_subquery()
 )
-from vozi.services.location.estimates import get_event_speed_kmh
-from vozi.services.location.positions import is_recent, list_vehicle_positions
-from vozi.services.queries import NOW, build_search_conditions
-from vozi.services.rides.lookup import get_actor_ride
-from vozi.services.rides.reading import FROM_STOP, TO_STOP
 
-MAX_RESULT_COUNT = 20
 
-OPEN_TRIPS: Select[*tuple[Any, ...]] = (
+def is_due_within(window: timedelta) -> ColumnElement[bool]:
+    return DUE_AT.between(RANKED_RIDE_DUE_AT - window, RANKED_RIDE_DUE_AT + window)
+
+
+IS_OTHER_RIDE = has_status(*ACTIVE_STATUSES) & (Ride.id != bindparam("ride_id"))
+CAN_SHARE_PICKUP = and_(
+    has_status(RideStatus.ASSIGNED),
+    Ride.from_stop_id == bindparam("from_stop_id"),
+    Ride.to_stop_id == bindparam("to_stop_id"),
+    is_due_within(SHARED_PICKUP_WINDOW),
+)
+IS_PRECEDING = is_due_within(BUSY_WINDOW) & ~CAN_SHARE_PICKUP
+OTHER_RIDES = (
     select(
-        Ride.id,
-        Ride.status,
-        Bundle("from_stop", FROM_STOP.id, FROM_STOP.lat, FROM_STOP.lng),
-        Bundle("to_stop", TO_STOP.id, TO_STOP.lat, TO_STOP.lng),
-        Ride.passengers,
-        case((has_status(RideStatus.PICKED_UP), NOW), else_=func.greatest(Ride.requested_for, NOW)),
         Ride.vehicle_id,
+        func.sum(Ride.passengers).label("load"),
+        func.bool_or(IS_PRECEDING).label("has_preceding_ride"),
+        func.bool_or(CAN_SHARE_PICKUP).label("can_share_pickup"),
     )
-    .join(FROM_STOP, FROM_STOP.id == Ride.from_stop_id)
-    .join(TO_STOP, TO_STOP.id == Ride.to_stop_id)
-    .where(has_status(*OPEN_STATUSES))
-    .order_by(Ride.requested_for)
+    .where(Ride.event_id == bindparam("event_id"), IS_OTHER_RIDE)
+    .group_by(Ride.vehicle_id)
+    .subquery()
 )
-OFF_DUTY_DRIVER_IDS = select(Membership.id).where(
+
+OTHER_DUTY_SESSION = aliased(DutySession)
+# A default driver who is deactivated, or on duty in another vehicle, is not available.
+HAS_DRIVER = DutySession.id.is_not(None) | exists().where(
+    Membership.id == Vehicle.driver_membership_id,
     IS_ACTIVE_DRIVER,
-    ~OPEN_DUTY_SESSIONS.where(DutySession.membership_id == Membership.id).exists(),
+    ~exists().where(
+        OTHER_DUTY_SESSION.membership_id == Membership.id, OTHER_DUTY_SESSION.ended_at.is_(None)
+    ),
 )
-VEHICLE_SEARCH_TEXT = build_search_text(
-    func.concat_ws(
-        " ",
+IS_CURRENT_VEHICLE = Vehicle.id.is_not_distinct_from(bindparam("current_vehicle_id"))
+# A vehicle has the first reason that applies, and is otherwise idle.
+REASON_CONDITIONS = {
+    RankingReason.NAMED_DRIVER: Vehicle.id == bindparam("named_vehicle_id"),
+    RankingReason.CURRENT: IS_CURRENT_VEHICLE,
+    RankingReason.NO_DRIVER: ~HAS_DRIVER,
+    RankingReason.OFF_DUTY: DutySession.id.is_(None),
+    RankingReason.SAME_ROUTE: OTHER_RIDES.c.can_share_pickup,
+    RankingReason.BUSY: OTHER_RIDES.c.has_preceding_ride,
+}
+REASON_INDEX = case(
+    *((condition, REASONS.index(reason)) for reason, condition in REASON_CONDITIONS.items()),
+    else_=REASONS.index(RankingReason.IDLE),
+)
+FREE_SEAT_COUNT = func.greatest(Vehicle.capacity - func.coalesce(OTHER_RIDES.c.load, 0), 0)
+# A change of driver adds no load to the ride's current vehicle.
+HAS_ENOUGH_SEATS = (bindparam("passenger_count") <= FREE_SEAT_COUNT) | IS_CURRENT_VEHICLE
+IS_RECENT_POSITION = LatestPing.at >= bind_past_time("position_cutoff", MAX_POSITION_AGE)
+
+CANDIDATES = (
+    select(
+        Vehicle.id.label("vehicle_id"),
         Vehicle.label,
         Vehicle.plate,
-        func.coalesce(DUTY_DRIVER.name, DEFAULT_DRIVER.name),
+        HAS_DRIVER.label("has_driver"),
+        REASON_INDEX.label("reason_index"),
+        FREE_SEAT_COUNT.label("free_seat_count"),
+        HAS_ENOUGH_SEATS.label("has_enough_seats"),
+        OTHER_RIDES.c.has_preceding_ride,
+        LatestPing.lat,
+        LatestPing.lng,
     )
+    .outerjoin_from(Vehicle, DutySession, IS_VEHICLE_DUTY_SESSION)
+    .outerjoin(LatestPing, IS_DUTY_POSITION & IS_RECENT_POSITION)
+    .outerjoin(OTHER_RIDES, OTHER_RIDES.c.vehicle_id == Vehicle.id)
+    .where(Vehicle.event_id == bindparam("event_id"), ~Vehicle.archived)
 )
-
-
-def read_ranking(
-    dispatcher: Membership, ride_id: UUID, query: RankingQuery
-) -> VehicleRankingOutput:
-    ride = get_actor_ride(dispatcher, ride_id)
-    trips = read_trips(ride)
-    trip = trips.pop(ride.id, None)
-    if trip is None:
-        raise InvalidRideStatusError(ride_id=ride.id, status=ride.status)
-    candidates = list_candidates(ride.event_id, list(trips.values()), query)
-    ranking = rank_vehicles(trip, candidates, get_event_speed_kmh(ride.event_id))
-    return VehicleRankingOutput(items=ranking[:MAX_RESULT_COUNT], total_count=len(ranking))
-
-
-def read_trips(ride: Ride) -> dict[UUID, Trip]:
-    """Map ride ids to trips, for the event's active rides and for `ride` if it is open."""
-    statement = OPEN_TRIPS.where(
-        Ride.event_id == ride.event_id, has_status(*ACTIVE_STATUSES) | (Ride.id == ride.id)
-    )
-    return {ride_id: Trip(*values) for ride_id, *values in db.session.execute(statement)}
-
-
-def list_candidates(event_id: UUID, trips: list[Trip], query: RankingQuery) -> list[Candidate]:
-    trips_by_vehicle = defaultdict(list)
-    for trip in trips:
-        trips_by_vehicle[trip.vehicle_id].append(trip)
-    positions = {
-        position.vehicle_id: position
-        for position in list_vehicle_positions(event_id)
-        if is_recent(position.at)
-    }
-    off_duty_ids = set(db.session.scalars(OFF_DUTY_DRIVER_IDS, {"event_id": event_id}))
-    driver_id = query.driver_membership_id
-    named_vehicle_id = find_driver_vehicle_id(driver_id) if driver_id else None
-    return [
-        Candidate(
-            vehicle=vehicle,
-            driver=find_available_driver(vehicle, off_duty_ids),
-            position=positions.get(vehicle.id),
-            trips=trips_by_vehicle[vehicle.id],
-            has_named_driver=vehicle.id == named_vehicle_id,
-        )
-        for vehicle in read_vehicles(build_vehicle_condition(event_id, query.search))
-    ]
-
-
-def build_vehicle_condition(event_id: UUID, search: str) -> ColumnElement[bool]:
-    return and_(Vehicle.event_id == event_id, *build_search_conditions(search, VEHICLE_SEARCH_TEXT))
-
-
-def find_available_driver(vehicle: VehicleOutput, off_duty_ids: set[UUID]) -> PersonOutput | None:
-    """A default driver who is deactivated, or on duty in another vehicle, is not available."""
-    if vehicle.duty_driver is not None:
-        return vehicle.duty_driver
-    driver = vehicle.default_driver
-    return driver if driver and driver.membership_id in off_duty_ids else None

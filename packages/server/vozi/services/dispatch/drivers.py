@@ -4,12 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 
-from vozi.database import db
 from vozi.models.memberships import Membership, Role
 from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.drivers import DriverOutput
 from vozi.schemas.vehicles import VehicleSummaryOutput
-from vozi.services.columns import PersonColumns, join_people, select_object
+from vozi.services.columns import PersonColumns, join_people, read_outputs, select_object
 
 DRIVER = PersonColumns(Membership.id)
 
@@ -38,5 +37,4 @@ DRIVER_OUTPUTS = join_people(
 
 
 def list_drivers(event_id: UUID) -> list[DriverOutput]:
-    rows = db.session.execute(DRIVER_OUTPUTS, {"event_id": event_id})
-    return [DriverOutput.model_validate(row._asdict()) for row in rows]
+    return read_outputs(DriverOutput, DRIVER_OUTPUTS, event_id=event_id)

@@ -1,122 +1,100 @@
-"""Orders vehicles by how well they suit a ride. Nothing here reads the database or the clock."""
+"""Orders vehicles by how well they suit a ride."""
 
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
-from datetime import datetime, timedelta
-from itertools import pairwise
-from math import inf
-from typing import NamedTuple
 from uuid import UUID
 
-from vozi.models.rides import RideStatus
-from vozi.schemas.people import PersonOutput
-from vozi.schemas.ranking import RankedVehicleOutput, RankingReason
+from sqlalchemy import func, select
+
+from vozi.database import db
+from vozi.models.memberships import Membership
+from vozi.models.rides import OPEN_STATUSES, Ride
+from vozi.models.search import build_search_text
+from vozi.models.vehicles import Vehicle
+from vozi.schemas.ranking import RankedVehicleOutput, RankingQuery, VehicleRankingOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.location.estimates import Coordinates, estimate_travel_minutes
+from vozi.services.columns import join_people
+from vozi.services.dispatch.candidates import CANDIDATES, REASONS
+from vozi.services.dispatch.pickup_estimates import select_pickup_minutes
+from vozi.services.fleet.vehicle_state import (
+    DEFAULT_DRIVER,
+    DUTY_DRIVER,
+    find_driver_vehicle_id,
+    read_vehicles,
+)
+from vozi.services.location.estimates import get_event_speed_kmh
+from vozi.services.queries import AnyRow, AnySelect, build_search_conditions
+from vozi.services.rides.lookup import get_actor_ride
+from vozi.services.rides.transitions import check_status
 
-# Rides on one route can share a vehicle if their pickup times differ by at most this.
-SHARED_PICKUP_WINDOW = timedelta(minutes=15)
-# A ride outside this window reserves seats, but does not make its vehicle busy.
-BUSY_WINDOW = timedelta(minutes=60)
+MAX_RESULT_COUNT = 20
 
-REASON_RANKS = {reason: rank for rank, reason in enumerate(RankingReason)}
-
-
-class Waypoint(NamedTuple):
-    id: UUID
-    lat: float
-    lng: float
-
-
-class Trip(NamedTuple):
-    """An open ride. `due_at` is its pickup time, or the current time once that has passed."""
-
-    status: RideStatus
-    from_stop: Waypoint
-    to_stop: Waypoint
-    passengers: int
-    due_at: datetime
-    vehicle_id: UUID | None
+DRIVER_NAME = func.coalesce(DUTY_DRIVER.name, DEFAULT_DRIVER.name)
+SEARCH_TEXT = build_search_text(func.concat_ws(" ", Vehicle.label, Vehicle.plate, DRIVER_NAME))
+SEARCHABLE_CANDIDATES = join_people(CANDIDATES, DEFAULT_DRIVER, DUTY_DRIVER)
 
 
-@dataclass(frozen=True)
-class Candidate:
-    """A vehicle. `trips` excludes the ride being ranked; `position` is None unless it is recent."""
+def select_ranking(candidates: AnySelect) -> AnySelect:
+    """Order by tier, which is enough seats and then the reason, and within it by the estimate."""
+    columns = candidates.selected_columns
+    tier_order = (columns.has_enough_seats.desc(), columns.reason_index)
+    tiers = candidates.add_columns(
+        func.rank().over(order_by=tier_order).label("tier_rank"),
+        func.count().over().label("total_count"),
+    ).subquery()
+    minutes = select_pickup_minutes(tiers).label("minutes_to_pickup")
+    return (
+        select(tiers, minutes)
+        # A tier that starts after the last result needs no estimates.
+        .where(tiers.c.tier_rank <= MAX_RESULT_COUNT)
+        # At equal estimates the tightest fit wins, which keeps large vehicles for large groups.
+        .order_by(tiers.c.tier_rank, minutes, tiers.c.free_seat_count, tiers.c.label, tiers.c.plate)
+        .limit(MAX_RESULT_COUNT)
+    )
 
-    vehicle: VehicleOutput
-    driver: PersonOutput | None
-    position: Coordinates | None
-    trips: Sequence[Trip]
-    has_named_driver: bool
+
+FLEET_RANKING = select_ranking(CANDIDATES)
 
 
 def rank_vehicles(
-    trip: Trip, candidates: Iterable[Candidate], speed_kmh: float
-) -> list[RankedVehicleOutput]:
-    """Return the candidates best first. Those without enough free seats come last."""
-    ranked_vehicles = (evaluate_candidate(trip, candidate, speed_kmh) for candidate in candidates)
-    return sorted(ranked_vehicles, key=get_sort_key)
-
-
-def get_sort_key(ranked: RankedVehicleOutput) -> tuple[bool, int, float, int]:
-    # At equal estimates the tightest fit wins, which keeps large vehicles for large groups.
-    return (
-        not ranked.has_enough_seats,
-        REASON_RANKS[ranked.reason],
-        ranked.minutes_to_pickup or inf,
-        ranked.free_seat_count,
+    dispatcher: Membership, ride_id: UUID, query: RankingQuery
+) -> VehicleRankingOutput:
+    ride = get_actor_ride(dispatcher, ride_id)
+    check_status(ride, *OPEN_STATUSES)
+    statement = FLEET_RANKING
+    if conditions := build_search_conditions(query.search, SEARCH_TEXT):
+        statement = select_ranking(SEARCHABLE_CANDIDATES.where(*conditions))
+    rows = db.session.execute(statement, build_parameters(ride, query.driver_membership_id)).all()
+    vehicles = {vehicle.id: vehicle for vehicle in read_vehicles([row.vehicle_id for row in rows])}
+    return VehicleRankingOutput(
+        items=[
+            build_ranked_vehicle(row, vehicles[row.vehicle_id])
+            for row in rows
+            if row.vehicle_id in vehicles
+        ],
+        total_count=rows[0].total_count if rows else 0,
     )
 
 
-def evaluate_candidate(trip: Trip, candidate: Candidate, speed_kmh: float) -> RankedVehicleOutput:
-    vehicle = candidate.vehicle
-    free_seat_count = max(vehicle.capacity - sum(other.passengers for other in candidate.trips), 0)
-    concurrent_trips = [
-        other for other in candidate.trips if abs(other.due_at - trip.due_at) <= BUSY_WINDOW
-    ]
-    preceding_trips = [other for other in concurrent_trips if not can_share_pickup(trip, other)]
+def build_parameters(ride: Ride, named_driver_id: UUID | None) -> dict[str, object]:
+    return {
+        "event_id": ride.event_id,
+        "ride_id": ride.id,
+        "from_stop_id": ride.from_stop_id,
+        "to_stop_id": ride.to_stop_id,
+        "pickup_lat": ride.from_stop.lat,
+        "pickup_lng": ride.from_stop.lng,
+        "passenger_count": ride.passengers,
+        "current_vehicle_id": ride.vehicle_id,
+        "named_vehicle_id": find_driver_vehicle_id(named_driver_id) if named_driver_id else None,
+        "speed_kmh": get_event_speed_kmh(ride.event_id),
+    }
+
+
+def build_ranked_vehicle(row: AnyRow, vehicle: VehicleOutput) -> RankedVehicleOutput:
     return RankedVehicleOutput(
         vehicle=vehicle,
-        driver=candidate.driver,
-        reason=get_reason(trip, candidate, concurrent_trips),
-        minutes_to_pickup=estimate_pickup_minutes(
-            trip, candidate.position, preceding_trips, speed_kmh
-        ),
-        free_seat_count=free_seat_count,
-        # A change of driver adds no load to the ride's current vehicle.
-        has_enough_seats=trip.passengers <= free_seat_count or vehicle.id == trip.vehicle_id,
+        driver=(vehicle.duty_driver or vehicle.default_driver) if row.has_driver else None,
+        reason=REASONS[row.reason_index],
+        minutes_to_pickup=row.minutes_to_pickup,
+        free_seat_count=row.free_seat_count,
+        has_enough_seats=row.has_enough_seats,
     )
-
-
-def get_reason(trip: Trip, candidate: Candidate, concurrent_trips: list[Trip]) -> RankingReason:
-    if candidate.has_named_driver:
-        return RankingReason.NAMED_DRIVER
-    if candidate.vehicle.id == trip.vehicle_id:
-        return RankingReason.CURRENT
-    if candidate.driver is None:
-        return RankingReason.NO_DRIVER
-    if candidate.vehicle.duty_driver is None:
-        return RankingReason.OFF_DUTY
-    if any(can_share_pickup(trip, other) for other in concurrent_trips):
-        return RankingReason.SAME_ROUTE
-    return RankingReason.BUSY if concurrent_trips else RankingReason.IDLE
-
-
-def can_share_pickup(trip: Trip, other: Trip) -> bool:
-    return (
-        other.status is RideStatus.ASSIGNED
-        and (other.from_stop, other.to_stop) == (trip.from_stop, trip.to_stop)
-        and abs(other.due_at - trip.due_at) <= SHARED_PICKUP_WINDOW
-    )
-
-
-def estimate_pickup_minutes(
-    trip: Trip, position: Coordinates | None, preceding_trips: list[Trip], speed_kmh: float
-) -> int | None:
-    """Estimate the drive from `position` to the pickup, through the stops of `preceding_trips`."""
-    if position is None:
-        return None
-    pickups = [other.from_stop for other in preceding_trips if other.status is RideStatus.ASSIGNED]
-    destinations = [other.to_stop for other in preceding_trips]
-    path = [position, *dict.fromkeys(pickups), *dict.fromkeys(destinations), trip.from_stop]
-    return sum(estimate_travel_minutes(start, end, speed_kmh) for start, end in pairwise(path))

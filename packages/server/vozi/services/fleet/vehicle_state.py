@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
@@ -12,9 +12,11 @@ from vozi.models.rides import ACTIVE_STATUSES, Ride, has_status
 from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.people import PersonOutput
 from vozi.schemas.vehicles import VehicleOutput, VehiclesUpdated
-from vozi.services.columns import PersonColumns, join_people, select_object
-from vozi.services.publishing.batches import Batch, Delivery
+from vozi.services.columns import PersonColumns, join_people, read_outputs, select_object
+from vozi.services.publishing.batches import Batch
+from vozi.services.publishing.emitter import Delivery
 from vozi.services.publishing.rooms import get_membership_room, list_dispatcher_rooms
+from vozi.services.queries import is_any_of
 
 DEFAULT_DRIVER = PersonColumns(Vehicle.driver_membership_id)
 DUTY_DRIVER = PersonColumns(DutySession.membership_id)
@@ -25,6 +27,7 @@ LOAD_BY_VEHICLE = LOAD.where(Ride.vehicle_id == bindparam("vehicle_id"))
 OPEN_DUTY_SESSIONS = select(DutySession).where(DutySession.ended_at.is_(None))
 DUTY_SESSION_BY_DRIVER = OPEN_DUTY_SESSIONS.where(DutySession.membership_id == bindparam("id"))
 DUTY_SESSION_BY_VEHICLE = OPEN_DUTY_SESSIONS.where(DutySession.vehicle_id == bindparam("id"))
+IS_VEHICLE_DUTY_SESSION = and_(DutySession.vehicle_id == Vehicle.id, DutySession.ended_at.is_(None))
 
 VEHICLE_OUTPUTS = join_people(
     select(
@@ -39,31 +42,30 @@ VEHICLE_OUTPUTS = join_people(
         select_object("duty_driver", DUTY_DRIVER, PersonOutput),
     )
     .select_from(Vehicle)
-    .outerjoin(
-        DutySession, and_(DutySession.vehicle_id == Vehicle.id, DutySession.ended_at.is_(None))
-    )
+    .outerjoin(DutySession, IS_VEHICLE_DUTY_SESSION)
     .where(~Vehicle.archived)
     .order_by(Vehicle.label, Vehicle.plate),
     DEFAULT_DRIVER,
     DUTY_DRIVER,
 )
-VEHICLE_OUTPUT_BY_ID = VEHICLE_OUTPUTS.where(Vehicle.id == bindparam("id"))
+VEHICLE_BY_ID = VEHICLE_OUTPUTS.where(Vehicle.id == bindparam("vehicle_id"))
+VEHICLES_BY_IDS = VEHICLE_OUTPUTS.where(is_any_of(Vehicle.id, "vehicle_ids"))
+VEHICLES_BY_EVENT = VEHICLE_OUTPUTS.where(Vehicle.event_id == bindparam("event_id"))
 
 
 def read_vehicle(vehicle_id: UUID) -> VehicleOutput:
-    row = db.session.execute(VEHICLE_OUTPUT_BY_ID, {"id": vehicle_id}).first()
-    if row is None:
+    vehicles = read_outputs(VehicleOutput, VEHICLE_BY_ID, vehicle_id=vehicle_id)
+    if not vehicles:
         raise NotFoundError(resource=Vehicle.__name__)
-    return VehicleOutput.model_validate(row._asdict())
+    return vehicles[0]
 
 
-def read_vehicles(condition: ColumnElement[bool]) -> list[VehicleOutput]:
-    rows = db.session.execute(VEHICLE_OUTPUTS.where(condition))
-    return [VehicleOutput.model_validate(row._asdict()) for row in rows]
+def read_vehicles(vehicle_ids: list[UUID]) -> list[VehicleOutput]:
+    return read_outputs(VehicleOutput, VEHICLES_BY_IDS, vehicle_ids=vehicle_ids)
 
 
 def list_vehicles(event_id: UUID) -> list[VehicleOutput]:
-    return read_vehicles(Vehicle.event_id == event_id)
+    return read_outputs(VehicleOutput, VEHICLES_BY_EVENT, event_id=event_id)
 
 
 def find_driver_duty_session(membership_id: UUID) -> DutySession | None:
@@ -109,7 +111,7 @@ def check_capacity(vehicle: Vehicle, added_passenger_count: int) -> None:
 
 def build_vehicle_deliveries(event_id: UUID, vehicle_ids: list[UUID]) -> Iterator[Delivery]:
     """Send the changed vehicles to dispatchers, and each one to the driver on duty in it."""
-    vehicles = read_vehicles(Vehicle.id.in_(set(vehicle_ids)))
+    vehicles = read_vehicles(vehicle_ids)
     removed_ids = set(vehicle_ids) - {vehicle.id for vehicle in vehicles}
     update = VehiclesUpdated(event_id=event_id, vehicles=vehicles, removed_ids=removed_ids)
     yield update, list_dispatcher_rooms(event_id)

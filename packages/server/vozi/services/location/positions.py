@@ -1,41 +1,41 @@
 """The latest positions of vehicles."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import and_, bindparam, select
 
-from vozi.clock import get_now
-from vozi.database import db
-from vozi.models.pings import PING_RETENTION, LatestPing, LocationPing
+from vozi.models.pings import PING_RETENTION, LatestPing
 from vozi.models.vehicles import DutySession
 from vozi.schemas.positions import VehiclePositionOutput
+from vozi.services.columns import read_outputs
+from vozi.services.queries import bind_past_time, is_any_of
 
 # An older position counts as unavailable.
 MAX_POSITION_AGE = timedelta(minutes=2)
 
-RETAINED_POSITIONS = select(LocationPing.lat, LocationPing.lng, LocationPing.at).where(
-    LocationPing.at > bindparam("retention_cutoff", callable_=lambda: get_now() - PING_RETENTION)
+RETENTION_CUTOFF = bind_past_time("retention_cutoff", PING_RETENTION)
+LATEST_POSITIONS = select(LatestPing.lat, LatestPing.lng, LatestPing.at).where(
+    LatestPing.at > RETENTION_CUTOFF
 )
-LATEST_POSITIONS = RETAINED_POSITIONS.join_from(LatestPing, LocationPing)
+IS_DUTY_POSITION = and_(
+    LatestPing.membership_id == DutySession.membership_id, LatestPing.at >= DutySession.started_at
+)
 VEHICLE_POSITIONS = (
     LATEST_POSITIONS.add_columns(
         DutySession.vehicle_id, DutySession.membership_id.label("driver_membership_id")
     )
-    .join(DutySession, DutySession.membership_id == LatestPing.membership_id)
-    .where(DutySession.ended_at.is_(None), LatestPing.at >= DutySession.started_at)
+    .join(DutySession, IS_DUTY_POSITION)
+    .where(DutySession.ended_at.is_(None))
 )
-
-
-def is_recent(position_time: datetime) -> bool:
-    return get_now() - position_time <= MAX_POSITION_AGE
+POSITIONS_BY_EVENT = VEHICLE_POSITIONS.where(DutySession.event_id == bindparam("event_id"))
+POSITIONS_BY_DRIVERS = VEHICLE_POSITIONS.where(is_any_of(DutySession.membership_id, "driver_ids"))
 
 
 def list_vehicle_positions(event_id: UUID) -> list[VehiclePositionOutput]:
     """List the latest position of each vehicle on duty, whatever its age."""
-    return read_vehicle_positions(DutySession.event_id == event_id)
+    return read_outputs(VehiclePositionOutput, POSITIONS_BY_EVENT, event_id=event_id)
 
 
-def read_vehicle_positions(condition: ColumnElement[bool]) -> list[VehiclePositionOutput]:
-    rows = db.session.execute(VEHICLE_POSITIONS.where(condition))
-    return [VehiclePositionOutput.model_validate(row._asdict()) for row in rows]
+def list_driver_positions(driver_ids: list[UUID]) -> list[VehiclePositionOutput]:
+    return read_outputs(VehiclePositionOutput, POSITIONS_BY_DRIVERS, driver_ids=driver_ids)

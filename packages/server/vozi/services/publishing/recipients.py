@@ -35,7 +35,7 @@ RIDE_RECIPIENTS = union(
 
 def list_recipients(*conditions: ColumnElement[bool]) -> list[Recipient]:
     """List the active members who have a user and match `conditions`."""
-    return [Recipient(*row) for row in db.session.execute(RECIPIENTS.where(*conditions))]
+    return [Recipient(*row) for row in db.session.execute(RECIPIENTS.where(*conditions)).all()]
 
 
 def list_ride_recipients(ride: Ride) -> list[Recipient]:
@@ -45,7 +45,7 @@ def list_ride_recipients(ride: Ride) -> list[Recipient]:
         "rider_id": ride.rider_membership_id,
         "driver_id": ride.driver_membership_id,
     }
-    return [Recipient(*row) for row in db.session.execute(RIDE_RECIPIENTS, parameters)]
+    return [Recipient(*row) for row in db.session.execute(RIDE_RECIPIENTS, parameters).all()]
 
 
 def list_membership_rooms(recipients: Iterable[Recipient]) -> list[str]:

@@ -26,10 +26,10 @@ def get_membership_room(membership_id: UUID) -> str:
 
 
 def list_dispatcher_rooms(event_id: UUID) -> list[str]:
-    membership_ids = db.session.scalars(DISPATCHER_IDS, {"event_id": event_id})
+    membership_ids = db.session.scalars(DISPATCHER_IDS, {"event_id": event_id}).all()
     return [get_membership_room(membership_id) for membership_id in membership_ids]
 
 
 def list_on_duty_driver_rooms(event_id: UUID) -> list[str]:
-    membership_ids = db.session.scalars(ON_DUTY_DRIVER_IDS, {"event_id": event_id})
+    membership_ids = db.session.scalars(ON_DUTY_DRIVER_IDS, {"event_id": event_id}).all()
     return [get_membership_room(membership_id) for membership_id in membership_ids]

@@ -11,8 +11,10 @@ from vozi.models.rides import Ride, RideStatus, has_status
 from vozi.schemas.pagination import PageQuery
 from vozi.schemas.rides import AvailableRidesChanged, RidePageOutput
 from vozi.services.fleet.vehicle_state import count_free_seats, find_driver_duty_session
-from vozi.services.publishing.batches import Batch, Delivery
+from vozi.services.publishing.batches import MergedBatch
+from vozi.services.publishing.emitter import Delivery
 from vozi.services.publishing.rooms import list_on_duty_driver_rooms
+from vozi.services.queries import is_any_of
 from vozi.services.rides.lists import OLDEST_FIRST, read_ride_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs, redact_ride
 
@@ -21,6 +23,7 @@ AVAILABLE_RIDES = OLDEST_FIRST.where(
     has_status(RideStatus.REQUESTED),
     Ride.passengers <= bindparam("free_seat_count"),
 )
+RIDES_BY_IDS = RIDE_OUTPUTS.where(is_any_of(Ride.id, "ride_ids"))
 
 
 def list_available_rides(driver: Membership, page_query: PageQuery) -> RidePageOutput:
@@ -38,7 +41,7 @@ def list_available_rides(driver: Membership, page_query: PageQuery) -> RidePageO
 
 def build_available_deliveries(event_id: UUID, ride_ids: list[UUID]) -> Iterator[Delivery]:
     """All drivers on duty get one payload; each app keeps the rides that fit its vehicle."""
-    rides = build_ride_outputs(db.session.execute(RIDE_OUTPUTS.where(Ride.id.in_(set(ride_ids)))))
+    rides = build_ride_outputs(db.session.execute(RIDES_BY_IDS, {"ride_ids": ride_ids}).all())
     changes = AvailableRidesChanged(
         rides=[redact_ride(ride) for ride in rides if ride.status is RideStatus.REQUESTED],
         removed=[ride for ride in rides if ride.status is not RideStatus.REQUESTED],
@@ -46,4 +49,6 @@ def build_available_deliveries(event_id: UUID, ride_ids: list[UUID]) -> Iterator
     yield changes, list_on_duty_driver_rooms(event_id)
 
 
-available_ride_changes = Batch(build_available_deliveries, interval_seconds=2)
+available_ride_changes = MergedBatch(
+    "available-rides", build_available_deliveries, interval_seconds=2
+)

@@ -2,14 +2,14 @@
 
 from typing import Any
 
-from sqlalchemy import Select, bindparam, tuple_
+from sqlalchemy import bindparam, tuple_
 
 from vozi.clock import get_day_bounds
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.models.rides import FINISHED_STATUSES, OPEN_STATUSES, Ride, has_status
 from vozi.schemas.pagination import PageQuery, decode_cursor, encode_cursor
 from vozi.schemas.rides import RideListQuery, RidePageOutput
-from vozi.services.queries import PAGE_LIMIT, read_page
+from vozi.services.queries import PAGE_LIMIT, AnySelect, read_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs
 
 # Building these statements for each request would take longer than running them.
@@ -44,7 +44,7 @@ def list_rides(actor: Membership, query: RideListQuery) -> RidePageOutput:
 
 
 def read_ride_page(
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     page: PageQuery,
     *,
     newest_first: bool = False,

@@ -1,10 +1,9 @@
 """Reads rides as the API presents them, and applies each role's visibility."""
 
-from collections.abc import Iterable
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 
 from vozi.database import db
@@ -17,7 +16,14 @@ from vozi.schemas.people import ContactOutput
 from vozi.schemas.rides import RideOutput
 from vozi.schemas.stops import StopOutput
 from vozi.schemas.vehicles import VehicleSummaryOutput
-from vozi.services.columns import PersonColumns, join_people, select_group_names, select_object
+from vozi.services.columns import (
+    PersonColumns,
+    build_outputs,
+    join_people,
+    select_group_names,
+    select_object,
+)
+from vozi.services.queries import AnyRow
 
 FROM_STOP = aliased(Stop)
 TO_STOP = aliased(Stop)
@@ -46,9 +52,9 @@ RIDE_OUTPUT_BY_ID = RIDE_OUTPUTS.where(
 )
 
 
-def build_ride_outputs(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[RideOutput]:
+def build_ride_outputs(rows: Sequence[AnyRow]) -> list[RideOutput]:
     """Convert rows of `RIDE_OUTPUTS`. Phone numbers are visible only while a ride is open."""
-    rides = [RideOutput.model_validate(row._asdict()) for row in rows]
+    rides = build_outputs(RideOutput, rows)
     for ride in rides:
         if ride.status not in OPEN_STATUSES:
             for contact in filter(None, (ride.rider, ride.driver)):
@@ -59,7 +65,7 @@ def build_ride_outputs(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[RideOutput
 def read_ride(event_id: UUID, ride_id: UUID) -> RideOutput:
     """Read a ride in full, without regard to who will see it."""
     rows = db.session.execute(RIDE_OUTPUT_BY_ID, {"ride_id": ride_id, "event_id": event_id})
-    rides = build_ride_outputs(rows)
+    rides = build_ride_outputs(rows.all())
     if not rides:
         raise NotFoundError(resource="Ride")
     return rides[0]
