@@ -18,7 +18,7 @@ from vozi.models.rides import Ride, RideStatus
 from vozi.models.stops import Match, Stop, StopKind
 from vozi.models.users import User
 from vozi.models.vehicles import DutySession, Vehicle
-from vozi.services.fleet.vehicle_state import find_driver_vehicle_id
+from vozi.services.fleet.vehicle_state import find_driver_vehicle
 from vozi.services.invite_codes import generate_code
 from vozi.settings import get_settings
 
@@ -136,7 +136,7 @@ def create_ride(
             "driver_membership_id": driver.id,
         }
         if "vehicle_id" not in values:
-            defaults["vehicle_id"] = find_driver_vehicle_id(driver.id) or create_vehicle(event).id
+            defaults["vehicle_id"] = (find_driver_vehicle(driver.id) or create_vehicle(event)).id
     if values.get("status") in (RideStatus.PICKED_UP, RideStatus.ARRIVED):
         defaults["picked_up_at"] = now
     if values.get("status") is RideStatus.ARRIVED:

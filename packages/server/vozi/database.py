@@ -14,6 +14,14 @@ from sqlalchemy.pool import Pool
 
 logger = logging.getLogger(__name__)
 
+CONNECTION_SETTINGS = (
+    "timezone=UTC",
+    # Compiling a statement takes ten times as long as the slowest everyday one runs.
+    "jit=off",
+    # Longer chains of joins run in their written order. Planning a ride's eight takes 20 ms.
+    "join_collapse_limit=3",
+)
+
 
 class DatabasePool(StrEnum):
     """With a pool each, waves of refetches and pings queue behind each other, not before taps.
@@ -37,7 +45,7 @@ db = SQLAlchemy(
         # Parameters hold codes, coordinates and message text, which logs must not contain.
         "hide_parameters": True,
         "connect_args": {
-            "options": "-c timezone=UTC",
+            "options": " ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
             "connect_timeout": 5,
             "prepare_threshold": 1,
         },

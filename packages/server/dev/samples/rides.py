@@ -85,9 +85,11 @@ FLEET_SAMPLES: SampleBuilders = {
     "end_own_duty": lambda data: SampleRequest(data.driver, json={}),
     "end_driver_duty": lambda data: SampleRequest(data.organizer, [data.driver.id]),
     "record_ping": lambda data: SampleRequest(data.driver, json=build_ping(data.event.id)),
-    "list_drivers": lambda data: SampleRequest(data.organizer),
-    "list_vehicles": lambda data: SampleRequest(data.organizer),
-    "list_vehicle_positions": lambda data: SampleRequest(data.organizer),
+    "list_drivers": lambda data: SampleRequest(data.organizer, query={"limit": PAGE_SIZE}),
+    "list_vehicles": lambda data: SampleRequest(data.organizer, query={"limit": PAGE_SIZE}),
+    "list_vehicle_positions": lambda data: SampleRequest(
+        data.organizer, query={"limit": PAGE_SIZE}
+    ),
     "set_capacity_override": lambda data: SampleRequest(
         data.organizer, [create_vehicle(data.event).id], json={"capacityOverride": 2}
     ),
@@ -102,10 +104,11 @@ MESSAGE_SAMPLES: SampleBuilders = {
     "move_read_marker": lambda data: SampleRequest(
         data.rider, [data.assigned_ride.id], json={"sequence": 1}
     ),
-    "list_unread_messages": lambda data: SampleRequest(data.organizer),
+    "list_unread_messages": lambda data: SampleRequest(data.organizer, query={"limit": PAGE_SIZE}),
     "list_announcements": lambda data: SampleRequest(data.rider),
     "send_announcement": lambda data: SampleRequest(
-        data.organizer, json=build_message() | {"durationHours": 1, "role": "coordinator"}
+        create_member(data.event, Role.COORDINATOR),
+        json=build_message() | {"durationHours": 1, "role": "coordinator"},
     ),
     "withdraw_announcement": lambda data: SampleRequest(
         data.organizer, [data.create_announcement()]

@@ -1,4 +1,4 @@
-"""Copy positions into latest_pings, add ping_counters, and index the references to vehicles."""
+"""Copy positions into latest_pings, add ping_counters, and index the fleet's queries."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -12,6 +12,13 @@ VEHICLE_REFERENCE_TABLES = ("duty_sessions", "ride_audit_entries", "rides")
 def upgrade() -> None:
     for table in VEHICLE_REFERENCE_TABLES:
         op.create_index(f"ix_{table}_vehicle_id", table, ["vehicle_id"])
+    op.create_index("ix_vehicles_event_id_label_plate", "vehicles", ["event_id", "label", "plate"])
+    op.create_index(
+        "ix_open_rides_by_change",
+        "rides",
+        ["event_id", "status_changed_at", "id"],
+        postgresql_where="status IN ('requested', 'assigned', 'picked_up')",
+    )
     op.create_index(
         "ix_active_rides_by_driver",
         "rides",
@@ -44,6 +51,8 @@ def downgrade() -> None:
     for column in ("ride_id", "lat", "lng"):
         op.drop_column("latest_pings", column)
     op.drop_table("ping_counters")
+    op.drop_index("ix_vehicles_event_id_label_plate")
+    op.drop_index("ix_open_rides_by_change")
     op.drop_index("ix_active_rides_by_driver")
     for table in VEHICLE_REFERENCE_TABLES:
         op.drop_index(f"ix_{table}_vehicle_id")

@@ -3,12 +3,17 @@
 from collections import Counter
 from functools import partial
 
+import pytest
+from sqlalchemy import update
+
 from dev.factories import create_member, create_on_duty_driver, create_ride, create_vehicle
 from tests.support.clients import build_action, get_error, run_in_parallel, sign_in
+from tests.support.locks import commit_during_request
 from tests.support.rides import build_ride_request
 from vozi.database import db
-from vozi.models.memberships import Role
+from vozi.models.memberships import Membership, Role
 from vozi.models.rides import Ride
+from vozi.services.access import lock_event
 
 
 def prepare_post(member, path, body):
@@ -79,3 +84,17 @@ def test_parallel_duty_starts_give_the_vehicle_one_driver(event):
     calls = [prepare_post(create_member(event, Role.DRIVER), path, body) for _ in range(4)]
 
     assert count_results(calls) == {(200, None): 1, (409, "handover_required"): 3}
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_code"),
+    [({"active": False}, "no_access"), ({"role": Role.RIDER}, "role_forbidden")],
+)
+def test_action_is_refused_if_its_actor_loses_access_while_it_waits_for_the_lock(
+    event, coordinator, values, expected_code
+):
+    cancel_ride = prepare_action(coordinator, create_ride(event), "cancel")
+    lock_event(event.id)
+    db.session.execute(update(Membership).filter_by(id=coordinator.id).values(values))
+
+    assert get_error(commit_during_request(cancel_ride)) == (403, expected_code)

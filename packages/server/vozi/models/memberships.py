@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vozi.models.base import Base, EventRecord
@@ -49,6 +49,11 @@ class Membership(EventRecord):
     event: Mapped[Event] = relationship()
     user: Mapped[User | None] = relationship()
     groups: Mapped[list[Group]] = relationship(secondary="group_members", order_by=Group.name)
+
+
+def has_role(*roles: Role) -> ColumnElement[bool]:
+    """Filter by SQL literals: with parameters, PostgreSQL would plan each execution anew."""
+    return Membership.role.in_([literal_column(f"'{role}'") for role in roles])
 
 
 class GroupMember(Base):

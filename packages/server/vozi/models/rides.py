@@ -77,6 +77,13 @@ class Ride(EventRecord):
             postgresql_where=IS_OPEN_SQL,
         ),
         Index("ix_open_rides", "event_id", "requested_for", "id", postgresql_where=IS_OPEN_SQL),
+        Index(
+            "ix_open_rides_by_change",
+            "event_id",
+            "status_changed_at",
+            "id",
+            postgresql_where=IS_OPEN_SQL,
+        ),
         Index("ix_active_rides_by_vehicle", "vehicle_id", postgresql_where=IS_ACTIVE_SQL),
         Index("ix_active_rides_by_driver", "driver_membership_id", postgresql_where=IS_ACTIVE_SQL),
         Index(None, "event_id", "requested_for", "id"),

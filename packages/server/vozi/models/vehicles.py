@@ -18,6 +18,7 @@ class Vehicle(EventRecord):
         CheckConstraint(f"seats BETWEEN 1 AND {MAX_SEATS}", name="seats"),
         CheckConstraint(f"capacity_override BETWEEN 0 AND {MAX_SEATS}", name="capacity_override"),
         Index("uq_plate", "event_id", "plate", unique=True, postgresql_where="NOT archived"),
+        Index(None, "event_id", "label", "plate"),
     )
 
     plate: Mapped[str]

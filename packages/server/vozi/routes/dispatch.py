@@ -11,10 +11,11 @@ from vozi.routes.authorization import require_role
 from vozi.schemas.bookings import BookingInput, RiderListOutput, RiderSearchQuery
 from vozi.schemas.capacity import CapacityInput
 from vozi.schemas.drivers import DriverListOutput
+from vozi.schemas.pagination import IdPageQuery
 from vozi.schemas.ranking import RankingQuery, VehicleRankingOutput
 from vozi.schemas.rides import RideOutput
 from vozi.schemas.vehicles import VehicleOutput
-from vozi.services.dispatch import bookings, capacity, drivers, ranking
+from vozi.services.dispatch import bookings, capacity, drivers, ranking, rider_search
 
 blueprint = Blueprint("dispatch", __name__)
 
@@ -22,9 +23,9 @@ blueprint = Blueprint("dispatch", __name__)
 @blueprint.get("/events/<uuid:event_id>/drivers")
 @require_role(*DISPATCH_ROLES)
 @define_operation()
-def list_drivers(actor: Membership) -> DriverListOutput:
+def list_drivers(actor: Membership, query: IdPageQuery) -> DriverListOutput:
     """List the event's active drivers by name, with their phone and duty state."""
-    return DriverListOutput(items=drivers.list_drivers(actor.event_id))
+    return drivers.list_drivers(actor.event_id, query)
 
 
 @blueprint.get("/events/<uuid:event_id>/riders")
@@ -32,7 +33,7 @@ def list_drivers(actor: Membership) -> DriverListOutput:
 @define_operation()
 def search_riders(actor: Membership, query: RiderSearchQuery) -> RiderListOutput:
     """List the first active riders whose name or email address contains every searched word."""
-    return RiderListOutput(items=bookings.search_riders(actor.event_id, query.search))
+    return RiderListOutput(items=rider_search.search_riders(actor.event_id, query.search))
 
 
 @blueprint.post("/events/<uuid:event_id>/bookings")

@@ -16,6 +16,7 @@ from vozi.schemas.messages import (
     MessagePageOutput,
     ReadMarkerInput,
     UnreadMessagesOutput,
+    UnreadMessagesQuery,
 )
 from vozi.services.chat import reading, sending, unread
 
@@ -50,6 +51,6 @@ def move_read_marker(actor: Membership, ride_id: UUID, json: ReadMarkerInput) ->
 @blueprint.get("/events/<uuid:event_id>/unread-messages")
 @require_role(*Role)
 @define_operation()
-def list_unread_messages(actor: Membership) -> UnreadMessagesOutput:
+def list_unread_messages(actor: Membership, query: UnreadMessagesQuery) -> UnreadMessagesOutput:
     """List the unread messages of all rides whose chat is writable."""
-    return unread.list_unread_messages(actor)
+    return unread.list_unread_messages(actor, query)

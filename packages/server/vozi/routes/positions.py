@@ -8,6 +8,7 @@ from vozi.clock import get_now
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import defer_session_check, require_role
+from vozi.schemas.pagination import IdPageQuery
 from vozi.schemas.positions import (
     LocationSharingInput,
     PingInput,
@@ -33,10 +34,9 @@ def record_ping(json: PingInput) -> PingResultOutput:
 @blueprint.get("/events/<uuid:event_id>/vehicle-positions")
 @require_role(*DISPATCH_ROLES)
 @define_operation()
-def list_vehicle_positions(actor: Membership) -> VehiclePositionListOutput:
+def list_vehicle_positions(actor: Membership, query: IdPageQuery) -> VehiclePositionListOutput:
     """List the latest position of each vehicle on duty."""
-    items = positions.list_vehicle_positions(actor.event_id)
-    return VehiclePositionListOutput(items=items, server_time=get_now())
+    return positions.list_vehicle_positions(actor.event_id, query)
 
 
 @blueprint.get("/rides/<uuid:ride_id>/tracking")

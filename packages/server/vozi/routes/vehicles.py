@@ -8,7 +8,7 @@ from flask import Blueprint
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.routes.api import define_operation
 from vozi.routes.authorization import require_role
-from vozi.schemas.vehicles import VehicleInput, VehicleListOutput, VehicleOutput
+from vozi.schemas.vehicles import VehicleInput, VehicleListOutput, VehicleListQuery, VehicleOutput
 from vozi.services.fleet import vehicle_state
 from vozi.services.setup import vehicles
 
@@ -18,9 +18,9 @@ blueprint = Blueprint("vehicles", __name__)
 @blueprint.get("/events/<uuid:event_id>/vehicles")
 @require_role(Role.DRIVER, *DISPATCH_ROLES)
 @define_operation()
-def list_vehicles(actor: Membership) -> VehicleListOutput:
+def list_vehicles(actor: Membership, query: VehicleListQuery) -> VehicleListOutput:
     """List the event's vehicles with their load and drivers."""
-    return VehicleListOutput(items=vehicle_state.list_vehicles(actor.event_id))
+    return vehicle_state.list_vehicles(actor.event_id, query)
 
 
 @blueprint.post("/events/<uuid:event_id>/vehicles")

@@ -1,6 +1,7 @@
 """Drivers, as dispatchers see them."""
 
 from datetime import datetime
+from uuid import UUID
 
 from vozi.schemas.base import Schema
 from vozi.schemas.people import PersonOutput
@@ -17,3 +18,4 @@ class DriverOutput(PersonOutput):
 
 class DriverListOutput(Schema):
     items: list[DriverOutput]
+    next_cursor: UUID | None

@@ -9,7 +9,7 @@ from pydantic import Field
 from vozi.models.memberships import Role
 from vozi.models.messages import MAX_MESSAGE_LENGTH, QuickReply
 from vozi.schemas.base import InputSchema, Schema, SocketEvent, Text
-from vozi.schemas.pagination import LimitQuery
+from vozi.schemas.pagination import LimitQuery, OptionalLimitQuery, TimeCursor
 from vozi.schemas.people import PersonOutput
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -59,10 +59,15 @@ class MessagePageOutput(Schema):
     has_more: bool
 
 
+class UnreadMessagesQuery(OptionalLimitQuery):
+    cursor: TimeCursor | None = None
+
+
 class UnreadMessagesOutput(Schema):
     """The sequence numbers of unread messages, so that a repeated event is not counted twice."""
 
     sequences_by_ride_id: dict[UUID, list[int]]
+    next_cursor: str | None
 
 
 class MessageCreated(SocketEvent):

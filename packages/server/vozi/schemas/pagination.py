@@ -11,6 +11,8 @@ from vozi.schemas.base import InputSchema
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
+TimeCursor = Annotated[str, Field(pattern=r"^[0-9]{1,16}-[0-9a-f]{32}$")]
+
 
 class LimitQuery(InputSchema):
     limit: int = Field(default=50, ge=1, le=200)
@@ -19,7 +21,15 @@ class LimitQuery(InputSchema):
 class PageQuery(LimitQuery):
     """A page of a list that is ordered by a time and an id."""
 
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,16}-[0-9a-f]{32}$")] | None = None
+    cursor: TimeCursor | None = None
+
+
+class OptionalLimitQuery(InputSchema):
+    limit: int | None = Field(default=None, ge=1, le=1000, description="Omit it for all items.")
+
+
+class IdPageQuery(OptionalLimitQuery):
+    cursor: UUID | None = None
 
 
 def encode_cursor(time: datetime, record_id: UUID) -> str:

@@ -59,6 +59,7 @@ class RideTrackingResultOutput(Schema):
 
 class VehiclePositionListOutput(Schema):
     items: list[VehiclePositionOutput]
+    next_cursor: UUID | None
     server_time: datetime
 
 

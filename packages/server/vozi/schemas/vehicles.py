@@ -3,9 +3,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, Json
 
 from vozi.schemas.base import InputSchema, Name, Schema, SeatCount, SocketEvent, Text
+from vozi.schemas.pagination import OptionalLimitQuery
 from vozi.schemas.people import PersonOutput
 
 
@@ -35,8 +36,14 @@ class VehicleOutput(VehicleSummaryOutput):
     duty_driver: PersonOutput | None
 
 
+class VehicleListQuery(OptionalLimitQuery):
+    # The label and plate of the previous page's last vehicle.
+    cursor: Json[tuple[Text, Text]] | None = None
+
+
 class VehicleListOutput(Schema):
     items: list[VehicleOutput]
+    next_cursor: str | None
 
 
 class VehiclesUpdated(SocketEvent):

@@ -6,6 +6,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import aliased
 
 from vozi.database import db
 from vozi.errors.access import NoAccessError, RoleForbiddenError
@@ -35,9 +36,17 @@ SESSION_ACTOR_BY_RIDE = SESSION_ACTOR.outerjoin(
 LOCKED_EVENT = (
     select(Event).where(Event.id == bindparam("event_id")).with_for_update(key_share=True)
 )
-LOCKED_MEMBERSHIP = (
+ACTOR_EVENT = aliased(Event, LOCKED_EVENT.cte("locked_event"))
+# A locking read returns a row's newest version, even if it changed while the statement waited.
+LOCKED_EVENT_WITH_ACTOR = (
+    select(ACTOR_EVENT, Membership)
+    .join(Membership, Membership.event_id == ACTOR_EVENT.id)
+    .where(Membership.id == bindparam("actor_id"))
+    .with_for_update(read=True, of=Membership)
+)
+LOCKED_ACTOR = (
     select(Membership)
-    .where(Membership.id == bindparam("id"))
+    .where(Membership.id == bindparam("actor_id"))
     .with_for_update(read=True, key_share=True)
     .execution_options(populate_existing=True)
 )
@@ -85,23 +94,25 @@ def check_access(actor: Membership, roles: Collection[Role]) -> None:
 
 
 def lock_event(event_id: UUID) -> Event:
-    """Serialize changes to the event's rides, duty, capacity and memberships until the commit.
-
-    Rows that were loaded before the lock may be stale, so they are expired.
-    """
-    db.session.flush()
-    db.session.expire_all()
-    event = db.session.scalar(LOCKED_EVENT, {"event_id": event_id})
-    if event is None:
-        raise NoAccessError(event_id=event_id)
-    return event
+    """Serialize changes to the event's rides, duty, capacity and memberships until the commit."""
+    return acquire_event_lock(LOCKED_EVENT, event_id)
 
 
 def lock_actor_event(actor: Membership) -> Event:
     """Lock the actor's event, and check that the actor kept their access while waiting."""
-    actor_id, authorized_role = actor.id, actor.role
-    event = lock_event(actor.event_id)
-    check_access(get_event_record(Membership, event.id, actor_id), [authorized_role])
+    authorized_role = actor.role
+    event = acquire_event_lock(LOCKED_EVENT_WITH_ACTOR, actor.event_id, actor_id=actor.id)
+    check_access(actor, [authorized_role])
+    return event
+
+
+def acquire_event_lock(statement: AnySelect, event_id: UUID, **parameters: UUID) -> Event:
+    """Rows that were loaded before the lock may be stale, so they are expired."""
+    db.session.flush()
+    db.session.expire_all()
+    event: Event | None = db.session.scalar(statement, parameters | {"event_id": event_id})
+    if event is None:
+        raise NoAccessError(event_id=event_id)
     return event
 
 
@@ -111,7 +122,8 @@ def lock_actor(actor: Membership) -> None:
     FOR KEY SHARE conflicts only with the erasure's update of `user_id`. Take it before other locks.
     """
     authorized_role = actor.role
-    check_access(db.session.scalars(LOCKED_MEMBERSHIP, {"id": actor.id}).one(), [authorized_role])
+    current_actor = db.session.scalars(LOCKED_ACTOR, {"actor_id": actor.id}).one()
+    check_access(current_actor, [authorized_role])
 
 
 def get_event_record(model: type[Record], event_id: UUID, record_id: UUID) -> Record:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
 from vozi.clock import get_now
 from vozi.database import db
 from vozi.models.announcements import Announcement
-from vozi.models.memberships import DISPATCH_ROLES, Group, GroupMember, Membership
+from vozi.models.memberships import DISPATCH_ROLES, Group, GroupMember, Membership, has_role
 from vozi.schemas.announcements import (
     AnnouncementCreated,
     AnnouncementInput,
@@ -40,7 +40,7 @@ IS_IN_AUDIENCE = and_(
     or_(Announcement.group_id.is_(None), IS_GROUP_MEMBER),
 )
 # Dispatchers read every announcement, so that any of them can withdraw it.
-IS_READER = or_(IS_IN_AUDIENCE, Membership.role.in_(DISPATCH_ROLES))
+IS_READER = or_(IS_IN_AUDIENCE, has_role(*DISPATCH_ROLES))
 IS_NOTIFIED = and_(IS_IN_AUDIENCE, Membership.id != Announcement.author_membership_id)
 
 ANNOUNCEMENT_OUTPUTS = (

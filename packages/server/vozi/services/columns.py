@@ -3,8 +3,8 @@
 from collections.abc import Callable, Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.orm import Bundle, aliased
 
 from vozi.database import db
 from vozi.models.memberships import Group, GroupMember, Membership
@@ -44,7 +44,7 @@ def select_object(name: str, model: Any, schema: type[Schema]) -> NestedObject:
     return NestedObject(name, *(getattr(model, field) for field in schema.model_fields))
 
 
-def select_group_names(membership_id: QueryableAttribute[Any]) -> ColumnElement[list[str]]:
+def select_group_names(membership_id: SQLColumnExpression[Any]) -> ColumnElement[list[str]]:
     names = select(Group.name).join(GroupMember).where(GroupMember.membership_id == membership_id)
     return func.array(names.order_by(Group.name).scalar_subquery())
 
@@ -52,7 +52,7 @@ def select_group_names(membership_id: QueryableAttribute[Any]) -> ColumnElement[
 class PersonColumns:
     """The columns of `ContactOutput` for the membership that `foreign_key` references."""
 
-    def __init__(self, foreign_key: QueryableAttribute[Any]) -> None:
+    def __init__(self, foreign_key: SQLColumnExpression[Any]) -> None:
         self.foreign_key = foreign_key
         self.membership = membership = aliased(Membership)
         self.user = user = aliased(User)

@@ -13,6 +13,7 @@ from sqlalchemy import (
     Row,
     Select,
     SQLColumnExpression,
+    Text,
     Uuid,
     any_,
     bindparam,
@@ -32,6 +33,7 @@ AnySelect = Select[*tuple[Any, ...]]
 NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 # PostgreSQL reuses a statement's plan only if its limit is a literal.
 PAGE_LIMIT = bindparam("page_limit", type_=Integer, literal_execute=True)
+SEARCH_TEXT = select(build_search_text(bindparam("search", type_=Text)))
 
 
 class Page(NamedTuple):
@@ -61,18 +63,24 @@ def is_text_taken(
     return text.casefold() in {value.casefold() for value in values}
 
 
+def list_search_words(search: str) -> list[str]:
+    """Normalize the words as `build_search_text` normalizes the searched text."""
+    return db.session.scalars(SEARCH_TEXT, {"search": search}).one().split() if search else []
+
+
 def build_search_conditions(
     search: str, *search_texts: SQLColumnExpression[str]
 ) -> list[ColumnElement[bool]]:
-    """Require each word of `search` in one of `search_texts`, which `build_search_text` built."""
-    if not search:
-        return []
-    words = db.session.scalars(select(build_search_text(search))).one().split()
-    return [or_(*(text.contains(word, autoescape=True) for text in search_texts)) for word in words]
+    """Require each word of `search` in one of `search_texts`."""
+    return [
+        or_(*(text.contains(word, autoescape=True) for text in search_texts))
+        for word in list_search_words(search)
+    ]
 
 
-def read_page(statement: AnySelect, limit: int, **parameters: Any) -> Page:
-    """Read a page of `statement`, whose limit is `PAGE_LIMIT`."""
+def read_page(statement: AnySelect, limit: int | None, **parameters: Any) -> Page:
+    """Read a page of `statement`, whose limit is `PAGE_LIMIT`. Without `limit`, read all rows."""
     # One extra row shows whether another page follows.
-    rows = db.session.execute(statement, parameters | {"page_limit": limit + 1}).all()
-    return Page(rows[:limit], has_more=len(rows) > limit)
+    row_limit = None if limit is None else limit + 1
+    rows = db.session.execute(statement, parameters | {"page_limit": row_limit}).all()
+    return Page(rows[:limit], has_more=len(rows) == row_limit)

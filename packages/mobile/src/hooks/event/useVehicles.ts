@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { fetchAllItems, FLEET_PAGE_SIZE } from '../../services/api/pages';
 import { getEventKey } from '../../services/api/queryKeys';
 import type { Vehicle, VehicleInput } from '../../services/api/types';
 import { useSetupMutation } from '../organizer/useSetupMutation';
@@ -13,8 +14,13 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
   const { api, eventId, path } = useEventServices();
   return useQuery({
     queryKey: getEventKey(eventId, 'vehicles'),
-    queryFn: async () =>
-      (await api.get('/events/{event_id}/vehicles', { path })).items,
+    queryFn: () =>
+      fetchAllItems(cursor =>
+        api.get('/events/{event_id}/vehicles', {
+          path,
+          query: { limit: FLEET_PAGE_SIZE, cursor },
+        }),
+      ),
   });
 }
 

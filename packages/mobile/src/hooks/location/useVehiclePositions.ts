@@ -1,5 +1,6 @@
 // The live positions of the event's vehicles, for dispatchers.
 import { useQuery } from '@tanstack/react-query';
+import { fetchAllItems, FLEET_PAGE_SIZE } from '../../services/api/pages';
 import { getEventKey } from '../../services/api/queryKeys';
 import type { VehiclePosition } from '../../services/api/types';
 import type { VehiclePositions } from '../../services/location/PositionStore';
@@ -26,11 +27,15 @@ export function useVehiclePositionsQuery(): { isSuccess: boolean } {
   return useQuery({
     queryKey: getEventKey(eventId, 'vehiclePositions'),
     queryFn: async ({ signal }) => {
-      const { items, serverTime } = await api.get(
-        '/events/{event_id}/vehicle-positions',
-        { path, signal },
-      );
-      syncServerClock(serverTime);
+      const items = await fetchAllItems(async cursor => {
+        const page = await api.get('/events/{event_id}/vehicle-positions', {
+          path,
+          query: { limit: FLEET_PAGE_SIZE, cursor },
+          signal,
+        });
+        syncServerClock(page.serverTime);
+        return page;
+      });
       positionStore.replaceVehiclePositions(items);
       return null;
     },

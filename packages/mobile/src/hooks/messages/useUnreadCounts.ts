@@ -2,6 +2,7 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useMembership } from '../../context/ActiveEventContext';
 import type { ApiClient } from '../../services/api/client';
+import { fetchAllPages, FLEET_PAGE_SIZE } from '../../services/api/pages';
 import { getEventKey } from '../../services/api/queryKeys';
 import type { RideAction, UnreadMessages } from '../../services/api/types';
 import { updateQueryData } from '../../services/api/updateQueryData';
@@ -17,13 +18,23 @@ const DRIVER_CHANGE_ACTIONS: (RideAction | null)[] = [
 function buildUnreadQuery(api: ApiClient, eventId: string) {
   return queryOptions({
     queryKey: getEventKey(eventId, 'unreadMessages'),
-    queryFn: async () =>
-      (
-        await api.get('/events/{event_id}/unread-messages', {
-          path: { event_id: eventId },
-        })
-      ).sequencesByRideId,
+    queryFn: () => fetchUnreadSequences(api, eventId),
   });
+}
+
+async function fetchUnreadSequences(
+  api: ApiClient,
+  eventId: string,
+): Promise<UnreadMessages['sequencesByRideId']> {
+  const pages = await fetchAllPages(cursor =>
+    api.get('/events/{event_id}/unread-messages', {
+      path: { event_id: eventId },
+      query: { limit: FLEET_PAGE_SIZE, cursor },
+    }),
+  );
+  return Object.fromEntries(
+    pages.flatMap(page => Object.entries(page.sequencesByRideId)),
+  );
 }
 
 /** Only reads the cache, so that each row of a long list can call it. */

@@ -1,7 +1,8 @@
 // The query of a member's open rides, shared by the screens and location tracking.
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
-import type { Ride, RidePage, Role } from '../api/types';
+import { fetchAllItems } from '../api/pages';
+import type { Ride, Role } from '../api/types';
 import { getRideListKey, type RideCache } from './RideCache';
 
 const MAX_PAGE_SIZE = 200;
@@ -22,19 +23,11 @@ export function getOpenRidesQueryOptions(
   };
 }
 
-async function fetchOpenRides(
-  api: ApiClient,
-  eventId: string,
-): Promise<Ride[]> {
-  const rides: Ride[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: RidePage = await api.get('/events/{event_id}/rides', {
+function fetchOpenRides(api: ApiClient, eventId: string): Promise<Ride[]> {
+  return fetchAllItems(cursor =>
+    api.get('/events/{event_id}/rides', {
       path: { event_id: eventId },
       query: { state: 'open', limit: MAX_PAGE_SIZE, cursor },
-    });
-    rides.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return rides;
+    }),
+  );
 }

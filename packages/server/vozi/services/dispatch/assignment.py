@@ -10,7 +10,7 @@ from vozi.schemas.rides import AssignmentInput, ReassignmentInput, RideOutput, V
 from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.fleet.vehicle_state import (
     check_capacity,
-    find_driver_vehicle_id,
+    find_driver_vehicle,
     find_vehicle_driver_id,
 )
 from vozi.services.rides.changes import RideChange, find_replayed_ride
@@ -72,10 +72,10 @@ def resolve_target(event_id: UUID, target: AssignmentInput) -> tuple[Vehicle, Me
         return vehicle, get_active_driver(event_id, driver_id)
 
     driver = get_active_driver(event_id, target.driver_membership_id)
-    vehicle_id = find_driver_vehicle_id(driver.id)
-    if vehicle_id is None:
+    driver_vehicle = find_driver_vehicle(driver.id)
+    if driver_vehicle is None:
         raise VehicleRequiredError
-    return get_event_record(Vehicle, event_id, vehicle_id), driver
+    return driver_vehicle, driver
 
 
 def get_active_driver(event_id: UUID, membership_id: UUID | None) -> Membership:

@@ -5,7 +5,7 @@ Loading a large fleet would block the worker's other requests, so PostgreSQL eva
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, DateTime, and_, bindparam, case, exists, func, select
 from sqlalchemy.orm import aliased
 
 from vozi.models.memberships import Membership
@@ -27,9 +27,7 @@ REASONS = list(RankingReason)
 
 # The pickup time, or the current time once that has passed.
 DUE_AT = case((has_status(RideStatus.PICKED_UP), NOW), else_=func.greatest(Ride.requested_for, NOW))
-RANKED_RIDE_DUE_AT = (
-    select(DUE_AT).where(Ride.id == bindparam("ride_id")).correlate(None).scalar_subquery()
-)
+RANKED_RIDE_DUE_AT = bindparam("due_at", type_=DateTime(timezone=True))
 
 
 def is_due_within(window: timedelta) -> ColumnElement[bool]:
@@ -94,11 +92,11 @@ CANDIDATES = (
         FREE_SEAT_COUNT.label("free_seat_count"),
         HAS_ENOUGH_SEATS.label("has_enough_seats"),
         OTHER_RIDES.c.has_preceding_ride,
-        LatestPing.lat,
+        case((IS_RECENT_POSITION, LatestPing.lat)).label("lat"),
         LatestPing.lng,
     )
     .outerjoin_from(Vehicle, DutySession, IS_VEHICLE_DUTY_SESSION)
-    .outerjoin(LatestPing, IS_DUTY_POSITION & IS_RECENT_POSITION)
+    .outerjoin(LatestPing, IS_DUTY_POSITION)
     .outerjoin(OTHER_RIDES, OTHER_RIDES.c.vehicle_id == Vehicle.id)
     .where(Vehicle.event_id == bindparam("event_id"), ~Vehicle.archived)
 )

@@ -2,31 +2,47 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from vozi.database import db
 from vozi.models.memberships import Membership
 from vozi.models.rides import OPEN_STATUSES, Ride
 from vozi.models.search import build_search_text
+from vozi.models.stops import Stop
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.ranking import RankedVehicleOutput, RankingQuery, VehicleRankingOutput
 from vozi.schemas.vehicles import VehicleOutput
 from vozi.services.columns import join_people
-from vozi.services.dispatch.candidates import CANDIDATES, REASONS
+from vozi.services.dispatch.candidates import CANDIDATES, DUE_AT, REASONS
 from vozi.services.dispatch.pickup_estimates import select_pickup_minutes
 from vozi.services.fleet.vehicle_state import (
     DEFAULT_DRIVER,
     DUTY_DRIVER,
-    find_driver_vehicle_id,
+    find_driver_vehicle,
     read_vehicles,
 )
 from vozi.services.location.estimates import get_event_speed_kmh
-from vozi.services.queries import AnyRow, AnySelect, build_search_conditions
+from vozi.services.queries import PAGE_LIMIT, AnyRow, AnySelect, build_search_conditions
 from vozi.services.rides.lookup import get_actor_ride
 from vozi.services.rides.transitions import check_status
 
 MAX_RESULT_COUNT = 20
 
+RIDE_PARAMETERS = (
+    select(
+        Ride.id.label("ride_id"),
+        Ride.event_id,
+        Ride.from_stop_id,
+        Ride.to_stop_id,
+        Ride.passengers.label("passenger_count"),
+        Ride.vehicle_id.label("current_vehicle_id"),
+        DUE_AT.label("due_at"),
+        Stop.lat.label("pickup_lat"),
+        Stop.lng.label("pickup_lng"),
+    )
+    .join(Ride.from_stop)
+    .where(Ride.id == bindparam("ride_id"))
+)
 DRIVER_NAME = func.coalesce(DUTY_DRIVER.name, DEFAULT_DRIVER.name)
 SEARCH_TEXT = build_search_text(func.concat_ws(" ", Vehicle.label, Vehicle.plate, DRIVER_NAME))
 SEARCHABLE_CANDIDATES = join_people(CANDIDATES, DEFAULT_DRIVER, DUTY_DRIVER)
@@ -44,10 +60,10 @@ def select_ranking(candidates: AnySelect) -> AnySelect:
     return (
         select(tiers, minutes)
         # A tier that starts after the last result needs no estimates.
-        .where(tiers.c.tier_rank <= MAX_RESULT_COUNT)
+        .where(tiers.c.tier_rank <= PAGE_LIMIT)
         # At equal estimates the tightest fit wins, which keeps large vehicles for large groups.
         .order_by(tiers.c.tier_rank, minutes, tiers.c.free_seat_count, tiers.c.label, tiers.c.plate)
-        .limit(MAX_RESULT_COUNT)
+        .limit(PAGE_LIMIT)
     )
 
 
@@ -62,7 +78,7 @@ def rank_vehicles(
     statement = FLEET_RANKING
     if conditions := build_search_conditions(query.search, SEARCH_TEXT):
         statement = select_ranking(SEARCHABLE_CANDIDATES.where(*conditions))
-    rows = db.session.execute(statement, build_parameters(ride, query.driver_membership_id)).all()
+    rows = db.session.execute(statement, read_parameters(ride, query.driver_membership_id)).all()
     vehicles = {vehicle.id: vehicle for vehicle in read_vehicles([row.vehicle_id for row in rows])}
     return VehicleRankingOutput(
         items=[
@@ -74,18 +90,12 @@ def rank_vehicles(
     )
 
 
-def build_parameters(ride: Ride, named_driver_id: UUID | None) -> dict[str, object]:
-    return {
-        "event_id": ride.event_id,
-        "ride_id": ride.id,
-        "from_stop_id": ride.from_stop_id,
-        "to_stop_id": ride.to_stop_id,
-        "pickup_lat": ride.from_stop.lat,
-        "pickup_lng": ride.from_stop.lng,
-        "passenger_count": ride.passengers,
-        "current_vehicle_id": ride.vehicle_id,
-        "named_vehicle_id": find_driver_vehicle_id(named_driver_id) if named_driver_id else None,
+def read_parameters(ride: Ride, named_driver_id: UUID | None) -> dict[str, object]:
+    named_vehicle = find_driver_vehicle(named_driver_id) if named_driver_id else None
+    return db.session.execute(RIDE_PARAMETERS, {"ride_id": ride.id}).one()._asdict() | {
+        "named_vehicle_id": named_vehicle.id if named_vehicle else None,
         "speed_kmh": get_event_speed_kmh(ride.event_id),
+        "page_limit": MAX_RESULT_COUNT,
     }
 
 

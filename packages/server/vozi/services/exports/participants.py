@@ -10,7 +10,7 @@ from vozi.models.memberships import Group, GroupMember, Membership
 from vozi.models.users import Locale
 from vozi.schemas.imports import ImportColumn as Column
 from vozi.schemas.participants import ParticipantStatus
-from vozi.services.exports.sheets import ExportSheet, ResultRow
+from vozi.services.exports.sheets import ExportSheet
 from vozi.services.imports.kinds.participants import PARTICIPANT_RECORDS
 from vozi.services.imports.vocabulary import (
     GROUP_SEPARATOR,
@@ -22,6 +22,7 @@ from vozi.services.imports.vocabulary import (
 )
 from vozi.services.invite_codes import format_code
 from vozi.services.participants.reading import SORT_KEY
+from vozi.services.queries import AnyRow
 from vozi.services.workbooks import CellValue
 
 # In the order of `build_participant_cells`. A width is a number of characters.
@@ -70,7 +71,7 @@ def define_participant_sheet(event: Event, locale: Locale) -> ExportSheet:
     )
 
 
-def build_participant_cells(participant: ResultRow, locale: Locale) -> list[CellValue]:
+def build_participant_cells(participant: AnyRow, locale: Locale) -> list[CellValue]:
     has_usable_code = participant.code and participant.active
     return [
         participant.name,

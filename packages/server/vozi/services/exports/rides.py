@@ -13,8 +13,9 @@ from vozi.models.stops import Stop
 from vozi.models.users import Locale
 from vozi.models.vehicles import Vehicle
 from vozi.services.columns import PersonColumns, join_people
-from vozi.services.exports.sheets import ExportSheet, ResultRow
+from vozi.services.exports.sheets import ExportSheet
 from vozi.services.imports.vocabulary import Term
+from vozi.services.queries import AnyRow
 from vozi.services.report import WAIT_SECONDS
 from vozi.services.workbooks import CellValue
 
@@ -84,7 +85,7 @@ def define_ride_sheet(event: Event, locale: Locale) -> ExportSheet:
     )
 
 
-def build_ride_cells(ride: ResultRow, locale: Locale, timezone: ZoneInfo) -> list[CellValue]:
+def build_ride_cells(ride: AnyRow, locale: Locale, timezone: ZoneInfo) -> list[CellValue]:
     return [
         convert_to_wall_clock(ride.requested_for, timezone),
         STATUS_TERMS[ride.status].get_name(locale),

@@ -2,13 +2,9 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from typing import Any
 
-from sqlalchemy import Row, Select
-
+from vozi.services.queries import AnyRow, AnySelect
 from vozi.services.workbooks import CellValue
-
-ResultRow = Row[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
@@ -18,5 +14,5 @@ class ExportSheet:
     title: str
     headers: Sequence[str]
     column_widths: Sequence[int]
-    statement: Select[*tuple[Any, ...]]
-    build_cells: Callable[[ResultRow], Sequence[CellValue]]
+    statement: AnySelect
+    build_cells: Callable[[AnyRow], Sequence[CellValue]]

@@ -22,8 +22,8 @@ from vozi.services.access import get_event_record, lock_actor_event
 from vozi.services.columns import PersonColumns, join_people, select_object
 from vozi.services.fleet.vehicle_state import (
     check_capacity,
+    find_default_vehicle,
     find_driver_duty_session,
-    find_driver_vehicle_id,
     find_vehicle_duty_session,
     read_vehicle,
     vehicle_changes,
@@ -37,10 +37,10 @@ from vozi.services.rides.transitions import apply_assignment
 
 def read_duty(driver: Membership) -> DutyOutput:
     duty_session = find_driver_duty_session(driver.id)
-    vehicle_id = duty_session.vehicle_id if duty_session else find_driver_vehicle_id(driver.id)
+    vehicle = duty_session.vehicle if duty_session else find_default_vehicle(driver.id)
     return DutyOutput(
         started_at=duty_session.started_at if duty_session else None,
-        vehicle=read_vehicle(vehicle_id) if vehicle_id else None,
+        vehicle=read_vehicle(vehicle.id) if vehicle else None,
     )
 
 

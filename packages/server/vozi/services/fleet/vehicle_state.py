@@ -1,9 +1,11 @@
 """The current state of vehicles: load, capacity and who is on duty."""
 
+import json
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select, tuple_
+from sqlalchemy.orm import joinedload
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
@@ -11,12 +13,23 @@ from vozi.errors.rides import CapacityExceededError
 from vozi.models.rides import ACTIVE_STATUSES, Ride, has_status
 from vozi.models.vehicles import DutySession, Vehicle
 from vozi.schemas.people import PersonOutput
-from vozi.schemas.vehicles import VehicleOutput, VehiclesUpdated
-from vozi.services.columns import PersonColumns, join_people, read_outputs, select_object
+from vozi.schemas.vehicles import (
+    VehicleListOutput,
+    VehicleListQuery,
+    VehicleOutput,
+    VehiclesUpdated,
+)
+from vozi.services.columns import (
+    PersonColumns,
+    build_outputs,
+    join_people,
+    read_outputs,
+    select_object,
+)
 from vozi.services.publishing.batches import Batch
 from vozi.services.publishing.emitter import Delivery
 from vozi.services.publishing.rooms import get_membership_room, list_dispatcher_rooms
-from vozi.services.queries import is_any_of
+from vozi.services.queries import PAGE_LIMIT, is_any_of, read_page
 
 DEFAULT_DRIVER = PersonColumns(Vehicle.driver_membership_id)
 DUTY_DRIVER = PersonColumns(DutySession.membership_id)
@@ -25,9 +38,16 @@ LOAD = select(func.coalesce(func.sum(Ride.passengers), 0)).where(has_status(*ACT
 LOAD_BY_VEHICLE = LOAD.where(Ride.vehicle_id == bindparam("vehicle_id"))
 
 OPEN_DUTY_SESSIONS = select(DutySession).where(DutySession.ended_at.is_(None))
-DUTY_SESSION_BY_DRIVER = OPEN_DUTY_SESSIONS.where(DutySession.membership_id == bindparam("id"))
+DUTY_SESSION_BY_DRIVER = OPEN_DUTY_SESSIONS.options(joinedload(DutySession.vehicle)).where(
+    DutySession.membership_id == bindparam("id")
+)
 DUTY_SESSION_BY_VEHICLE = OPEN_DUTY_SESSIONS.where(DutySession.vehicle_id == bindparam("id"))
 IS_VEHICLE_DUTY_SESSION = and_(DutySession.vehicle_id == Vehicle.id, DutySession.ended_at.is_(None))
+DEFAULT_VEHICLES_BY_DRIVER = (
+    select(Vehicle)
+    .where(Vehicle.driver_membership_id == bindparam("id"), ~Vehicle.archived)
+    .order_by(Vehicle.label)
+)
 
 VEHICLE_OUTPUTS = join_people(
     select(
@@ -50,7 +70,10 @@ VEHICLE_OUTPUTS = join_people(
 )
 VEHICLE_BY_ID = VEHICLE_OUTPUTS.where(Vehicle.id == bindparam("vehicle_id"))
 VEHICLES_BY_IDS = VEHICLE_OUTPUTS.where(is_any_of(Vehicle.id, "vehicle_ids"))
-VEHICLES_BY_EVENT = VEHICLE_OUTPUTS.where(Vehicle.event_id == bindparam("event_id"))
+VEHICLE_PAGE = VEHICLE_OUTPUTS.where(
+    Vehicle.event_id == bindparam("event_id"),
+    tuple_(Vehicle.label, Vehicle.plate) > tuple_(bindparam("label"), bindparam("plate")),
+).limit(PAGE_LIMIT)
 
 
 def read_vehicle(vehicle_id: UUID) -> VehicleOutput:
@@ -64,8 +87,13 @@ def read_vehicles(vehicle_ids: list[UUID]) -> list[VehicleOutput]:
     return read_outputs(VehicleOutput, VEHICLES_BY_IDS, vehicle_ids=vehicle_ids)
 
 
-def list_vehicles(event_id: UUID) -> list[VehicleOutput]:
-    return read_outputs(VehicleOutput, VEHICLES_BY_EVENT, event_id=event_id)
+def list_vehicles(event_id: UUID, query: VehicleListQuery) -> VehicleListOutput:
+    label, plate = query.cursor or ("", "")
+    rows, has_more = read_page(
+        VEHICLE_PAGE, query.limit, event_id=event_id, label=label, plate=plate
+    )
+    next_cursor = json.dumps([rows[-1].label, rows[-1].plate]) if has_more else None
+    return VehicleListOutput(items=build_outputs(VehicleOutput, rows), next_cursor=next_cursor)
 
 
 def find_driver_duty_session(membership_id: UUID) -> DutySession | None:
@@ -76,15 +104,15 @@ def find_vehicle_duty_session(vehicle_id: UUID) -> DutySession | None:
     return db.session.scalar(DUTY_SESSION_BY_VEHICLE, {"id": vehicle_id})
 
 
-def find_driver_vehicle_id(membership_id: UUID) -> UUID | None:
+def find_driver_vehicle(membership_id: UUID) -> Vehicle | None:
     """Return the vehicle of the driver's open duty session, else their default vehicle."""
     if duty_session := find_driver_duty_session(membership_id):
-        return duty_session.vehicle_id
-    return db.session.scalar(
-        select(Vehicle.id)
-        .where(Vehicle.driver_membership_id == membership_id, ~Vehicle.archived)
-        .order_by(Vehicle.label)
-    )
+        return duty_session.vehicle
+    return find_default_vehicle(membership_id)
+
+
+def find_default_vehicle(membership_id: UUID) -> Vehicle | None:
+    return db.session.scalar(DEFAULT_VEHICLES_BY_DRIVER, {"id": membership_id})
 
 
 def find_vehicle_driver_id(vehicle: Vehicle) -> UUID | None:

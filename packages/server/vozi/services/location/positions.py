@@ -5,11 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 
+from vozi.clock import get_now
 from vozi.models.pings import PING_RETENTION, LatestPing
 from vozi.models.vehicles import DutySession
-from vozi.schemas.positions import VehiclePositionOutput
-from vozi.services.columns import read_outputs
-from vozi.services.queries import bind_past_time, is_any_of
+from vozi.schemas.pagination import IdPageQuery
+from vozi.schemas.positions import VehiclePositionListOutput, VehiclePositionOutput
+from vozi.services.columns import build_outputs, read_outputs
+from vozi.services.queries import PAGE_LIMIT, bind_past_time, is_any_of, read_page
 
 # An older position counts as unavailable.
 MAX_POSITION_AGE = timedelta(minutes=2)
@@ -28,13 +30,25 @@ VEHICLE_POSITIONS = (
     .join(DutySession, IS_DUTY_POSITION)
     .where(DutySession.ended_at.is_(None))
 )
-POSITIONS_BY_EVENT = VEHICLE_POSITIONS.where(DutySession.event_id == bindparam("event_id"))
+POSITION_PAGE = (
+    VEHICLE_POSITIONS.where(
+        DutySession.event_id == bindparam("event_id"), DutySession.vehicle_id > bindparam("cursor")
+    )
+    .order_by(DutySession.vehicle_id)
+    .limit(PAGE_LIMIT)
+)
 POSITIONS_BY_DRIVERS = VEHICLE_POSITIONS.where(is_any_of(DutySession.membership_id, "driver_ids"))
 
 
-def list_vehicle_positions(event_id: UUID) -> list[VehiclePositionOutput]:
+def list_vehicle_positions(event_id: UUID, query: IdPageQuery) -> VehiclePositionListOutput:
     """List the latest position of each vehicle on duty, whatever its age."""
-    return read_outputs(VehiclePositionOutput, POSITIONS_BY_EVENT, event_id=event_id)
+    cursor = query.cursor or UUID(int=0)
+    rows, has_more = read_page(POSITION_PAGE, query.limit, event_id=event_id, cursor=cursor)
+    return VehiclePositionListOutput(
+        items=build_outputs(VehiclePositionOutput, rows),
+        next_cursor=rows[-1].vehicle_id if has_more else None,
+        server_time=get_now(),
+    )
 
 
 def list_driver_positions(driver_ids: list[UUID]) -> list[VehiclePositionOutput]:

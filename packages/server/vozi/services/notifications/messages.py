@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from vozi.database import db
 from vozi.models.memberships import DISPATCH_ROLES
@@ -11,6 +11,10 @@ from vozi.schemas.messages import MessageOutput
 from vozi.schemas.notifications import NotificationKind, UserNotificationOutput
 from vozi.services.notifications.delivery import send_notification
 from vozi.services.publishing.recipients import Recipient
+
+WRITER_IDS = (
+    select(Message.sender_membership_id).where(Message.ride_id == bindparam("ride_id")).distinct()
+)
 
 
 def notify_conversation(event_id: UUID, message: MessageOutput, readers: list[Recipient]) -> None:
@@ -27,13 +31,7 @@ def notify_conversation(event_id: UUID, message: MessageOutput, readers: list[Re
 
 def choose_recipients(message: MessageOutput, readers: list[Recipient]) -> list[Recipient]:
     """Dispatchers are notified of chats that they wrote in, and of those nobody else can answer."""
-    writer_ids = set(
-        db.session.scalars(
-            select(Message.sender_membership_id)
-            .where(Message.ride_id == message.ride_id)
-            .distinct()
-        )
-    )
+    writer_ids = set(db.session.scalars(WRITER_IDS, {"ride_id": message.ride_id}).all())
     others = [reader for reader in readers if reader.membership_id != message.sender.membership_id]
     participants = [
         reader

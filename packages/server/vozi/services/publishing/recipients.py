@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, select, union
 
 from vozi.database import db
-from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
+from vozi.models.memberships import DISPATCH_ROLES, Membership, Role, has_role
 from vozi.models.rides import Ride
 from vozi.models.users import Locale, User
 from vozi.services.publishing.rooms import get_membership_room, get_user_room
@@ -26,9 +26,7 @@ RECIPIENTS = (
     .where(Membership.active)
 )
 RIDE_RECIPIENTS = union(
-    RECIPIENTS.where(
-        Membership.event_id == bindparam("event_id"), Membership.role.in_(DISPATCH_ROLES)
-    ),
+    RECIPIENTS.where(Membership.event_id == bindparam("event_id"), has_role(*DISPATCH_ROLES)),
     RECIPIENTS.where(Membership.id.in_([bindparam("rider_id"), bindparam("driver_id")])),
 )
 

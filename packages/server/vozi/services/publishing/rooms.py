@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from vozi.database import db
-from vozi.models.memberships import DISPATCH_ROLES, Membership
+from vozi.models.memberships import DISPATCH_ROLES, Membership, has_role
 from vozi.models.vehicles import DutySession
 
 ACTIVE_MEMBER_IDS = select(Membership.id).where(Membership.active, Membership.user_id.is_not(None))
 DISPATCHER_IDS = ACTIVE_MEMBER_IDS.where(
-    Membership.event_id == bindparam("event_id"), Membership.role.in_(DISPATCH_ROLES)
+    Membership.event_id == bindparam("event_id"), has_role(*DISPATCH_ROLES)
 )
 ON_DUTY_DRIVER_IDS = select(DutySession.membership_id).where(
     DutySession.event_id == bindparam("event_id"), DutySession.ended_at.is_(None)

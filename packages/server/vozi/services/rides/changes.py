@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple, Self
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 
 from vozi.clock import get_now
 from vozi.database import db
@@ -29,6 +29,7 @@ ENTRY_BY_CLIENT_ID = select(RideAuditEntry.ride_id, RideAuditEntry.action).where
     RideAuditEntry.actor_membership_id == bindparam("actor_id"),
     RideAuditEntry.client_id == bindparam("client_id"),
 )
+INSERT_ENTRY = insert(RideAuditEntry)
 
 
 @dataclass(frozen=True)
@@ -68,7 +69,7 @@ def find_replayed_ride(change: RideChange, ride_id: UUID | None = None) -> RideO
         return None
     client_id = change.client_action.client_id
     parameters = {"actor_id": change.actor.id, "client_id": client_id}
-    entry = db.session.execute(ENTRY_BY_CLIENT_ID, parameters).first()
+    entry = db.session.connection().execute(ENTRY_BY_CLIENT_ID, parameters).first()
     if entry is None:
         return None
     if entry.action is not change.action or ride_id not in (None, entry.ride_id):
@@ -80,19 +81,8 @@ def find_replayed_ride(change: RideChange, ride_id: UUID | None = None) -> RideO
 def record_change(ride: Ride, previous: RideSnapshot, change: RideChange) -> RideOutput:
     """Version, audit and publish a change that the caller has applied to `ride`."""
     ride.version += 1
-    db.session.add(
-        RideAuditEntry(
-            ride_id=ride.id,
-            version=ride.version,
-            action=change.action,
-            actor_membership_id=change.actor_id,
-            vehicle_id=ride.vehicle_id or previous.vehicle_id,
-            driver_membership_id=ride.driver_membership_id or previous.driver_membership_id,
-            client_id=change.client_action.client_id if change.client_action else None,
-            occurred_at=change.clamp_time(ride),
-        )
-    )
     db.session.flush()
+    insert_audit_entry(ride, previous, change)
     output = read_ride(ride.event_id, ride.id)
     update = RideUpdated(ride=output, action=change.action, actor_membership_id=change.actor_id)
     recipients = list_ride_recipients(ride)
@@ -104,6 +94,20 @@ def record_change(ride: Ride, previous: RideSnapshot, change: RideChange) -> Rid
     for vehicle_id in filter(None, {previous.vehicle_id, ride.vehicle_id}):
         vehicle_changes.add(ride.event_id, vehicle_id)
     return output
+
+
+def insert_audit_entry(ride: Ride, previous: RideSnapshot, change: RideChange) -> None:
+    values = {
+        "ride_id": ride.id,
+        "version": ride.version,
+        "action": change.action,
+        "actor_membership_id": change.actor_id,
+        "vehicle_id": ride.vehicle_id or previous.vehicle_id,
+        "driver_membership_id": ride.driver_membership_id or previous.driver_membership_id,
+        "client_id": change.client_action.client_id if change.client_action else None,
+        "occurred_at": change.clamp_time(ride),
+    }
+    db.session.connection().execute(INSERT_ENTRY, values)
 
 
 def publish_revocation(ride: Ride, previous: RideSnapshot, update: RideUpdated) -> None:

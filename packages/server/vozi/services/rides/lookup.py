@@ -24,8 +24,13 @@ OPEN_RIDE_BY_RIDER = select(Ride).where(
 def get_actor_ride(actor: Membership, ride_id: UUID) -> Ride:
     """Load a ride of which the actor is the rider, the driver or a dispatcher."""
     ride = get_event_record(Ride, actor.event_id, ride_id)
+    check_ride_access(actor, ride)
+    return ride
+
+
+def check_ride_access(actor: Membership, ride: Ride) -> None:
     if has_ride_access(ride, actor.id, actor.role):
-        return ride
+        return
     if actor.role is Role.DRIVER:
         raise NotRideDriverError(ride_id=ride.id)
     raise NotFoundError(resource="Ride")

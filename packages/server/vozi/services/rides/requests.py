@@ -3,22 +3,32 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, func, select
+
 from vozi.clock import truncate_to_minute
 from vozi.database import db
+from vozi.errors.requests import NotFoundError
 from vozi.errors.rides import SameStopsError, TimeInPastError, TooManyPassengersError
 from vozi.models.events import Event
 from vozi.models.memberships import Membership, Role
 from vozi.models.rides import Ride, RideAction, RideStatus
 from vozi.models.stops import Stop
+from vozi.models.users import User
 from vozi.models.vehicles import Vehicle
 from vozi.schemas.rides import RideActionInput, RideEditInput, RideInput, RideOutput
-from vozi.services.access import get_event_record, lock_actor_event
+from vozi.services.access import lock_actor_event
 from vozi.services.fleet.vehicle_state import check_capacity
+from vozi.services.queries import is_any_of
 from vozi.services.rides.cancellation_mail import mail_cancellation
 from vozi.services.rides.changes import RideChange, RideSnapshot, find_replayed_ride, record_change
 from vozi.services.rides.lookup import check_no_open_ride, get_actor_ride
 from vozi.services.rides.transitions import apply_status, check_status, check_version
 from vozi.services.setup.service_windows import check_service_hours
+
+STOP_COUNT = select(func.count()).where(
+    Stop.event_id == bindparam("event_id"), is_any_of(Stop.id, "stop_ids"), ~Stop.archived
+)
+SHARING_DEFAULT = select(User.share_location_default).where(User.id == bindparam("user_id"))
 
 
 def request_ride(rider: Membership, details: RideInput) -> RideOutput:
@@ -45,13 +55,13 @@ def create_ride(
         requested_for=details.requested_for or now,
         is_scheduled=details.requested_for is not None,
         note=details.note,
-        share_location=rider.user is not None and rider.user.share_location_default,
+        share_location=bool(db.session.scalar(SHARING_DEFAULT, {"user_id": rider.user_id})),
+        status=RideStatus.REQUESTED,
         version=0,
         created_at=now,
         status_changed_at=now,
     )
     db.session.add(ride)
-    db.session.flush()
     return record_change(ride, RideSnapshot.from_ride(ride), change)
 
 
@@ -112,8 +122,9 @@ def set_pickup_time(
 def check_stops(event: Event, details: RideInput) -> None:
     if details.from_stop_id == details.to_stop_id:
         raise SameStopsError
-    get_event_record(Stop, event.id, details.from_stop_id)
-    get_event_record(Stop, event.id, details.to_stop_id)
+    stop_ids = [details.from_stop_id, details.to_stop_id]
+    if db.session.scalar(STOP_COUNT, {"event_id": event.id, "stop_ids": stop_ids}) != len(stop_ids):
+        raise NotFoundError(resource=Stop.__name__)
 
 
 def check_passenger_limit(event: Event, passenger_count: int) -> None:
