@@ -1,9 +1,14 @@
+from sqlalchemy import text
+
+from deployment_tests.mail import count_delivered_mail, invite_by_mail
 from dev.factories import create_on_duty_driver, create_ride
+from dev.topology.processes import wait_until
 from tests.support.chat import build_message
 from tests.support.clients import build_action
 from tests.support.participants import get_participant_path
 from tests.support.photos import build_image
 from tests.support.pings import build_ping
+from vozi.database import db
 
 
 def test_ride_change_reaches_a_socket_on_another_worker(sign_in, rider, driver, ride):
@@ -31,6 +36,18 @@ def test_celery_task_sends_its_socket_events(sign_in, rider):
 
     user = client.wait_for_event("account.updated")["account"]["user"]
     assert user["photoId"] == upload.json()["photoId"]
+
+
+def test_mail_is_delivered_while_an_export_is_being_built(topology, sign_in, event, organizer):
+    client, path = sign_in(organizer), f"/events/{event.id}/exports"
+    with db.engine.begin() as connection:
+        connection.execute(text("LOCK TABLE stops"))
+        export_id = client.post(path, {"kind": "rides", "locale": "en"}).json()["id"]
+        wait_until(
+            lambda: client.get(f"{path}/{export_id}").json()["status"] == "building", "the export"
+        )
+
+        assert count_delivered_mail(topology, invite_by_mail(client)) == 1
 
 
 def test_member_deactivated_through_one_worker_receives_nothing_through_another(

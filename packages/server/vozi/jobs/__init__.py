@@ -53,7 +53,8 @@ def register_jobs(app: Flask, settings: Settings) -> None:
         },
         # The worker and beat outlast a Redis outage of any length.
         broker_connection_max_retries=None,
-        worker_concurrency=1,
+        # The second process sends mail while the first builds a large file.
+        worker_concurrency=2,
         # In KiB. A process does not return the memory of a large image or spreadsheet.
         worker_max_memory_per_child=250_000,
         # The default scheduler needs a writable file.
