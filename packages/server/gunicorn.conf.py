@@ -30,8 +30,6 @@ worker_class = "gevent"
 workers = 2
 # Each open socket is a connection. At the default of 1,000, HTTP requests hang without a log entry.
 worker_connections = 10_000
-# In a longer queue, requests would wait until their apps have timed out, and still be processed.
-backlog = 256
 keepalive = 5
 graceful_timeout = 10
 control_socket_disable = True
@@ -42,6 +40,11 @@ def on_starting(_arbiter: Arbiter) -> None:
     """Raise the open-file limit, whose usual default of 1,024 is below `worker_connections`."""
     _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     resource.setrlimit(resource.RLIMIT_NOFILE, (hard_limit, hard_limit))
+
+
+def post_fork(_arbiter: Arbiter, _worker: Worker) -> None:
+    """Imports create little garbage, and start faster without collections."""
+    gc.disable()
 
 
 def pre_request(worker: Worker, request: Request) -> None:
@@ -64,4 +67,5 @@ def post_worker_init(worker: Worker) -> None:
     # With thousands of sockets, a full garbage collection pauses the worker for up to 340 ms.
     gc.freeze()
     gc.set_threshold(700, 10, 100)
+    gc.enable()
     worker.log.info("The worker is ready.")

@@ -76,11 +76,11 @@ class ChildProcess:
         self.launch()
         self.wait_until_ready()
 
-    def stop(self) -> None:
+    def stop(self, stop_signal: signal.Signals | None = None) -> None:
         if self.process.poll() is not None:
             return
         processes = self.list_processes()
-        self.process.send_signal(self._stop_signal)
+        self.process.send_signal(stop_signal or self._stop_signal)
         try:
             self.process.wait(TIMEOUT_SECONDS)
         finally:

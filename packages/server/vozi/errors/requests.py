@@ -83,6 +83,15 @@ class ServiceUnavailableError(ApiError):
     template = "A service that the request depends on is unavailable."
 
 
+@dataclass
+class ServerBusyError(ApiError):
+    status_code = 503
+    code = "server_busy"
+    template = "Too many sockets are connecting. Retry after {retry_after_ms} ms."
+
+    retry_after_ms: int
+
+
 def convert_validation_error(error: ValidationError) -> InvalidInputError:
     return InvalidInputError(
         violations=[

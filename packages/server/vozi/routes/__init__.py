@@ -1,28 +1,26 @@
 """HTTP routes. A view parses, authorizes and calls one service."""
 
 import pkgutil
-from collections.abc import Iterable
 from importlib import import_module
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from flask import Flask, Response, jsonify, request
+from flask import Flask, Response, jsonify
 from werkzeug.exceptions import MethodNotAllowed
 
-from vozi.database import DatabasePool, use_database_pool
 from vozi.errors.requests import convert_exception
-from vozi.priority import priority_gate
 from vozi.routes.authorization import authenticate_request
 from vozi.routes.request_log import assign_request_id, log_response
+from vozi.routes.scheduling import schedule_requests, select_database_pool
+from vozi.routes.socket_admission import SocketAdmission
 
 MAX_BODY_BYTES = 256 * 1024
-POOLS_BY_PATH = {"/pings": DatabasePool.PINGS, "/auth/socket-token": DatabasePool.READS}
 
 
 def register_routes(app: Flask) -> None:
     """Register the `blueprint` of each module in this package."""
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.url_map.merge_slashes = False
-    app.wsgi_app = prioritize_changes(app.wsgi_app)  # type: ignore[assignment, method-assign]
+    admission = app.extensions["socket_admission"] = SocketAdmission()
+    app.wsgi_app = schedule_requests(app.wsgi_app, admission)  # type: ignore[assignment, method-assign]
     app.before_request(assign_request_id)
     app.before_request(select_database_pool)
     app.before_request(authenticate_request)
@@ -32,27 +30,6 @@ def register_routes(app: Flask) -> None:
         module = import_module(module_info.name)
         if hasattr(module, "blueprint"):
             app.register_blueprint(module.blueprint)
-
-
-def choose_database_pool(environ: WSGIEnvironment) -> DatabasePool:
-    if environ["REQUEST_METHOD"] == "GET":
-        return DatabasePool.READS
-    return POOLS_BY_PATH.get(environ["PATH_INFO"], DatabasePool.DEFAULT)
-
-
-def select_database_pool() -> None:
-    use_database_pool(choose_database_pool(request.environ))
-
-
-def prioritize_changes(application: WSGIApplication) -> WSGIApplication:
-    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if choose_database_pool(environ) is DatabasePool.DEFAULT:
-            with priority_gate.prioritize_change():
-                return application(environ, start_response)
-        priority_gate.wait_for_changes()
-        return application(environ, start_response)
-
-    return handle_request
 
 
 def build_error_response(exception: Exception) -> Response:

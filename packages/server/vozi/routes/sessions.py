@@ -2,12 +2,12 @@
 
 from http import HTTPStatus
 
-from flask import Blueprint, request
+from flask import Blueprint, current_app, g, request
 
 from vozi.clock import get_now
 from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import allow_anonymous, get_principal
+from vozi.routes.authorization import allow_anonymous, defer_session_check, get_principal
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
 from vozi.services import sessions
 
@@ -43,8 +43,15 @@ def delete_session() -> None:
 
 
 @blueprint.post("/auth/socket-token")
+@defer_session_check
 @define_operation(HTTPStatus.CREATED)
 def create_socket_token() -> SocketTokenOutput:
     """Create a 60-second token for the handshake at /ws."""
-    token = sessions.create_socket_token(get_principal())
-    return SocketTokenOutput(token=token, server_time=get_now())
+    admission = current_app.extensions["socket_admission"]
+    admission.check_capacity()
+    sessions.authenticate_session(g.session_id)
+    return SocketTokenOutput(
+        token=sessions.create_socket_token(g.session_id),
+        is_server_busy=admission.is_busy(),
+        server_time=get_now(),
+    )

@@ -26,5 +26,8 @@ class SessionOutput(Schema):
 
 
 class SocketTokenOutput(Schema):
+    """With `isServerBusy`, many phones are connecting, and the app defers most of its refetch."""
+
     token: str
+    is_server_busy: bool
     server_time: datetime

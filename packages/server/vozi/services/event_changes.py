@@ -11,8 +11,10 @@ from vozi.services.publishing.batches import Batch
 from vozi.services.publishing.emitter import Delivery, publish_event
 from vozi.services.publishing.rooms import ACTIVE_MEMBER_IDS, get_membership_room
 
-# Spreads the refetches, so that at most 200 apps a second send theirs.
-DELAY_PER_RECIPIENT_MS = 5
+# Spreads the refetches. Beside a large fleet, two cores serve those of about 30 apps a second.
+DELAY_PER_RECIPIENT_MS = 30
+# Of a larger audience, most members have no open socket.
+MAX_DELAY_MS = 120_000
 
 READER_ROLES = {
     EventResource.EVENT: ALL_ROLES,
@@ -53,7 +55,7 @@ def build_change_deliveries(event_id: UUID, resources: list[EventResource]) -> I
 def build_delivery(event_id: UUID, resources: list[EventResource], roles: list[Role]) -> Delivery:
     statement = ACTIVE_MEMBER_IDS.where(Membership.event_id == event_id, Membership.role.in_(roles))
     rooms = [get_membership_room(membership_id) for membership_id in db.session.scalars(statement)]
-    max_delay_ms = len(rooms) * DELAY_PER_RECIPIENT_MS
+    max_delay_ms = min(len(rooms) * DELAY_PER_RECIPIENT_MS, MAX_DELAY_MS)
     return EventChanged(event_id=event_id, resources=resources, max_delay_ms=max_delay_ms), rooms
 
 

@@ -109,10 +109,10 @@ def create_session(user_id: UUID) -> SessionOutput:
     return SessionOutput(token=sign_token(session.id, TokenAudience.API), user_id=user_id)
 
 
-def create_socket_token(principal: Principal) -> str:
+def create_socket_token(session_id: UUID) -> str:
     """Create a short-lived token for the socket URL, which proxies write to their logs."""
     expires_at = get_now() + SOCKET_TOKEN_LIFETIME
-    return sign_token(principal.session_id, TokenAudience.SOCKET, exp=expires_at)
+    return sign_token(session_id, TokenAudience.SOCKET, exp=expires_at)
 
 
 def sign_token(session_id: UUID, audience: TokenAudience, **claims: Any) -> str:

@@ -48,16 +48,16 @@ export function useEventSubscription(eventId: string): void {
         },
       }),
     );
-    const synchronizeEvent = (wasDisconnectedByServer: boolean) =>
+    const synchronizeEvent = (isServerBusy: boolean) =>
       subscribe$.pipe(
         switchMap(() =>
-          refetchMissedChanges(queryClient, eventId, wasDisconnectedByServer),
+          refetchMissedChanges(queryClient, eventId, isServerBusy),
         ),
       );
     const subscription = merge(realtime.observeConnections(), foreground$)
       .pipe(
         switchMap(connection =>
-          synchronizeEvent(connection?.wasDisconnectedByServer ?? false),
+          synchronizeEvent(connection?.isServerBusy ?? false),
         ),
       )
       .subscribe();

@@ -17,6 +17,8 @@ export const requestErrors = {
   rate_limited:
     'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es erneut.',
   internal_error: 'Bei uns ist etwas schiefgelaufen. Versuchen Sie es erneut.',
+  server_busy:
+    'Vozi ist gerade stark ausgelastet. Versuchen Sie es gleich noch einmal.',
   service_unavailable:
     'Vozi ist gerade nicht erreichbar. Versuchen Sie es gleich noch einmal.',
   malformed_body: incompatibleRequest,

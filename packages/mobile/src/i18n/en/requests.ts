@@ -14,6 +14,7 @@ export const requestErrors = {
   body_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   internal_error: 'Something went wrong on our side. Try again.',
+  server_busy: 'Vozi is very busy right now. Try again in a moment.',
   service_unavailable:
     'The service is briefly unavailable. Try again in a moment.',
   malformed_body: incompatibleRequest,

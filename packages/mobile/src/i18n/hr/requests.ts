@@ -16,6 +16,8 @@ export const requestErrors = {
   rate_limited:
     'Previše pokušaja. Pričekajte nekoliko minuta i pokušajte ponovno.',
   internal_error: 'Došlo je do pogreške na našoj strani. Pokušajte ponovno.',
+  server_busy:
+    'Vozi je trenutačno preopterećen. Pokušajte ponovno za trenutak.',
   service_unavailable:
     'Usluga je nakratko nedostupna. Pokušajte ponovno za trenutak.',
   malformed_body: incompatibleRequest,

@@ -4,7 +4,7 @@ import { io, type Socket } from 'socket.io-client';
 import { MINUTE_MS, SECOND_MS } from '../../helpers/durations';
 import type { ApiClient } from '../api/client';
 import { createClientAction } from '../api/clientAction';
-import { NetworkError } from '../api/errors';
+import { ApiError, NetworkError } from '../api/errors';
 import { hasNetwork$ } from '../deviceState';
 import { RealtimeClient } from './RealtimeClient';
 
@@ -46,6 +46,7 @@ beforeEach(async () => {
   requestToken = jest.fn(() =>
     Promise.resolve({
       token: `token-${++tokenCount}`,
+      isServerBusy: false,
       serverTime: SERVER_TIME,
     }),
   );
@@ -118,6 +119,44 @@ test('spreads reconnection over 30 s after a server shutdown', async () => {
 
   expect(Date.now()).toBe(30 * SECOND_MS);
   expect(requestToken).toHaveBeenCalledTimes(2);
+});
+
+test('reconnects at the time that a busy server names', async () => {
+  requestToken.mockRejectedValueOnce(
+    new ApiError(503, {
+      code: 'server_busy',
+      message: '',
+      details: { retryAfterMs: 25 * SECOND_MS },
+    }),
+  );
+  socket.emit('disconnect', 'transport close');
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(Date.now()).toBe(26 * SECOND_MS);
+  expect(listUsedTokens()).toEqual(['token-1', 'token-2']);
+});
+
+test('each connection reports whether the server was busy', async () => {
+  const connections: unknown[] = [];
+  client
+    .observeConnections()
+    .subscribe(connection => connections.push(connection));
+  requestToken.mockResolvedValue({
+    token: 'token',
+    isServerBusy: true,
+    serverTime: SERVER_TIME,
+  });
+
+  socket.emit('disconnect', 'transport close');
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  socket.emit('connect');
+
+  expect(connections).toEqual([
+    { isServerBusy: false },
+    { isServerBusy: true },
+  ]);
 });
 
 test('replaces the socket at once when a lost network returns', async () => {

@@ -19,7 +19,7 @@ import { io, type Socket } from 'socket.io-client';
 import { getBackoffDelay } from '../../helpers/backoff';
 import { SECOND_MS } from '../../helpers/durations';
 import type { ApiClient } from '../api/client';
-import { ApiError, NetworkError } from '../api/errors';
+import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
 import type {
   ClientEventPayloads,
   ClientEventResults,
@@ -54,7 +54,7 @@ export class RealtimeClient {
   readonly status$ = new BehaviorSubject<ConnectionStatus>('connecting');
   private readonly events$ = new Subject<{ name: string; payload: unknown }>();
   private socket: Socket | null = null;
-  private wasDisconnectedByServer = false;
+  private isServerBusy = false;
 
   constructor(
     private readonly apiUrl: string,
@@ -65,7 +65,10 @@ export class RealtimeClient {
   connect(): Subscription {
     return defer(() => this.api.post('/auth/socket-token', {}))
       .pipe(
-        tap(({ serverTime }) => syncServerClock(serverTime)),
+        tap(({ isServerBusy, serverTime }) => {
+          this.isServerBusy = isServerBusy;
+          syncServerClock(serverTime);
+        }),
         switchMap(({ token }) => this.openSocket(token)),
         retry({
           resetOnSuccess: true,
@@ -73,10 +76,7 @@ export class RealtimeClient {
             this.waitBeforeReconnect(error, failureCount),
         }),
       )
-      .subscribe(() => {
-        this.status$.next('connected');
-        this.wasDisconnectedByServer = false;
-      });
+      .subscribe(() => this.status$.next('connected'));
   }
 
   observeEvent<Name extends keyof ServerEvents>(
@@ -89,10 +89,10 @@ export class RealtimeClient {
   }
 
   /** Emits now if the socket is connected, and after each reconnection. */
-  observeConnections(): Observable<{ wasDisconnectedByServer: boolean }> {
+  observeConnections(): Observable<{ isServerBusy: boolean }> {
     return this.status$.pipe(
       filter(status => status === 'connected'),
-      map(() => ({ wasDisconnectedByServer: this.wasDisconnectedByServer })),
+      map(() => ({ isServerBusy: this.isServerBusy })),
     );
   }
 
@@ -139,14 +139,13 @@ export class RealtimeClient {
       });
       socket.on('connect', () => subscriber.next());
       socket.on('connect_error', error => subscriber.error(error));
-      socket.on('disconnect', reason => {
-        this.wasDisconnectedByServer = reason === 'io server disconnect';
+      socket.on('disconnect', reason =>
         subscriber.error(
-          this.wasDisconnectedByServer
+          reason === 'io server disconnect'
             ? new ServerDisconnectError(reason)
             : new NetworkError(reason),
-        );
-      });
+        ),
+      );
       socket.onAny((name: string, payload: unknown) =>
         this.events$.next({ name, payload }),
       );
@@ -168,10 +167,15 @@ export class RealtimeClient {
     this.status$.next(
       failureCount >= UNREACHABLE_FAILURE_COUNT ? 'unreachable' : 'connecting',
     );
-    const delay =
-      error instanceof ServerDisconnectError
-        ? Math.random() * SHUTDOWN_SPREAD_MS
-        : getBackoffDelay(failureCount);
-    return race(timer(delay), retrySignal$);
+    return race(timer(getReconnectDelay(error, failureCount)), retrySignal$);
   }
+}
+
+function getReconnectDelay(error: unknown, failureCount: number): number {
+  if (hasErrorCode(error, 'server_busy')) {
+    return error.details.retryAfterMs;
+  }
+  return error instanceof ServerDisconnectError
+    ? Math.random() * SHUTDOWN_SPREAD_MS
+    : getBackoffDelay(failureCount);
 }

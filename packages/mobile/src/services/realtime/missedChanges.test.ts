@@ -20,28 +20,30 @@ function listInvalidatedQueries() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  queryClient = new QueryClient();
+  queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity } },
+  });
   Object.values(QUERY_KEYS).forEach(key => queryClient.setQueryData(key, []));
 });
 
 afterEach(() => jest.useRealTimers());
 
-test('refetches everything at once after an ordinary disconnect', () => {
+test('refetches everything at once unless the server is busy', () => {
   refetchMissedChanges(queryClient, 'event', false).subscribe();
 
   expect(listInvalidatedQueries()).toEqual(['chat', 'openRides', 'stops']);
 });
 
-test('refetches only rides and chats at once after a server disconnect', () => {
+test('refetches only rides and chats at once from a busy server', () => {
   refetchMissedChanges(queryClient, 'event', true).subscribe();
 
   expect(listInvalidatedQueries()).toEqual(['chat', 'openRides']);
 });
 
-test('refetches the rest within three minutes of a server disconnect', () => {
+test('refetches the rest from a busy server within five minutes', () => {
   refetchMissedChanges(queryClient, 'event', true).subscribe();
 
-  jest.advanceTimersByTime(3 * MINUTE_MS);
+  jest.advanceTimersByTime(5 * MINUTE_MS);
 
   expect(listInvalidatedQueries()).toContain('stops');
 });

@@ -6,22 +6,22 @@ import { getAllRidesKey } from '../api/queryKeys';
 import { getRideListKey } from '../rides/RideCache';
 
 /**
- * A server that restarts disconnects every phone, and would be overloaded if they all refetched
- * everything. Then only rides and chats are refetched at once, and the rest one to three minutes
+ * After an outage every phone reconnects, and would overload the server by refetching everything.
+ * While it is busy, only rides and chats are refetched at once, and the rest one to five minutes
  * later, unless the returned observable is unsubscribed first.
  */
 export function refetchMissedChanges(
   queryClient: QueryClient,
   eventId: string,
-  wasDisconnectedByServer: boolean,
+  isServerBusy: boolean,
 ): Observable<unknown> {
   const refetchAll = () => void queryClient.invalidateQueries();
-  if (!wasDisconnectedByServer) {
+  if (!isServerBusy) {
     refetchAll();
     return EMPTY;
   }
   for (const queryKey of [getAllRidesKey(), getRideListKey(eventId, 'open')]) {
     void queryClient.invalidateQueries({ queryKey });
   }
-  return timer((1 + 2 * Math.random()) * MINUTE_MS).pipe(tap(refetchAll));
+  return timer((1 + 4 * Math.random()) * MINUTE_MS).pipe(tap(refetchAll));
 }
