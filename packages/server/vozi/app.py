@@ -1,5 +1,8 @@
 """The application factory."""
 
+from collections.abc import Callable
+from typing import Any
+
 from flask import Flask
 from flask_mail import Mail
 
@@ -13,8 +16,14 @@ from vozi.routes import register_routes
 from vozi.settings import Settings
 
 
+class SynchronousFlask(Flask):
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view or hook is a coroutine, which Flask would check at every call."""
+        return func
+
+
 def create_app(settings: Settings, gateways: Gateways) -> Flask:
-    app = Flask("vozi", static_folder=None)
+    app = SynchronousFlask("vozi", static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["gateways"] = gateways
     app.extensions["rate_counters"] = RateCounters(settings.redis_url)

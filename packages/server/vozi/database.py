@@ -86,7 +86,12 @@ def build_engine_url(database_url: str) -> URL:
 
 def register_database(app: Flask, database_url: str) -> None:
     url = build_engine_url(database_url)
-    autocommit_options = {"url": url, "pool_size": 2, "isolation_level": "AUTOCOMMIT"}
+    autocommit_options = {
+        "url": url,
+        "pool_size": 2,
+        "isolation_level": "AUTOCOMMIT",
+        "skip_autocommit_rollback": True,
+    }
     app.config["SQLALCHEMY_ENGINES"] = {
         DatabasePool.DEFAULT: {"url": url, "pool_size": 8},
         DatabasePool.READS: autocommit_options,

@@ -15,6 +15,7 @@ from tests.support.sockets import (
     send_event,
 )
 from vozi.models.memberships import Role
+from vozi.models.rides import RideStatus
 
 CLIENT_EVENT_NAMES = list(DOCUMENT["components"]["schemas"]["ClientEventPayloads"]["properties"])
 
@@ -82,6 +83,18 @@ def test_each_event_is_authenticated_by_the_sockets_session(
     payload = build_ping(rider) | build_message(rideId=str(ride.id))
 
     assert send_event(socket, event_name, payload)["status"] == expected_status
+
+
+def test_event_subscription_lists_the_versions_of_own_open_rides(event, rider):
+    ride = create_ride(event, rider, version=3)
+    create_ride(event, rider, status=RideStatus.CANCELLED)
+    create_ride(event)
+
+    acknowledgement = send_event(
+        connect_member(rider), "event.subscribe", {"eventId": str(event.id)}
+    )
+
+    assert acknowledgement["body"] == {"versionsByRideId": {str(ride.id): 3}}
 
 
 def test_subscription_to_another_event_is_refused(rider):

@@ -12,9 +12,10 @@ from vozi.extensions import socketio
 from vozi.models.memberships import Membership
 from vozi.realtime.handlers import handle_client_event
 from vozi.schemas.events import EventSubscriptionInput
-from vozi.schemas.rides import RideOutput, RideSubscriptionInput
+from vozi.schemas.rides import OpenRideVersionsOutput, RideOutput, RideSubscriptionInput
 from vozi.services.access import authenticate_event_actor, authenticate_ride_actor
 from vozi.services.publishing.rooms import get_membership_room, get_user_room
+from vozi.services.rides.lists import read_open_ride_versions
 from vozi.services.rides.reading import read_visible_ride
 from vozi.services.sessions import TokenAudience, attach_socket, verify_token
 
@@ -35,8 +36,10 @@ def accept_connection(_auth: object = None) -> None:
 
 
 @handle_client_event("event.subscribe", DatabasePool.READS)
-def subscribe_to_event(session_id: UUID, payload: EventSubscriptionInput) -> None:
-    enter_membership_room(authenticate_event_actor(session_id, payload.event_id))
+def subscribe_to_event(session_id: UUID, payload: EventSubscriptionInput) -> OpenRideVersionsOutput:
+    actor = authenticate_event_actor(session_id, payload.event_id)
+    enter_membership_room(actor)
+    return read_open_ride_versions(actor)
 
 
 @handle_client_event("ride.subscribe", DatabasePool.READS)

@@ -14,7 +14,7 @@ logger = logging.getLogger("vozi.requests")
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[0-9a-f-]{16,36}")
 # Only their failures are logged: a large fleet sends 12 million pings a day.
-FREQUENT_PATHS = {"/health", "/ready", "/pings"}
+FREQUENT_PATHS = {"/health", "/ready", "/pings", "/auth/socket-token"}
 
 
 def assign_request_id() -> None:

@@ -13,9 +13,9 @@ from math import inf
 from vozi.errors.requests import ServerBusyError
 
 MAX_PENDING_READ_COUNT = 30
-RETRY_SPACING_SECONDS = 0.025
+RETRY_SPACING_SECONDS = 0.02
 MIN_RETRY_DELAY_SECONDS = 2
-MAX_RETRY_DELAY_SECONDS = 40
+MAX_RETRY_DELAY_SECONDS = 30
 # Phones that other workers refused keep arriving after this worker's last retry.
 BUSY_EXTENSION_SECONDS = 20
 

@@ -65,6 +65,12 @@ class RideListQuery(PageQuery):
     date: CalendarDate | None = None
 
 
+class OpenRideVersionsOutput(Schema):
+    """An app that holds exactly these versions has missed no change of its open rides."""
+
+    versions_by_ride_id: dict[UUID, int]
+
+
 class RideSubscriptionInput(InputSchema):
     ride_id: UUID
 

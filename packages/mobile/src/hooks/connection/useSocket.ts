@@ -50,8 +50,11 @@ export function useEventSubscription(eventId: string): void {
     );
     const synchronizeEvent = (isServerBusy: boolean) =>
       subscribe$.pipe(
-        switchMap(() =>
-          refetchMissedChanges(queryClient, eventId, isServerBusy),
+        switchMap(versions =>
+          refetchMissedChanges(queryClient, eventId, {
+            ...versions,
+            isServerBusy,
+          }),
         ),
       );
     const subscription = merge(realtime.observeConnections(), foreground$)

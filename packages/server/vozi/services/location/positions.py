@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, select, true
 
 from vozi.clock import get_now
 from vozi.models.pings import PING_RETENTION, LatestPing
@@ -23,16 +23,21 @@ LATEST_POSITIONS = select(LatestPing.lat, LatestPing.lng, LatestPing.at).where(
 IS_DUTY_POSITION = and_(
     LatestPing.membership_id == DutySession.membership_id, LatestPing.at >= DutySession.started_at
 )
+CREW_COLUMNS = (DutySession.vehicle_id, DutySession.membership_id.label("driver_membership_id"))
 VEHICLE_POSITIONS = (
-    LATEST_POSITIONS.add_columns(
-        DutySession.vehicle_id, DutySession.membership_id.label("driver_membership_id")
-    )
+    LATEST_POSITIONS.add_columns(*CREW_COLUMNS)
     .join(DutySession, IS_DUTY_POSITION)
     .where(DutySession.ended_at.is_(None))
 )
+# A lateral subquery makes PostgreSQL read the positions of one page only, instead of joining all.
+DUTY_POSITION = LATEST_POSITIONS.where(IS_DUTY_POSITION).limit(1).lateral()
 POSITION_PAGE = (
-    VEHICLE_POSITIONS.where(
-        DutySession.event_id == bindparam("event_id"), DutySession.vehicle_id > bindparam("cursor")
+    select(DUTY_POSITION, *CREW_COLUMNS)
+    .join_from(DutySession, DUTY_POSITION, true())
+    .where(
+        DutySession.event_id == bindparam("event_id"),
+        DutySession.ended_at.is_(None),
+        DutySession.vehicle_id > bindparam("cursor"),
     )
     .order_by(DutySession.vehicle_id)
     .limit(PAGE_LIMIT)

@@ -2,13 +2,14 @@
 
 from typing import Any
 
-from sqlalchemy import bindparam, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from vozi.clock import get_day_bounds
+from vozi.database import db
 from vozi.models.memberships import DISPATCH_ROLES, Membership, Role
 from vozi.models.rides import FINISHED_STATUSES, OPEN_STATUSES, Ride, has_status
 from vozi.schemas.pagination import PageQuery, decode_cursor, encode_cursor
-from vozi.schemas.rides import RideListQuery, RidePageOutput
+from vozi.schemas.rides import OpenRideVersionsOutput, RideListQuery, RidePageOutput
 from vozi.services.queries import PAGE_LIMIT, AnySelect, read_page
 from vozi.services.rides.reading import RIDE_OUTPUTS, build_ride_outputs
 
@@ -28,6 +29,10 @@ FINISHED_RIDES_BY_ROLE = {
     role: NEWEST_FIRST.where(is_visible, has_status(*FINISHED_STATUSES))
     for role, is_visible in VISIBILITY_CONDITIONS.items()
 }
+OPEN_RIDE_VERSIONS_BY_ROLE = {
+    role: select(Ride.id, Ride.version).where(is_visible, has_status(*OPEN_STATUSES))
+    for role, is_visible in VISIBILITY_CONDITIONS.items()
+}
 SORT_KEY = tuple_(Ride.requested_for, Ride.id)
 
 
@@ -41,6 +46,12 @@ def list_rides(actor: Membership, query: RideListQuery) -> RidePageOutput:
     return read_ride_page(
         statement, query, newest_first=is_finished, actor_id=actor.id, event_id=actor.event_id
     )
+
+
+def read_open_ride_versions(actor: Membership) -> OpenRideVersionsOutput:
+    parameters = {"actor_id": actor.id, "event_id": actor.event_id}
+    rows = db.session.connection().execute(OPEN_RIDE_VERSIONS_BY_ROLE[actor.role], parameters).all()
+    return OpenRideVersionsOutput(versions_by_ride_id=dict(rows))
 
 
 def read_ride_page(

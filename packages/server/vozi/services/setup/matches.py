@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import joinedload
 
 from vozi.database import db
-from vozi.models.memberships import Group, GroupMember, Membership
-from vozi.models.stops import Match, Stop
+from vozi.models.memberships import GroupMember, Membership
+from vozi.models.stops import Match, MatchGroup, Stop
 from vozi.schemas.event_changes import EventResource
 from vozi.schemas.matches import MatchInput
 from vozi.services.access import get_event_record, lock_actor_event
@@ -24,10 +24,11 @@ MATCHES = (
     .order_by(Match.starts_at, Match.title)
 )
 RIDER_GROUP_IDS = select(GroupMember.group_id).filter_by(membership_id=bindparam("rider_id"))
+HAS_GROUP = exists().where(MatchGroup.match_id == Match.id)
 UPCOMING_MATCHES = MATCHES.where(
     Match.event_id == bindparam("event_id"),
     Match.starts_at >= NOW,
-    or_(Match.groups.any(Group.id.in_(RIDER_GROUP_IDS)), ~Match.groups.any()),
+    HAS_GROUP.where(MatchGroup.group_id.in_(RIDER_GROUP_IDS)) | ~HAS_GROUP,
 ).limit(UPCOMING_MATCH_LIMIT)
 
 
