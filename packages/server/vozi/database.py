@@ -4,13 +4,14 @@ import logging
 from collections.abc import Callable
 from enum import StrEnum, auto
 from inspect import iscoroutinefunction
+from typing import cast
 
 import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
 from sqlalchemy import URL, Engine, ExceptionContext, event, make_url
 from sqlalchemy.exc import DisconnectionError
-from sqlalchemy.pool import Pool
+from sqlalchemy.pool import Pool, PoolProxiedConnection, QueuePool
 
 logger = logging.getLogger(__name__)
 
@@ -36,8 +37,22 @@ class DatabasePool(StrEnum):
     BATCHES = auto()
 
 
+class CountingQueuePool(QueuePool):
+    """Counts the callers that wait for a connection."""
+
+    waiting_count = 0
+
+    def connect(self) -> PoolProxiedConnection:
+        self.waiting_count += 1
+        try:
+            return super().connect()
+        finally:
+            self.waiting_count -= 1
+
+
 db = SQLAlchemy(
     engine_options={
+        "poolclass": CountingQueuePool,
         "max_overflow": 0,
         "pool_timeout": 10,
         # The most recently used connection is the likeliest to have a statement prepared.
@@ -47,6 +62,8 @@ db = SQLAlchemy(
         "connect_args": {
             "options": " ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
             "connect_timeout": 5,
+            # Detects a database host that disappeared without closing its connections.
+            "keepalives_idle": 30,
             "prepare_threshold": 1,
         },
     },
@@ -108,6 +125,10 @@ def register_database(app: Flask, database_url: str) -> None:
 def use_database_pool(pool: DatabasePool) -> None:
     """Call it before the session's first statement."""
     db.session.bind = db.get_engine(pool)
+
+
+def get_queue_length(pool: DatabasePool) -> int:
+    return cast(CountingQueuePool, db.get_engine(pool).pool).waiting_count
 
 
 def release_connection() -> None:

@@ -8,8 +8,10 @@ from tests.support.duty import end_duty
 from tests.support.pings import build_ping, get_vehicle_positions, list_stored_pings, post_ping
 from tests.support.sockets import connect_member, receive_events, send_event
 from tests.support.times import NOW, format_timestamp
+from vozi.database import db
 from vozi.jobs.pings import JOB_INTERVAL, delete_expired_pings
 from vozi.models.memberships import Role
+from vozi.models.pings import PingCounter
 from vozi.models.rides import FINISHED_STATUSES
 from vozi.services.location.pings import MAX_PINGS_PER_MINUTE
 
@@ -158,6 +160,15 @@ def test_retention_job_deletes_pings_that_expire_before_its_next_run(driver, tim
     delete_expired_pings()
 
     assert [ping.lat for ping in list_stored_pings()] == [46]
+
+
+def test_retention_job_deletes_the_counter_of_expired_pings(driver, time_machine):
+    post_ping(driver)
+    time_machine.shift(timedelta(hours=24))
+
+    delete_expired_pings()
+
+    assert db.session.get(PingCounter, driver.id) is None
 
 
 def test_expired_ping_is_not_readable_before_the_job_runs(driver, coordinator, time_machine):

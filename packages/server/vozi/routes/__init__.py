@@ -9,7 +9,7 @@ from werkzeug.exceptions import MethodNotAllowed
 from vozi.errors.requests import convert_exception
 from vozi.routes.authorization import authenticate_request
 from vozi.routes.request_log import assign_request_id, log_response
-from vozi.routes.scheduling import schedule_requests, select_database_pool
+from vozi.routes.scheduling import prioritize_changes, select_database_pool
 from vozi.routes.socket_admission import SocketAdmission
 
 MAX_BODY_BYTES = 256 * 1024
@@ -19,8 +19,8 @@ def register_routes(app: Flask) -> None:
     """Register the `blueprint` of each module in this package."""
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.url_map.merge_slashes = False
-    admission = app.extensions["socket_admission"] = SocketAdmission()
-    app.wsgi_app = schedule_requests(app.wsgi_app, admission)  # type: ignore[assignment, method-assign]
+    app.extensions["socket_admission"] = SocketAdmission()
+    app.wsgi_app = prioritize_changes(app.wsgi_app)  # type: ignore[assignment, method-assign]
     app.before_request(assign_request_id)
     app.before_request(select_database_pool)
     app.before_request(authenticate_request)

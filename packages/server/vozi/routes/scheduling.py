@@ -7,13 +7,12 @@ from flask import request
 
 from vozi.database import DatabasePool, use_database_pool
 from vozi.priority import priority_gate
-from vozi.routes.socket_admission import SocketAdmission
 
 POOLS_BY_PATH = {"/pings": DatabasePool.PINGS, "/auth/socket-token": DatabasePool.READS}
 
 
 def choose_database_pool(environ: WSGIEnvironment) -> DatabasePool:
-    if environ["REQUEST_METHOD"] == "GET":
+    if environ["REQUEST_METHOD"] in ("GET", "HEAD"):
         return DatabasePool.READS
     return POOLS_BY_PATH.get(environ["PATH_INFO"], DatabasePool.DEFAULT)
 
@@ -22,18 +21,12 @@ def select_database_pool() -> None:
     use_database_pool(choose_database_pool(request.environ))
 
 
-def schedule_requests(application: WSGIApplication, admission: SocketAdmission) -> WSGIApplication:
+def prioritize_changes(application: WSGIApplication) -> WSGIApplication:
     def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        match choose_database_pool(environ):
-            case DatabasePool.PINGS:
-                priority_gate.wait_for_changes()
+        if choose_database_pool(environ) is DatabasePool.DEFAULT:
+            with priority_gate.prioritize_change():
                 return application(environ, start_response)
-            case DatabasePool.READS:
-                with admission.count_read():
-                    priority_gate.wait_for_changes()
-                    return application(environ, start_response)
-            case _:
-                with priority_gate.prioritize_change():
-                    return application(environ, start_response)
+        priority_gate.wait_for_changes()
+        return application(environ, start_response)
 
     return handle_request

@@ -6,13 +6,12 @@ time out in the queue and be repeated, for minutes.
 
 import random
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager
 from math import inf
 
+from vozi.database import DatabasePool, get_queue_length
 from vozi.errors.requests import ServerBusyError
 
-MAX_PENDING_READ_COUNT = 30
+MAX_READ_QUEUE_LENGTH = 30
 RETRY_SPACING_SECONDS = 0.02
 MIN_RETRY_DELAY_SECONDS = 2
 MAX_RETRY_DELAY_SECONDS = 30
@@ -22,19 +21,10 @@ BUSY_EXTENSION_SECONDS = 20
 
 class SocketAdmission:
     def __init__(self) -> None:
-        self._pending_read_count = 0
         self._last_retry_time = -inf
 
-    @contextmanager
-    def count_read(self) -> Iterator[None]:
-        self._pending_read_count += 1
-        try:
-            yield
-        finally:
-            self._pending_read_count -= 1
-
     def check_capacity(self) -> None:
-        if self._pending_read_count > MAX_PENDING_READ_COUNT:
+        if get_queue_length(DatabasePool.READS) > MAX_READ_QUEUE_LENGTH:
             raise ServerBusyError(retry_after_ms=round(1000 * self._schedule_retry()))
 
     def is_busy(self) -> bool:

@@ -76,7 +76,10 @@ export class RealtimeClient {
             this.waitBeforeReconnect(error, failureCount),
         }),
       )
-      .subscribe(() => this.status$.next('connected'));
+      .subscribe(() => {
+        this.status$.next('connected');
+        this.isServerBusy = false;
+      });
   }
 
   observeEvent<Name extends keyof ServerEvents>(

@@ -153,5 +153,9 @@ def record_ping(session_id: UUID, ping: PingInput) -> PingResultOutput:
 
 
 def delete_pings_before(cutoff: datetime) -> None:
-    statement = delete(LocationPing).where(LocationPing.at < cutoff)
-    db.session.execute(statement, execution_options={"synchronize_session": False})
+    # A ping locks these tables' rows in the same order.
+    for statement in (
+        delete(PingCounter).where(PingCounter.window_started_at < cutoff),
+        delete(LocationPing).where(LocationPing.at < cutoff),
+    ):
+        db.session.execute(statement, execution_options={"synchronize_session": False})
