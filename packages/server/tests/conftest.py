@@ -24,9 +24,9 @@ def identity_provider():
 
 
 @pytest.fixture(scope="session")
-def settings(identity_provider):
+def settings(identity_provider, worker_id):
     return build_dev_settings(
-        get_database_url("_test"), "https://vozi.example.com", identity_provider.issuer
+        get_database_url(f"_test_{worker_id}"), "https://vozi.example.com", identity_provider.issuer
     )
 
 

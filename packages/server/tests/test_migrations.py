@@ -8,7 +8,6 @@ from dev.databases import build_alembic_config, create_database, drop_database, 
 from vozi.database import build_engine_url, db
 from vozi.models.base import Base
 
-DATABASE_URL = get_database_url("_test_migrations")
 PINGS_OF_REVISION_0001 = """
     INSERT INTO events (id, name, start_date, end_date, timezone, max_passengers_per_request)
     VALUES (gen_random_uuid(), 'Cup', current_date, current_date, 'UTC', 8);
@@ -22,14 +21,19 @@ PINGS_OF_REVISION_0001 = """
 
 
 @pytest.fixture
-def connection():
+def database_url(worker_id):
+    return get_database_url(f"_test_migrations_{worker_id}")
+
+
+@pytest.fixture
+def connection(database_url):
     """A connection to a separate database at the latest revision."""
-    drop_database(DATABASE_URL)
-    create_database(DATABASE_URL)
-    engine = create_engine(build_engine_url(DATABASE_URL), poolclass=NullPool)
+    drop_database(database_url)
+    create_database(database_url)
+    engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         yield connection
-    drop_database(DATABASE_URL)
+    drop_database(database_url)
 
 
 def test_migrations_match_the_models():
@@ -38,17 +42,17 @@ def test_migrations_match_the_models():
     assert compare_metadata(context, Base.metadata) == []
 
 
-def test_downgrade_removes_every_table_and_enum_type(connection):
-    command.downgrade(build_alembic_config(DATABASE_URL), "base")
+def test_downgrade_removes_every_table_and_enum_type(database_url, connection):
+    command.downgrade(build_alembic_config(database_url), "base")
 
     inspector = inspect(connection)
     assert (inspector.get_table_names(), inspector.get_enums()) == (["alembic_version"], [])
 
 
-def test_upgrade_from_0001_keeps_the_latest_position(connection):
-    command.downgrade(build_alembic_config(DATABASE_URL), "0001")
+def test_upgrade_from_0001_keeps_the_latest_position(database_url, connection):
+    command.downgrade(build_alembic_config(database_url), "0001")
     connection.execute(text(PINGS_OF_REVISION_0001))
 
-    command.upgrade(build_alembic_config(DATABASE_URL), "head")
+    command.upgrade(build_alembic_config(database_url), "head")
 
     assert connection.execute(text("SELECT lat, lng FROM latest_pings")).all() == [(45, 15)]
