@@ -17,7 +17,7 @@ logger = logging.getLogger(__name__)
 
 CONNECTION_SETTINGS = (
     "timezone=UTC",
-    # Compiling a statement takes ten times as long as the slowest everyday one runs.
+    # JIT compilation would add 100 ms to the vehicle ranking.
     "jit=off",
     # Longer chains of joins run in their written order. Planning a ride's eight takes 20 ms.
     "join_collapse_limit=3",
@@ -64,6 +64,7 @@ db = SQLAlchemy(
             "connect_timeout": 5,
             # Detects a database host that disappeared without closing its connections.
             "keepalives_idle": 30,
+            # Prepares a statement at its second execution instead of its sixth.
             "prepare_threshold": 1,
         },
     },

@@ -70,7 +70,7 @@ def authenticate_event_actor(
 def authenticate_ride_actor(
     session_id: UUID, ride_id: UUID, roles: Collection[Role] = ALL_ROLES
 ) -> Membership:
-    """Do the same for the ride's event. This does not authorize the ride."""
+    """Return the membership in the ride's event. This does not authorize the ride."""
     actor = find_session_actor(SESSION_ACTOR_BY_RIDE, session_id, ride_id=ride_id)
     if actor is None:
         raise NotFoundError(resource="Ride")

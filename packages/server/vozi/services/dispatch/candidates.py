@@ -92,6 +92,7 @@ CANDIDATES = (
         FREE_SEAT_COUNT.label("free_seat_count"),
         HAS_ENOUGH_SEATS.label("has_enough_seats"),
         OTHER_RIDES.c.has_preceding_ride,
+        # A null latitude marks the position as unknown.
         case((IS_RECENT_POSITION, LatestPing.lat)).label("lat"),
         LatestPing.lng,
     )

@@ -84,6 +84,7 @@ def rank_vehicles(
         items=[
             build_ranked_vehicle(row, vehicles[row.vehicle_id])
             for row in rows
+            # A vehicle can be deleted between the two statements.
             if row.vehicle_id in vehicles
         ],
         total_count=rows[0].total_count if rows else 0,
