@@ -14,7 +14,7 @@ from vozi.errors.requests import ServerBusyError
 MAX_READ_QUEUE_LENGTH = 30
 RETRY_SPACING_SECONDS = 0.02
 MIN_RETRY_DELAY_SECONDS = 2
-MAX_RETRY_DELAY_SECONDS = 30
+MAX_RETRY_DELAY_SECONDS = 18
 # Phones that other workers refused keep arriving after this worker's last retry.
 BUSY_EXTENSION_SECONDS = 20
 
