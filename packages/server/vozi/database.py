@@ -25,10 +25,10 @@ CONNECTION_SETTINGS = (
 
 
 class DatabasePool(StrEnum):
-    """With a pool each, waves of refetches and pings queue behind each other, not before taps.
+    """With a pool each, bursts of reads, pings and batches delay no write request.
 
     Only DEFAULT has transactions; the others save their two round trips. READS also serves the
-    socket handshake, since reconnects come in waves too.
+    socket handshake, since reconnects come in bursts too.
     """
 
     DEFAULT = auto()

@@ -1,4 +1,4 @@
-"""Lets a user's change overtake the pings, reads and batches of its worker.
+"""Gives a user's change priority over the pings, reads and batches of its worker.
 
 A worker switches between its requests at every database query. Without a priority, a change with
 twelve queries would wait twelve times for everything else.

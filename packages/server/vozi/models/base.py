@@ -5,7 +5,17 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    literal_column,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from vozi.clock import get_now
@@ -16,6 +26,11 @@ CreationTime = Annotated[datetime, mapped_column(default=get_now)]
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
+
+
+def is_any_literal(column: SQLColumnExpression[Any], *values: StrEnum) -> ColumnElement[bool]:
+    """Compare with SQL literals. With parameters, a cached plan cannot use a partial index."""
+    return column.in_([literal_column(f"'{value}'") for value in values])
 
 
 class Base(DeclarativeBase):

@@ -4,10 +4,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, literal_column
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vozi.models.base import Base, EventRecord
+from vozi.models.base import Base, EventRecord, is_any_literal
 from vozi.models.events import Event
 from vozi.models.search import define_search_column
 from vozi.models.users import Locale, User
@@ -52,8 +52,7 @@ class Membership(EventRecord):
 
 
 def has_role(*roles: Role) -> ColumnElement[bool]:
-    """Filter by SQL literals: with parameters, PostgreSQL would plan each execution anew."""
-    return Membership.role.in_([literal_column(f"'{role}'") for role in roles])
+    return is_any_literal(Membership.role, *roles)
 
 
 class GroupMember(Base):

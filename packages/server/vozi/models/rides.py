@@ -10,11 +10,10 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
-    literal_column,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from vozi.models.base import Base, CreationTime, EventRecord
+from vozi.models.base import Base, CreationTime, EventRecord, is_any_literal
 from vozi.models.stops import Stop
 
 MAX_NOTE_LENGTH = 280
@@ -118,8 +117,7 @@ class Ride(EventRecord):
 
 
 def has_status(*statuses: RideStatus) -> ColumnElement[bool]:
-    """Filter rides by SQL literals: with parameters, a cached plan cannot use a partial index."""
-    return Ride.status.in_([literal_column(f"'{status}'") for status in statuses])
+    return is_any_literal(Ride.status, *statuses)
 
 
 class RideAuditEntry(Base):

@@ -35,19 +35,19 @@ def start_worker_delivery(
     relay: RedisRelay = app.extensions["relay"]
     relay.initialize()
     start_delivery_loops(app)
-    Thread(target=run_shutdown_loop, args=[app, is_stopping], daemon=True).start()
+    Thread(target=run_shutdown_loop, args=[app, relay, is_stopping], daemon=True).start()
     atexit.register(run_operation, app, flush_socket_events)
     if is_replacement:
         # The previous worker may have died between a commit and its socket events.
         relay.report_event_loss()
 
 
-def run_shutdown_loop(app: Flask, is_stopping: Callable[[], bool]) -> None:
+def run_shutdown_loop(app: Flask, relay: RedisRelay, is_stopping: Callable[[], bool]) -> None:
     """gunicorn waits for open sockets, and accepts new ones for up to a second after SIGTERM."""
     while True:
         time.sleep(SHUTDOWN_POLL_SECONDS)
         if is_stopping():
-            run_operation(app, app.extensions["relay"].disconnect_local_sockets)
+            run_operation(app, relay.disconnect_local_sockets)
 
 
 def run_operation_loop(app: Flask) -> None:

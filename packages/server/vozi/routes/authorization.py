@@ -2,14 +2,15 @@
 
 from collections.abc import Callable
 from functools import wraps
-from typing import Any
+from typing import Any, cast
+from uuid import UUID
 
 from flask import current_app, g, request
 
 from vozi.models.memberships import Role
 from vozi.routes.api import View
 from vozi.services.access import authenticate_event_actor, authenticate_ride_actor
-from vozi.services.sessions import Principal, TokenAudience, authenticate_session, verify_token
+from vozi.services.sessions import TokenAudience, authenticate_session, verify_token
 
 
 def allow_anonymous(view: View) -> View:
@@ -36,8 +37,8 @@ def authenticate_request() -> None:
         g.user_id = authenticate_session(session_id)
 
 
-def get_principal() -> Principal:
-    return Principal(user_id=g.user_id, session_id=g.session_id)
+def get_user_id() -> UUID:
+    return cast(UUID, g.user_id)
 
 
 def require_role(*roles: Role) -> Callable[[View], View]:

@@ -6,7 +6,7 @@ from flask import Blueprint
 
 from vozi.models.memberships import Membership, Role
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal, require_role
+from vozi.routes.authorization import get_user_id, require_role
 from vozi.schemas.accounts import MembershipOutput
 from vozi.schemas.events import (
     EventCodeOutput,
@@ -33,7 +33,7 @@ def list_timezones() -> TimezoneListOutput:
 @define_operation(HTTPStatus.CREATED)
 def create_event(json: EventInput) -> MembershipOutput:
     """Create an event. The user must be an active organizer of another one."""
-    membership = events.create_organized_event(get_principal().user_id, json)
+    membership = events.create_organized_event(get_user_id(), json)
     return MembershipOutput.model_validate(membership)
 
 

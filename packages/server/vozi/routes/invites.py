@@ -5,7 +5,7 @@ from flask import Blueprint
 from vozi.errors.access import InvalidCodeError
 from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal
+from vozi.routes.authorization import get_user_id
 from vozi.schemas.accounts import InviteCodeInput, MembershipOutput
 from vozi.services.invite_codes import lock_code_attempts
 from vozi.services.participants.redemption import redeem_code
@@ -19,7 +19,7 @@ failed_attempt_limit = RateLimit("invite-codes", "10 per 10 minutes")
 @define_operation()
 def redeem_invite(json: InviteCodeInput) -> MembershipOutput:
     """Join an event with its code or with a personal code."""
-    user_id = get_principal().user_id
+    user_id = get_user_id()
     lock_code_attempts(user_id)
     failed_attempt_limit.check_quota()
     try:

@@ -8,7 +8,7 @@ from flask import Blueprint
 from vozi.models.memberships import Membership, Role
 from vozi.models.stops import Stop
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal, require_role
+from vozi.routes.authorization import get_user_id, require_role
 from vozi.routes.uploads import limit_file_size
 from vozi.schemas.photos import MAX_PHOTO_BYTES, PhotoInput, PhotoOutput, PhotoUploadOutput
 from vozi.services.access import get_event_record
@@ -23,7 +23,7 @@ blueprint = Blueprint("photos", __name__)
 @define_operation()
 def get_photo(photo_id: UUID) -> PhotoOutput:
     """Get the user's own photo, or that of a member or stop of one of their events."""
-    return read_photo(get_principal().user_id, photo_id)
+    return read_photo(get_user_id(), photo_id)
 
 
 @blueprint.put("/me/photo")
@@ -31,7 +31,7 @@ def get_photo(photo_id: UUID) -> PhotoOutput:
 @define_operation(HTTPStatus.ACCEPTED)
 def upload_profile_photo(form: PhotoInput) -> PhotoUploadOutput:
     """Upload the user's photo."""
-    user = get_user(get_principal().user_id)
+    user = get_user(get_user_id())
     return PhotoUploadOutput(photo_id=upload_photo(user, form.file.read()))
 
 
@@ -39,7 +39,7 @@ def upload_profile_photo(form: PhotoInput) -> PhotoUploadOutput:
 @define_operation()
 def delete_profile_photo() -> None:
     """Remove the user's photo."""
-    remove_photo(get_user(get_principal().user_id))
+    remove_photo(get_user(get_user_id()))
 
 
 @blueprint.put("/events/<uuid:event_id>/stops/<uuid:stop_id>/photo")

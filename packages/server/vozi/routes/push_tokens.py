@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import get_principal
+from vozi.routes.authorization import get_user_id
 from vozi.schemas.notifications import PushTokenInput
 from vozi.services.notifications import delivery
 
@@ -16,4 +16,4 @@ blueprint = Blueprint("push_tokens", __name__)
 @define_operation()
 def register_push_token(json: PushTokenInput) -> None:
     """Pass a device's token to the push gateway."""
-    delivery.register_push_token(get_principal().user_id, json.token)
+    delivery.register_push_token(get_user_id(), json.token)

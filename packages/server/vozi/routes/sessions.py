@@ -7,7 +7,7 @@ from flask import Blueprint, current_app, g, request
 from vozi.clock import get_now
 from vozi.rate_limits import RateLimit
 from vozi.routes.api import define_operation
-from vozi.routes.authorization import allow_anonymous, defer_session_check, get_principal
+from vozi.routes.authorization import allow_anonymous, defer_session_check
 from vozi.schemas.sessions import NonceOutput, SessionOutput, SignInInput, SocketTokenOutput
 from vozi.services import sessions
 
@@ -39,7 +39,7 @@ def create_session(json: SignInInput) -> SessionOutput:
 @define_operation()
 def delete_session() -> None:
     """Revoke the session and disconnect its socket."""
-    sessions.sign_out(get_principal())
+    sessions.sign_out(g.session_id)
 
 
 @blueprint.post("/auth/socket-token")

@@ -1,7 +1,6 @@
 """Sign-in, session tokens and sign-out."""
 
 import secrets
-from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum, auto
 from functools import cache, lru_cache
@@ -51,14 +50,6 @@ REPLACE_SOCKET = UPDATE_SESSION.where(UserSession.user_id == LOCKED_SESSION.c.us
 class TokenAudience(StrEnum):
     API = auto()
     SOCKET = auto()
-
-
-@dataclass(frozen=True)
-class Principal:
-    """The authenticated user of a request or socket."""
-
-    user_id: UUID
-    session_id: UUID
 
 
 def create_nonce() -> str:
@@ -175,8 +166,8 @@ def attach_socket(session_id: UUID, socket_id: str) -> UUID:
     return user_id
 
 
-def sign_out(principal: Principal) -> None:
-    revoke_sessions(UserSession.id == principal.session_id)
+def sign_out(session_id: UUID) -> None:
+    revoke_sessions(UserSession.id == session_id)
 
 
 def delete_expired_sessions() -> None:

@@ -10,15 +10,14 @@ from vozi.models.rides import OPEN_STATUSES, Ride, has_status
 from vozi.models.users import User
 from vozi.schemas.bookings import RiderOutput
 from vozi.services.columns import PersonColumns, join_people, read_outputs, select_group_names
+from vozi.services.participants.reading import build_sort_key
 from vozi.services.queries import PAGE_LIMIT, AnySelect, list_search_words
 
 MAX_RESULT_COUNT = 30
 
 IS_ACTIVE_RIDER = Membership.active & has_role(Role.RIDER)
 USER_SEARCH_TEXT = select(User.search_text).where(User.id == Membership.user_id).scalar_subquery()
-SORT_KEY = func.coalesce(func.nullif(Membership.search_text, ""), USER_SEARCH_TEXT, "").label(
-    "sort_key"
-)
+SORT_KEY = build_sort_key(USER_SEARCH_TEXT).label("sort_key")
 
 
 def search_riders(event_id: UUID, search: str) -> list[RiderOutput]:

@@ -23,16 +23,19 @@ LATEST_POSITIONS = select(LatestPing.lat, LatestPing.lng, LatestPing.at).where(
 IS_DUTY_POSITION = and_(
     LatestPing.membership_id == DutySession.membership_id, LatestPing.at >= DutySession.started_at
 )
-CREW_COLUMNS = (DutySession.vehicle_id, DutySession.membership_id.label("driver_membership_id"))
+VEHICLE_AND_DRIVER_IDS = (
+    DutySession.vehicle_id,
+    DutySession.membership_id.label("driver_membership_id"),
+)
 VEHICLE_POSITIONS = (
-    LATEST_POSITIONS.add_columns(*CREW_COLUMNS)
+    LATEST_POSITIONS.add_columns(*VEHICLE_AND_DRIVER_IDS)
     .join(DutySession, IS_DUTY_POSITION)
     .where(DutySession.ended_at.is_(None))
 )
 # A lateral subquery makes PostgreSQL read the positions of one page only, instead of joining all.
 DUTY_POSITION = LATEST_POSITIONS.where(IS_DUTY_POSITION).limit(1).lateral()
 POSITION_PAGE = (
-    select(DUTY_POSITION, *CREW_COLUMNS)
+    select(DUTY_POSITION, *VEHICLE_AND_DRIVER_IDS)
     .join_from(DutySession, DUTY_POSITION, true())
     .where(
         DutySession.event_id == bindparam("event_id"),

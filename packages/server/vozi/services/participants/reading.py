@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, exists, func, or_, select, tuple_
 
 from vozi.database import db
 from vozi.errors.requests import NotFoundError
@@ -27,6 +27,10 @@ IS_PARTICIPANT = or_(
 )
 IS_ACTIVE_PENDING = Membership.active & Membership.user_id.is_(None)
 HAS_INVITATION = exists().where(Invitation.membership_id == Membership.id)
+
+
+def build_sort_key(user_search_text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return func.coalesce(func.nullif(Membership.search_text, ""), user_search_text, "")
 
 
 def has_mail_status(mail_status: MailStatus) -> ColumnElement[bool]:
@@ -56,7 +60,7 @@ PARTICIPANT_ROWS = (
     .outerjoin(Membership.user)
     .where(IS_PARTICIPANT)
 )
-SORT_KEY = func.coalesce(func.nullif(Membership.search_text, ""), User.search_text, "")
+SORT_KEY = build_sort_key(User.search_text)
 SEARCH_TEXTS = (Membership.search_text, User.search_text)
 
 
